@@ -1,0 +1,49 @@
+import { createTextRenderer } from './createTextRenderer.js';
+import { escapeHtml } from './escapeHtml.js';
+import { renderFigure } from './renderFigure.js';
+
+const OPTION_LETTERS = 'ABCDEF';
+
+const SPOKEN_OPTION_STATES = {
+  selected: 'Selected',
+  correct: 'Correct answer',
+  wrong: 'Your answer, not correct',
+};
+
+/** Returns the label that a screen reader announces for an option in the given state. */
+export function formatOptionLabel(spokenText, index, state) {
+  const suffix = SPOKEN_OPTION_STATES[state] ? `. ${SPOKEN_OPTION_STATES[state]}` : '';
+  return `${OPTION_LETTERS[index]}: ${spokenText}${suffix}`;
+}
+
+/**
+ * Returns the HTML renderers for the parts of a question, styled by `question.css`.
+ * @param libraries `{ MarkdownIt, katex, renderA11yString }`
+ */
+export function createQuestionRenderer(libraries) {
+  const text = createTextRenderer(libraries);
+
+  function renderStem({ stem, params }) {
+    const caption = params.allowsCalculator ? 'Calculator allowed' : 'No calculator';
+    const figure = params.figure ? renderFigure(params.figure) : '';
+    return `<section class="stem"><p class="caption">${caption}</p><div class="prose">${text.renderBlock(stem)}</div>${figure}</section>`;
+  }
+
+  /** @param {{ id: string, text: string, state?: 'selected'|'correct'|'wrong'|'hidden' }[]} options */
+  function renderOptions(options, { isDisabled = false } = {}) {
+    const buttons = options.map((option, index) => {
+      const label = formatOptionLabel(text.speak(option.text), index, option.state);
+      return `<button type="button" class="option ${option.state ?? ''}" data-option-id="${escapeHtml(option.id)}" aria-label="${escapeHtml(label)}"${isDisabled ? ' disabled' : ''}><span class="option-letter" aria-hidden="true">${OPTION_LETTERS[index]}</span><span class="option-text" aria-hidden="true">${text.renderInline(option.text)}</span><span class="option-mark"></span></button>`;
+    });
+    return `<div class="options">${buttons.join('')}</div>`;
+  }
+
+  function renderExplanation({ explanation, solution }) {
+    const explanationHtml = explanation
+      ? `<div class="explanation prose">${text.renderBlock(explanation)}</div>`
+      : '';
+    return `${explanationHtml}<section class="solution"><p class="caption">Worked solution</p><div class="prose">${text.renderBlock(solution)}</div></section>`;
+  }
+
+  return { renderStem, renderOptions, renderExplanation, renderInline: text.renderInline };
+}

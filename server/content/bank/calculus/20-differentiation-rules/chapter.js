@@ -1,0 +1,3 @@
+import chainRule from './chainRule.js';
+
+export default { title: 'Differentiation rules', concepts: [chainRule] };
