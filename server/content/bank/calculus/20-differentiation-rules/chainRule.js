@@ -10,10 +10,9 @@ import {
   math,
   tex,
 } from '#authoring/format.js';
-import { differentiate, isSameFunction } from '#authoring/numerics.js';
+import { differentiate } from '#authoring/numerics.js';
 
-const isDerivativeOfStem = (stem, option) =>
-  isSameFunction(option.formula.toFunction(), differentiate(stem.formula.toFunction()));
+import { isDerivativeOfStem } from './derivativeVerifiers.js';
 
 export default {
   id: 'chain-rule',
@@ -116,7 +115,6 @@ export default {
             innerDerivativeOmitted: math`\cos(${inner})`,
             insideReplaced: math`\cos(${innerDerivative})`,
             innerFunctionMultiplied: math`${inner}\cos(${inner})`,
-            outerUnchanged: math`${innerDerivative}\sin(${inner})`,
           },
           solution: [
             tex`Let $u = ${inner}$, so $u' = ${innerDerivative}$.`,
