@@ -1,0 +1,22 @@
+import { formatFixed, formatMultiple, math, tex } from '#authoring/format.js';
+
+export const AP_DECIMAL_COUNT = 3;
+
+export const formatInline = (value) => math`${value}`;
+export const formatDecimal = (value) => math`${formatFixed(value, AP_DECIMAL_COUNT)}`;
+export const formatPiValue = (coefficient) => math`${formatMultiple(coefficient, '\\pi')}`;
+export const formatDisplayStyle = (latex) => math`\displaystyle ${latex}`;
+export const formatAntiderivative = (latex) => math`${latex} + C`;
+
+export function formatIntegral(integrand, [from, to], variable = 'x') {
+  return tex`\int_{${from}}^{${to}} ${integrand}\,d${variable}`;
+}
+
+/** Returns a variant's `answer` and `distractors`, each formatted by `formatOption`. */
+export function formatOptions(formatOption, answer, distractors) {
+  const entries = Object.entries(distractors).map(([name, value]) => [
+    name,
+    value === null ? null : formatOption(value),
+  ]);
+  return { answer: formatOption(answer), distractors: Object.fromEntries(entries) };
+}
