@@ -5,6 +5,7 @@ import {
   formatPiMultiple,
   formatSignificant,
   formatSurd,
+  formatValue,
   math,
   tex,
 } from '#authoring/format.js';
@@ -38,7 +39,7 @@ export const formatQuadrant = ({ start }, variable = '\\theta') =>
   `${formatRadians(start)} < ${variable} < ${formatRadians(start + 90)}`;
 
 /** Formats an intermediate value of a worked solution. */
-export const formatUnrounded = (value) => formatSignificant(value, 5);
+export const formatUnrounded = (value) => formatValue(Number(value.toPrecision(5)));
 
 export const formatExactOption = (value) => math`${formatExact(value)}`;
 export const formatRadianOption = (degrees) => math`${formatRadians(degrees)}`;

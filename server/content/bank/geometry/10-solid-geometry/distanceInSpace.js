@@ -1,0 +1,223 @@
+import { formatOperand, formatSignificant, formatSum, math, tex } from '#authoring/format.js';
+import { findRoots, integrate, isClose, sumValues } from '#authoring/numerics.js';
+
+import { measureDistance, subtractPoints } from '../coordinates.js';
+import {
+  createMeasureOptions,
+  createOptions,
+  formatUnrounded,
+  isRoundedOption,
+} from '../trigonometryAnswers.js';
+import { createPyramidDiagram } from './solidDiagrams.js';
+
+const drawPoint = (random, maximum) => [0, 1, 2].map(() => random.drawSigned(1, maximum));
+const addPoints = (first, second) => first.map((value, index) => value + second[index]);
+const scalePoint = (point, factor) => point.map((value) => factor * value);
+const sumSquares = (values) => sumValues(values.map((value) => value ** 2));
+const formatPoint = (point) => `$(${point.join(', ')})$`;
+const formatSquares = (values) => values.map((value) => `${formatOperand(value)}^2`).join(' + ');
+const formatDecimal = (value) => math`${formatSignificant(value)}`;
+
+/** Only the midpoint is half the whole distance from each end. */
+const isMidpoint = (middle, ends) =>
+  ends.every((end) => isClose(2 * measureDistance(middle, end), measureDistance(...ends)));
+
+export default {
+  id: 'distance-in-space',
+  title: 'Distance and midpoint in 3D',
+  syllabusCodes: ['SL 3.1'],
+  misconceptions: {
+    differenceHalved: {
+      label: 'Midpoint from half the difference',
+      explanation: tex`You took the midpoint to be half the difference of the coordinates. That is half the journey, not a position; the midpoint is half their sum.`,
+    },
+    sumNotHalved: {
+      label: 'Sum not halved',
+      explanation: tex`You took the midpoint to be the sum of the two ends. It is their average, so each sum is divided by $2$.`,
+    },
+    displacementGiven: {
+      label: 'Change in position given',
+      explanation: tex`You subtracted the coordinates, which gives the journey from one point to the other. The midpoint is a position: add the coordinates and halve.`,
+    },
+    midpointAsEnd: {
+      label: 'Midpoint treated as an end',
+      explanation: tex`You found the point halfway between the two given points. One of them is already the midpoint, so continue past it by the same step again.`,
+    },
+    rootOmitted: {
+      label: 'Square root not taken',
+      explanation: tex`You stopped at the square of a length. Pythagoras works with squares, so finish with a square root.`,
+    },
+    stepsAdded: {
+      label: 'The three steps added',
+      explanation: tex`You added the distances along the three axes, which is a route round the corners. The straight distance is $\sqrt{(\Delta x)^2 + (\Delta y)^2 + (\Delta z)^2}$.`,
+    },
+    coordinatesAdded: {
+      label: 'Coordinates added in the distance',
+      explanation: tex`You added matching coordinates, as for a midpoint. A distance uses their differences.`,
+    },
+    squaresAdded: {
+      label: 'Squares added to find a shorter side',
+      explanation: tex`You added the known squares to the square of the distance. The distance is the longest side, so subtract the known squares from its square.`,
+    },
+    diagonalAsSide: {
+      label: 'Diagonal used as a side',
+      explanation: tex`You squared the diagonal to get the area of the base. Opposite corners are $\sqrt{2}$ sides apart, so the area is half the square of the diagonal.`,
+    },
+    edgeAsHeight: {
+      label: 'Sloping edge used as the height',
+      explanation: tex`You measured from the apex to a corner. The height of a right pyramid runs from the apex to the centre of the base, the midpoint of a diagonal.`,
+    },
+  },
+  templates: [
+    {
+      id: 'midpoint',
+      level: 1,
+      generate(random) {
+        const [middle, step] = [drawPoint(random, 6), drawPoint(random, 5)];
+        const [A, B] = [subtractPoints(middle, step), addPoints(middle, step)];
+        return {
+          stem: tex`Find the midpoint of the line segment from ${formatPoint(A)} to ${formatPoint(B)}.`,
+          ...createOptions(formatPoint, {
+            answer: middle,
+            differenceHalved: step,
+            sumNotHalved: scalePoint(middle, 2),
+            displacementGiven: scalePoint(step, 2),
+          }),
+          solution: [
+            tex`Add matching coordinates: ${formatPoint(addPoints(A, B))}.`,
+            tex`Halve each one: ${formatPoint(middle)}.`,
+          ],
+        };
+      },
+      verify: ({ formulas: [A, B] }, option) =>
+        isMidpoint(option.formula.values, [A.values, B.values]),
+    },
+    {
+      id: 'distance',
+      level: 2,
+      allowsCalculator: true,
+      generate(random) {
+        const [A, step] = [drawPoint(random, 7), drawPoint(random, 6)];
+        const B = addPoints(A, step);
+        return {
+          stem: tex`Find the distance between ${formatPoint(A)} and ${formatPoint(B)}.`,
+          ...createMeasureOptions('units', {
+            answer: Math.hypot(...step),
+            rootOmitted: sumSquares(step),
+            stepsAdded: sumValues(step.map(Math.abs)),
+            coordinatesAdded: Math.hypot(...addPoints(A, B)),
+          }),
+          solution: [
+            tex`The coordinates change by ${formatPoint(step)}.`,
+            math`\sqrt{${formatSquares(step)}} = \sqrt{${sumSquares(step)}} \approx ${formatSignificant(Math.hypot(...step))}`,
+          ],
+        };
+      },
+      verify: ({ formulas: [A, B] }, option) =>
+        isRoundedOption(option, measureDistance(A.values, B.values)),
+    },
+    {
+      id: 'other-end-of-diameter',
+      level: 3,
+      generate(random) {
+        const [middle, halfStep] = [drawPoint(random, 7), drawPoint(random, 3)];
+        const step = scalePoint(halfStep, 2);
+        const [A, B] = [subtractPoints(middle, step), addPoints(middle, step)];
+        return {
+          stem: tex`A sphere has centre ${formatPoint(middle)}. One end of a diameter is ${formatPoint(A)}. Find the other end.`,
+          ...createOptions(formatPoint, {
+            answer: B,
+            midpointAsEnd: addPoints(A, halfStep),
+            sumNotHalved: step,
+            differenceHalved: addPoints(A, scalePoint(middle, 2)),
+          }),
+          solution: [
+            tex`The centre is the midpoint of the diameter. The step from the given end to the centre is ${formatPoint(step)}.`,
+            tex`The same step from the centre reaches ${formatPoint(B)}.`,
+          ],
+        };
+      },
+      verify: ({ formulas: [middle, A] }, option) =>
+        isMidpoint(middle.values, [A.values, option.formula.values]),
+    },
+    {
+      id: 'unknown-coordinate',
+      level: 4,
+      allowsCalculator: true,
+      generate(random) {
+        const [A, step] = [drawPoint(random, 7), drawPoint(random, 5).slice(1)];
+        const [z, horizontalSum] = [A[2], sumValues(step.map(Math.abs))];
+        const distance = horizontalSum + random.drawInteger(1, 4);
+        const square = distance ** 2 - sumSquares(step);
+        if (Number.isInteger(Math.sqrt(square))) return null;
+        return {
+          stem: tex`The distance between ${formatPoint(A)} and ${formatPoint([...addPoints(step, A), 'k'])} is $${distance}$. Find the larger possible value of $k$.`,
+          ...createOptions(formatDecimal, {
+            answer: z + Math.sqrt(square),
+            rootOmitted: z + square,
+            squaresAdded: z + Math.sqrt(distance ** 2 + sumSquares(step)),
+            stepsAdded: z + distance - horizontalSum,
+          }),
+          solution: [
+            math`${formatSquares(step)} + (${formatSum('k', -z)})^2 = ${distance}^2`,
+            tex`$(${formatSum('k', -z)})^2 = ${square}$, so $k = ${z} \pm \sqrt{${square}}$.`,
+            tex`The larger value is $${formatSignificant(z + Math.sqrt(square))}$.`,
+          ],
+        };
+      },
+      verify({ formulas: [A, B, distance] }, option) {
+        const getExcess = (k) =>
+          measureDistance(
+            A.values,
+            B.items.map((item) => item.evaluate({ k })),
+          ) - distance.value;
+        return isRoundedOption(option, findRoots(getExcess, -30, 30, 31).at(-1));
+      },
+    },
+    {
+      id: 'pyramid-from-coordinates',
+      level: 5,
+      allowsCalculator: true,
+      generate(random) {
+        const [middle, halfDiagonal, axis] = [
+          drawPoint(random, 5),
+          drawPoint(random, 4),
+          drawPoint(random, 5),
+        ];
+        if (sumValues(axis.map((value, index) => value * halfDiagonal[index])) !== 0) return null;
+        const [A, C, V] = [
+          subtractPoints(middle, halfDiagonal),
+          addPoints(middle, halfDiagonal),
+          addPoints(middle, axis),
+        ];
+        const baseArea = 2 * sumSquares(halfDiagonal);
+        const volume = (baseArea * Math.hypot(...axis)) / 3;
+        return {
+          stem: tex`A right pyramid has square base ABCD and apex V. A is ${formatPoint(A)}, C is ${formatPoint(C)} and V is ${formatPoint(V)}. Find its volume. The diagram is not to scale.`,
+          figure: createPyramidDiagram([1, 1, 1], {}, []),
+          ...createMeasureOptions('units³', {
+            answer: volume,
+            diagonalAsSide: 2 * volume,
+            edgeAsHeight: (baseArea * Math.hypot(...axis, ...halfDiagonal)) / 3,
+            'volume-and-surface-area.thirdOmitted': 3 * volume,
+          }),
+          solution: [
+            tex`$\mathrm{AC}^2 = ${2 * baseArea}$, so the square base has area $${baseArea}$.`,
+            tex`The centre of the base is the midpoint of AC, ${formatPoint(middle)}.`,
+            tex`Its distance from V is $\sqrt{${sumSquares(axis)}} \approx ${formatUnrounded(Math.hypot(...axis))}$.`,
+            math`\frac{1}{3} \times ${baseArea} \times \sqrt{${sumSquares(axis)}} \approx ${formatSignificant(volume)}`,
+          ],
+        };
+      },
+      // Finds the height from a sloping edge and integrates the square cross-sections.
+      verify({ formulas: [A, C, V] }, option) {
+        const diagonal = measureDistance(A.values, C.values);
+        const height = Math.sqrt(measureDistance(A.values, V.values) ** 2 - diagonal ** 2 / 4);
+        return isRoundedOption(
+          option,
+          integrate((z) => ((diagonal * z) / height) ** 2 / 2, 0, height),
+        );
+      },
+    },
+  ],
+};
