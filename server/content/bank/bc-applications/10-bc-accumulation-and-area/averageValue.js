@@ -1,0 +1,199 @@
+import { createFraction, formatPolynomial, math, tex } from '#authoring/format.js';
+import { integrate } from '#authoring/numerics.js';
+
+import {
+  createSegmentGraph,
+  formatDecimal,
+  formatDecimalOption,
+  formatIntegral,
+  integrateSegmentGraph,
+  isDecimalOf,
+} from './integralQuestions.js';
+
+const measureAverage = (f, from, to) => integrate(f, from, to) / (to - from);
+
+export default {
+  id: 'bc-average-value',
+  title: 'Average value of a function',
+  syllabusCodes: ['BC 8.1'],
+  misconceptions: {
+    divisionOmitted: {
+      label: 'Integral not divided by the width',
+      explanation: tex`You used the integral itself, which is a total. The average is that total divided by the width of the interval, $b - a$.`,
+    },
+    dividedByUpperLimit: {
+      label: 'Divided by the upper limit',
+      explanation: tex`You divided by $b$. The width of the interval is $b - a$, which equals $b$ only when the interval starts at $0$.`,
+    },
+    multipliedByWidth: {
+      label: 'Multiplied by the width',
+      explanation: tex`You multiplied the integral by the width. The integral already equals average times width, so divide.`,
+    },
+    endpointsAveraged: {
+      label: 'Only the two end values averaged',
+      explanation: tex`You averaged the values at the two ends. That ignores everything in between; use $\frac{1}{b - a}$ times the integral.`,
+    },
+    averageRateFound: {
+      label: 'Average rate of the given function found',
+      explanation: tex`You divided the change in the given function by the width, which is its average rate of change. Here you need its average value: its integral divided by the width.`,
+    },
+  },
+  templates: [
+    {
+      id: 'average-from-integral',
+      level: 1,
+      generate(random) {
+        const [from, width, average] = [
+          random.drawInteger(1, 4),
+          random.drawInteger(2, 6),
+          random.drawInteger(2, 9),
+        ];
+        const [to, total] = [from + width, width * average];
+        return {
+          stem: tex`Find the average value of $f$ on $[${from}, ${to}]$, given $$${formatIntegral('f(x)', from, to)} = ${total}$$`,
+          answer: math`${average}`,
+          distractors: {
+            divisionOmitted: math`${total}`,
+            dividedByUpperLimit: math`${createFraction(total, to)}`,
+            multipliedByWidth: math`${total * width}`,
+          },
+          solution: [
+            tex`The interval has width $${to} - ${from} = ${width}$.`,
+            math`${total} \div ${width} = ${average}`,
+          ],
+        };
+      },
+      // A constant function at the average value has the same integral.
+      verify: ({ formula, numbers: [from, to] }, option) =>
+        formula.isEqualTo(integrate(() => option.formula.value, from, to)),
+    },
+    {
+      id: 'average-of-quadratic',
+      level: 2,
+      generate(random) {
+        const [a, c, from] = [
+          random.drawInteger(1, 2),
+          random.drawSigned(1, 6),
+          random.drawInteger(-1, 2),
+        ];
+        const width = random.drawInteger(2, 4);
+        const to = from + width;
+        const total = a * (to ** 3 - from ** 3) + c * width;
+        return {
+          stem: tex`Find the average value on $[${from}, ${to}]$ of $$f(x) = ${formatPolynomial([3 * a, 0, c])}$$`,
+          answer: math`${total / width}`,
+          distractors: {
+            divisionOmitted: math`${total}`,
+            endpointsAveraged: math`${createFraction(3 * a * (from ** 2 + to ** 2), 2).add(c)}`,
+            averageRateFound: math`${3 * a * (from + to)}`,
+          },
+          solution: [
+            math`\left[${formatPolynomial([a, 0, c, 0])}\right]_{${from}}^{${to}} = ${total}`,
+            tex`Divide by the width $${width}$ to get $${total / width}$.`,
+          ],
+        };
+      },
+      verify: ({ formula, numbers: [from, to] }, option) =>
+        option.formula.isEqualTo(measureAverage(formula.toFunction(), from, to)),
+    },
+    {
+      id: 'average-from-graph',
+      level: 3,
+      generate(random) {
+        const [corner, start, top, end] = [
+          random.drawInteger(2, 4),
+          random.drawInteger(0, 3),
+          random.drawInteger(4, 6),
+          random.drawInteger(0, 3),
+        ];
+        const [left, right] = [
+          createFraction(corner * (start + top), 2),
+          createFraction((6 - corner) * (top + end), 2),
+        ];
+        const total = left.add(right);
+        return {
+          stem: tex`The graph of $f$ is shown. Find the average value of $f$ on $[0, 6]$.`,
+          figure: createSegmentGraph(
+            [
+              [0, start],
+              [corner, top],
+              [6, end],
+            ],
+            [0, 7],
+            ['x', 'y'],
+          ),
+          answer: math`${total.div(6)}`,
+          distractors: {
+            divisionOmitted: math`${total}`,
+            endpointsAveraged: math`${createFraction(start + end, 2)}`,
+            averageRateFound: math`${createFraction(end - start, 6)}`,
+          },
+          solution: [
+            tex`Split the area at $x = ${corner}$: $${left} + ${right} = ${total}$.`,
+            tex`Divide by the width $6$ to get $${total.div(6)}$.`,
+          ],
+        };
+      },
+      verify: ({ figure, numbers: [from, to] }, option) =>
+        Math.abs(option.formula.value * (to - from) - integrateSegmentGraph(figure, from, to)) <
+        1e-3,
+    },
+    {
+      id: 'average-rate-from-derivative',
+      level: 4,
+      allowsCalculator: true,
+      generate(random) {
+        const [a, b, from, to] = [
+          random.drawInteger(2, 6),
+          random.drawInteger(1, 4),
+          random.drawInteger(1, 2),
+          random.drawInteger(5, 9),
+        ];
+        const getRate = (t) => a * Math.log(t ** 2 + b);
+        const total = integrate(getRate, from, to);
+        return {
+          stem: tex`An oven's temperature $H$ changes at the rate $$H'(t) = ${a}\ln(t^{2} + ${b})$$ degrees per minute. Find the average rate of change of $H$ on $[${from}, ${to}]$.`,
+          answer: formatDecimalOption(total / (to - from)),
+          distractors: {
+            averageRateFound: formatDecimalOption((getRate(to) - getRate(from)) / (to - from)),
+            endpointsAveraged: formatDecimalOption((getRate(to) + getRate(from)) / 2),
+            dividedByUpperLimit: formatDecimalOption(total / to),
+          },
+          solution: [
+            tex`The change in $H$ is $${formatIntegral("H'(t)", from, to, 't')} \approx ${formatDecimal(total)}$.`,
+            tex`Divide by $${to - from}$ minutes to get $${formatDecimal(total / (to - from))}$, the average value of $H'$.`,
+          ],
+        };
+      },
+      verify: ({ formula, formulas }, option) =>
+        isDecimalOf(option, measureAverage(formula.toFunction('t'), ...formulas.at(-1).numbers)),
+    },
+    {
+      id: 'interval-from-average',
+      level: 5,
+      allowsCalculator: true,
+      generate(random) {
+        const [a, average] = [random.drawInteger(2, 7), random.drawInteger(4, 12)];
+        const k = ((3 * average) / (2 * a)) ** 2;
+        return {
+          stem: tex`The average value of $f(x) = ${a}\sqrt{x}$ on $[0, k]$ is $${average}$. Find $k$.`,
+          answer: formatDecimalOption(k),
+          distractors: {
+            divisionOmitted: formatDecimalOption(Math.cbrt(k)),
+            endpointsAveraged: formatDecimalOption(((2 * average) / a) ** 2),
+            averageRateFound: formatDecimalOption((a / average) ** 2),
+          },
+          solution: [
+            math`\frac{1}{k}${formatIntegral(tex`${a}\sqrt{x}`, 0, 'k')} = ${createFraction(2 * a, 3)}\sqrt{k}`,
+            tex`$\sqrt{k} = ${createFraction(3 * average, 2 * a)}$, so $k \approx ${formatDecimal(k)}$.`,
+          ],
+        };
+      },
+      verify({ formulas: [curve, , average] }, option) {
+        const getResidual = (k) => measureAverage(curve.toFunction(), 0, k) - average.value;
+        const k = option.formula.value;
+        return getResidual(k - 0.00051) * getResidual(k + 0.00051) < 0;
+      },
+    },
+  ],
+};
