@@ -1,4 +1,11 @@
-import { formatFixed, formatMultiple, math, tex } from '#authoring/format.js';
+import {
+  formatFixed,
+  formatMultiple,
+  formatTerm,
+  formatValue,
+  math,
+  tex,
+} from '#authoring/format.js';
 
 export const AP_DECIMAL_COUNT = 3;
 
@@ -7,6 +14,7 @@ export const formatDecimal = (value) => math`${formatFixed(value, AP_DECIMAL_COU
 export const formatPiValue = (coefficient) => math`${formatMultiple(coefficient, '\\pi')}`;
 export const formatDisplayStyle = (latex) => math`\displaystyle ${latex}`;
 export const formatAntiderivative = (latex) => math`${latex} + C`;
+export const formatIndefiniteIntegral = (integrand) => tex`\int ${integrand}\,dx`;
 
 export function formatIntegral(integrand, [from, to], variable = 'x') {
   return tex`\int_{${from}}^{${to}} ${integrand}\,d${variable}`;
@@ -19,4 +27,13 @@ export function formatOptions(formatOption, answer, distractors) {
     value === null ? null : formatOption(value),
   ]);
   return { answer: formatOption(answer), distractors: Object.fromEntries(entries) };
+}
+
+/** Formats `coefficient` times ln(`argument`), where `argument` is a number or a Fraction. */
+export function formatLogarithm(coefficient, argument) {
+  const latex = formatValue(argument);
+  return formatTerm(
+    coefficient,
+    latex.includes('\\frac') ? tex`\ln\left(${latex}\right)` : tex`\ln(${latex})`,
+  );
 }
