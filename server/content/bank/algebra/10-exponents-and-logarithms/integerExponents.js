@@ -54,6 +54,14 @@ export default {
       label: 'Only one term divided',
       explanation: tex`You divided only the first term of the numerator. The denominator divides every term, so factorise the numerator or split the fraction.`,
     },
+    productExponentsMultiplied: {
+      label: 'Exponents multiplied in a product',
+      explanation: tex`You multiplied the exponents of two powers that are multiplied together. Their factors join into one list, so the exponents add: $a^{m} \times a^{n} = a^{m+n}$.`,
+    },
+    exponentRaised: {
+      label: 'Exponent raised to the outer power',
+      explanation: tex`You raised the inner exponent to the outer one. $(a^{m})^{n}$ is $n$ copies of $a^{m}$ multiplied together, which is $a^{mn}$.`,
+    },
   },
   templates: [
     {
@@ -79,22 +87,22 @@ export default {
       verify: hasStemValue,
     },
     {
-      id: 'power-of-product',
+      id: 'product-and-power',
       level: 2,
       generate(random) {
-        const a = random.drawInteger(2, 5);
-        const [m, n] = [random.drawInteger(3, 7), random.drawInteger(2, 4)];
+        const p = random.drawInteger(2, 7);
+        const [m, n] = [random.drawInteger(3, 6), random.drawInteger(2, 3)];
         return {
-          stem: tex`Simplify $$(${a}x^{${m}})^{${n}}$$`,
-          answer: math`${formatMonomial(a ** n, m * n)}`,
+          stem: tex`Simplify $$x^{${p}} \times (x^{${m}})^{${n}}$$`,
+          answer: math`x^{${p + m * n}}`,
           distractors: {
-            coefficientNotRaised: math`${formatMonomial(a, m * n)}`,
-            baseTimesExponent: math`${formatMonomial(a * n, m * n)}`,
-            nestedExponentsAdded: math`${formatMonomial(a ** n, m + n)}`,
+            nestedExponentsAdded: math`x^{${p + m + n}}`,
+            productExponentsMultiplied: math`x^{${p * m * n}}`,
+            exponentRaised: math`x^{${p + m ** n}}`,
           },
           solution: [
-            tex`Raise each factor to the power $${n}$.`,
-            math`${a}^{${n}} \times x^{${m} \times ${n}} = ${formatMonomial(a ** n, m * n)}`,
+            math`(x^{${m}})^{${n}} = x^{${m} \times ${n}} = x^{${m * n}}`,
+            math`x^{${p}} \times x^{${m * n}} = x^{${p} + ${m * n}} = x^{${p + m * n}}`,
           ],
         };
       },
