@@ -1,3 +1,5 @@
+import { listIntegers } from '#authoring/numerics.js';
+
 // Angles are in degrees unless a name says otherwise.
 export const toRadians = (degrees) => (degrees * Math.PI) / 180;
 export const toDegrees = (radians) => (radians * 180) / Math.PI;
@@ -44,4 +46,11 @@ export function getReferenceAngle(degrees) {
 /** Returns the other angle of one turn at which the ratio `name` has the same value. */
 export function getSecondSolution(name, degrees) {
   return normalizeDegrees({ sin: 180 - degrees, cos: -degrees, tan: degrees + 180 }[name]);
+}
+
+/** Returns the multiples of 15° from `from` to `to` at which the ratio `name` equals `value`. */
+export function listExactSolutions(name, value, from = 0, to = 359) {
+  return listIntegers(Math.ceil(from / 15), Math.floor(to / 15))
+    .map((index) => 15 * index)
+    .filter((degrees) => Math.abs(RATIOS[name](degrees) - value) < 1e-9);
 }

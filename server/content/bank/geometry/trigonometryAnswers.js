@@ -9,7 +9,7 @@ import {
   math,
   tex,
 } from '#authoring/format.js';
-import { isClose } from '#authoring/numerics.js';
+import { findRoots, isClose } from '#authoring/numerics.js';
 
 import { normalizeDegrees } from './trigonometry.js';
 
@@ -104,3 +104,18 @@ export const isAtAngle = (option, radians) =>
   Math.abs(Math.sin((option.angleRadians - radians) / 2)) < 1e-3;
 
 export const isEqualToStem = (stem, option) => option.formula.isEqualTo(stem.formula.value);
+
+/** Returns the values of `name` that satisfy the displayed `equation` and `interval`, ascending. */
+export function solveInInterval(equation, interval, name = 'x') {
+  const [from, , to] = interval.sides;
+  return findRoots(equation.toResidual(name), from.value, to.value, 97);
+}
+
+/** Whether `option` is the value of `expression` at the θ that `equation` and `interval` give. */
+export function isValueAtSolution({ formulas: [equation, interval, expression] }, option) {
+  const [theta] = solveInInterval(equation, interval, 'theta');
+  return option.formula.isEqualTo(expression.evaluate({ theta }));
+}
+
+/** Returns the LaTeX command of a function: `formatFunction('sin')` gives `\sin`. */
+export const formatFunction = (name) => (name === 'cosec' ? '\\operatorname{cosec}' : `\\${name}`);

@@ -11,7 +11,7 @@ const VERTEX_POSITIONS = {
   C: 'right',
   D: 'left',
   E: 'left',
-  F: 'above-left',
+  F: 'below-right',
   G: 'above-right',
   H: 'above-left',
   V: 'above',
