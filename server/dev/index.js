@@ -1,0 +1,26 @@
+import { parseConfig } from '../src/config.js';
+import { createLogger } from '../src/createLogger.js';
+import { openDatabase } from '../src/database/openDatabase.js';
+import { runCommand } from '../src/runCommand.js';
+import { startServer } from '../src/startServer.js';
+import { systemClock } from '../src/time/systemClock.js';
+import { createDatabaseIfMissing, readDevEnvironment } from './localDatabases.js';
+import { DEMO_LOGINS, DEMO_PASSWORD } from './seed/demoAccounts.js';
+import { seedDemoData } from './seed/seedDemoData.js';
+
+await runCommand(async () => {
+  // The browser preview is served from another port, so every origin is allowed.
+  const config = {
+    ...parseConfig({ LOG_LEVEL: 'warn', ...readDevEnvironment() }),
+    corsOrigins: '*',
+  };
+  const logger = createLogger(config.logLevel);
+  await createDatabaseIfMissing(config.databaseUrl);
+  const context = { config, logger, pool: await openDatabase(config, logger), clock: systemClock };
+  await seedDemoData(context);
+  const server = await startServer(context);
+
+  console.log(`API: http://localhost:${server.address().port}`);
+  console.log(`Test logins, with the password ${DEMO_PASSWORD}:`);
+  for (const [name, { email }] of Object.entries(DEMO_LOGINS)) console.log(`  ${name}: ${email}`);
+});

@@ -1,0 +1,67 @@
+paths:
+  me:
+    get:
+      operationId: getCurrentUser
+      summary: Returns the caller
+      security: [{ bearerAuth: [student, teacher, parent] }]
+      responses:
+        '200': { $ref: '#/responses/CurrentUser' }
+        default: { $ref: './common.yaml#/responses/Error' }
+    patch:
+      operationId: updateCurrentUser
+      summary: Changes the given fields of the caller's profile
+      security: [{ bearerAuth: [student, teacher, parent] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                displayName: { $ref: './common.yaml#/schemas/DisplayName' }
+                timeZone: { $ref: './common.yaml#/schemas/TimeZone' }
+                schoolId: { $ref: './common.yaml#/schemas/Uuid' }
+                curriculum: { $ref: './common.yaml#/schemas/Curriculum' }
+                isOnLeaderboards: { type: boolean }
+      responses:
+        '200': { $ref: '#/responses/CurrentUser' }
+        default: { $ref: './common.yaml#/responses/Error' }
+responses:
+  CurrentUser:
+    description: The caller.
+    content:
+      application/json:
+        schema: { $ref: '#/schemas/User' }
+schemas:
+  User:
+    type: object
+    additionalProperties: false
+    required:
+      [
+        id,
+        role,
+        email,
+        displayName,
+        schoolId,
+        schoolName,
+        curriculum,
+        tier,
+        tierExpiresAt,
+        timeZone,
+        isOnLeaderboards,
+        createdAt,
+      ]
+    properties:
+      id: { $ref: './common.yaml#/schemas/Uuid' }
+      role: { $ref: './common.yaml#/schemas/Role' }
+      email: { type: string }
+      displayName: { type: string }
+      schoolId: { type: [string, 'null'] }
+      schoolName: { type: [string, 'null'] }
+      curriculum: { type: [string, 'null'], enum: [AA_HL, AA_SL, BC, null] }
+      tier: { $ref: './common.yaml#/schemas/Tier' }
+      tierExpiresAt: { $ref: './common.yaml#/schemas/NullableInstant' }
+      timeZone: { type: string }
+      isOnLeaderboards: { type: boolean }
+      createdAt: { $ref: './common.yaml#/schemas/Instant' }

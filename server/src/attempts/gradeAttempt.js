@@ -1,0 +1,35 @@
+import { gradeAnswer, isValidAnswer } from '@secantly/domain/questions/gradeAnswer.js';
+import { hasUnlimitedEnergy } from '@secantly/domain/rules/plans.js';
+
+import { getLocalDate, isTimeZone } from '../time/localDates.js';
+
+/** Returns why `attempt` cannot be recorded, or null. It never depends on the answer's outcome. */
+export function findRejectionReason(attempt, question, progress) {
+  if (!question) return 'question_not_found';
+  if (attempt.source === 'assignment' || attempt.assignmentId) return 'question_not_assigned';
+  const isRetryOfOpenEntry =
+    attempt.source === 'mistake' &&
+    progress.mistakes.some(({ questionId }) => questionId === question.id);
+  if (question.questionPool === 'exam' && !isRetryOfOpenEntry) return 'question_not_found';
+  if (!isValidAnswer(question, attempt.answer)) return 'invalid_answer';
+  return null;
+}
+
+/** @returns {import('@secantly/domain/rules/applyAttempt.js').GradedAttempt} with its request fields */
+export function gradeAttempt(attempt, question, { user, now }) {
+  const time = Math.min(
+    Math.max(Date.parse(attempt.at), Date.parse(user.createdAt)),
+    now.getTime(),
+  );
+  const timeZone = isTimeZone(attempt.timeZone) ? attempt.timeZone : user.timeZone;
+  return {
+    ...attempt,
+    ...gradeAnswer(question, attempt.answer),
+    conceptId: question.conceptId,
+    level: question.level,
+    isVoided: question.isVoided,
+    at: new Date(time).toISOString(),
+    localDate: getLocalDate(time, timeZone),
+    isFree: hasUnlimitedEnergy(user, time),
+  };
+}

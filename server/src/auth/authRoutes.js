@@ -1,0 +1,31 @@
+import { Router } from 'express';
+
+import { createRateLimiter } from '../createRateLimiter.js';
+import { createUser } from '../users/userService.js';
+import { createCredentialVerifier, hashPassword } from './passwordService.js';
+import { endSession, startSession } from './sessionService.js';
+
+/** High enough for a whole school behind one IP address to sign up in the same lesson. */
+export const AUTH_LIMIT_PER_IP = { name: 'auth', limit: 3000, windowSeconds: 900 };
+
+export function createAuthRouter(context) {
+  const ipLimiter = createRateLimiter(context.pool, AUTH_LIMIT_PER_IP);
+  const verifyCredentials = createCredentialVerifier(context);
+
+  return Router()
+    .post('/auth/signup', async (request, response) => {
+      await ipLimiter.consume(request.ip);
+      const { password, ...account } = request.body;
+      const passwordHash = await hashPassword(password);
+      const user = await createUser(context, { ...account, passwordHash });
+      response.status(201).json(await startSession(context, user));
+    })
+    .post('/auth/login', async (request, response) => {
+      await ipLimiter.consume(request.ip);
+      response.json(await startSession(context, await verifyCredentials(request.body)));
+    })
+    .post('/auth/logout', async (request, response) => {
+      await endSession(context, request.token);
+      response.status(204).end();
+    });
+}

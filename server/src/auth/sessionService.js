@@ -1,0 +1,32 @@
+import { hash, randomBytes } from 'node:crypto';
+
+import { addDays } from 'date-fns/addDays';
+
+import { serializeUser } from '../users/userService.js';
+import { deleteSession, insertSession, selectSessionUser } from './sessionQueries.js';
+
+const SESSION_LIFETIME_DAYS = 365;
+const TOKEN_BYTE_COUNT = 32;
+
+/** Only the hash is stored, so a copy of the database cannot be used to sign in. */
+export const hashToken = (token) => hash('sha256', token, 'buffer');
+
+export async function startSession(context, user) {
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  const now = context.clock.getNow();
+  await insertSession(context.pool, {
+    tokenHash: hashToken(token),
+    userId: user.id,
+    now,
+    expiresAt: addDays(now, SESSION_LIFETIME_DAYS),
+  });
+  return { token, user: serializeUser(context, user) };
+}
+
+export function findSessionUser({ pool, clock }, token) {
+  return selectSessionUser(pool, { tokenHash: hashToken(token), now: clock.getNow() });
+}
+
+export function endSession({ pool }, token) {
+  return deleteSession(pool, hashToken(token));
+}

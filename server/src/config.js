@@ -1,0 +1,32 @@
+import dotenv from 'dotenv';
+import { cleanEnv, host, makeValidator, num, port, str, url } from 'envalid';
+
+const list = makeValidator((text) => text.split(/[\s,]+/).filter(Boolean));
+
+/** Returns the environment, with `server/.env` filling in what it leaves unset. */
+export function readEnvironment() {
+  dotenv.config({ path: new URL('../.env', import.meta.url), quiet: true });
+  return process.env;
+}
+
+/** Validates the settings. On a missing or invalid one, prints its name and exits. */
+export function parseConfig(environment) {
+  const settings = cleanEnv(environment, {
+    DATABASE_URL: url({ example: 'postgres://user:password@localhost:5432/secantly' }),
+    DATABASE_POOL_SIZE: num({ default: 10 }),
+    HOST: host({ default: undefined }),
+    PORT: port({ default: 3000 }),
+    LOG_LEVEL: str({ choices: ['silent', 'error', 'warn', 'info', 'debug'], default: 'info' }),
+    TRUSTED_PROXY_COUNT: num({ default: 0 }),
+    CORS_ORIGINS: list({ default: [] }),
+  });
+  return {
+    databaseUrl: settings.DATABASE_URL,
+    databasePoolSize: settings.DATABASE_POOL_SIZE,
+    host: settings.HOST,
+    port: settings.PORT,
+    logLevel: settings.LOG_LEVEL,
+    trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
+    corsOrigins: settings.CORS_ORIGINS,
+  };
+}

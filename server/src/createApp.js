@@ -1,0 +1,60 @@
+import compression from 'compression';
+import cors from 'cors';
+import express from 'express';
+import helmet from 'helmet';
+
+import { createAttemptRouter } from './attempts/attemptRoutes.js';
+import { createAuthRouter } from './auth/authRoutes.js';
+import { createContentRouter } from './content/contentRoutes.js';
+import { createHealthRouter } from './health/healthRoutes.js';
+import { authenticate } from './middleware/authenticate.js';
+import { handleError } from './middleware/handleError.js';
+import { logRequests } from './middleware/logRequests.js';
+import { rejectUnstorableInput } from './middleware/rejectUnstorableInput.js';
+import { validateContract } from './middleware/validateContract.js';
+import { createProgressRouter } from './progress/progressRoutes.js';
+import { createSchoolRouter } from './schools/schoolRoutes.js';
+import { createUserRouter } from './users/userRoutes.js';
+
+const MAX_BODY_SIZE = '256kb';
+const MIN_COMPRESSED_SIZE = '8kb';
+
+const ROUTER_FACTORIES = [
+  createAttemptRouter,
+  createAuthRouter,
+  createContentRouter,
+  createHealthRouter,
+  createProgressRouter,
+  createSchoolRouter,
+  createUserRouter,
+];
+
+/**
+ * Routers and services receive `context`, so each entry point decides what they depend on.
+ * @typedef {object} Context
+ * @property {ReturnType<import('./config.js').parseConfig>} config
+ * @property {import('pg').Pool} pool
+ * @property {{ getNow: () => Date }} clock
+ * @property {import('pino').Logger} logger
+ */
+
+/** @param {Context} context */
+export function createApp(context, { validatesResponses = false } = {}) {
+  const { config, logger } = context;
+  const app = express();
+  app.set('trust proxy', config.trustedProxyCount);
+
+  app.use(logRequests(logger));
+  app.use(helmet());
+  app.use(cors({ origin: config.corsOrigins, exposedHeaders: ['ETag'], maxAge: 600 }));
+  app.use(compression({ threshold: MIN_COMPRESSED_SIZE }));
+
+  app.use(express.json({ limit: MAX_BODY_SIZE }));
+  app.use(rejectUnstorableInput);
+  app.use(authenticate(context));
+  app.use(validateContract({ validatesResponses }));
+  for (const createRouter of ROUTER_FACTORIES) app.use(createRouter(context));
+
+  app.use(handleError(logger));
+  return app;
+}

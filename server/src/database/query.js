@@ -1,0 +1,45 @@
+import { hash } from 'node:crypto';
+
+const convertToCamelCase = (name) => name.replace(/_(.)/g, (match, letter) => letter.toUpperCase());
+
+/**
+ * Runs `text` as a prepared statement and returns its rows with camelCase keys.
+ * `text` must be a constant: every value goes in `values`.
+ * @param {import('pg').Pool | import('pg').PoolClient} database
+ */
+export async function queryRows(database, text, values = []) {
+  const name = hash('sha1', text);
+  const { fields, rows } = await database.query({ name, text, values, rowMode: 'array' });
+  const keys = fields.map((field) => convertToCamelCase(field.name));
+  return rows.map((row) => {
+    const record = {};
+    keys.forEach((key, index) => (record[key] = row[index]));
+    return record;
+  });
+}
+
+/** Returns the first row, or undefined. */
+export async function queryRow(database, text, values) {
+  const [row] = await queryRows(database, text, values);
+  return row;
+}
+
+/** Runs `work(client)` in a transaction, which commits unless `work` throws. */
+export async function runTransaction(pool, work) {
+  const client = await pool.connect();
+  try {
+    // BEGIN is pipelined with the first queries of `work`. If it fails, so do they.
+    client.query('BEGIN').catch(() => {});
+    const result = await work(client);
+    await client.query('COMMIT');
+    client.release();
+    return result;
+  } catch (error) {
+    const rollbackError = await client.query('ROLLBACK').then(
+      () => undefined,
+      (cause) => cause,
+    );
+    client.release(rollbackError);
+    throw error;
+  }
+}

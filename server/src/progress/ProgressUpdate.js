@@ -1,0 +1,60 @@
+import { applyAttempt } from '@secantly/domain/rules/applyAttempt.js';
+import { getWeekStart } from '@secantly/domain/rules/points.js';
+
+import {
+  addWeeklyPoints,
+  updateEnergyLedger,
+  upsertConceptProgress,
+  upsertMistakeEntries,
+} from './progressQueries.js';
+
+/** Applies attempts to a locked student's progress in memory, then saves only what changed. */
+export class ProgressUpdate {
+  #userId;
+  #concepts = new Map();
+  #mistakes = new Map();
+  #pointsByWeekStart = new Map();
+
+  constructor(userId, progress) {
+    this.#userId = userId;
+    this.progress = progress;
+  }
+
+  /** @param {import('@secantly/domain/rules/applyAttempt.js').GradedAttempt} attempt */
+  applyAttempt(attempt) {
+    const { progress, effects } = applyAttempt(this.progress, attempt);
+    const { concept, mistake, points, isMistakeCleared } = effects;
+    this.progress = progress;
+    if (concept) this.#concepts.set(concept.conceptId, concept);
+    if (mistake) {
+      const state = isMistakeCleared
+        ? { state: 'cleared', clearedAt: attempt.at }
+        : { state: 'open' };
+      this.#mistakes.set(mistake.questionId, { ...mistake, ...state });
+    }
+    const weekStart = getWeekStart(attempt.at);
+    this.#pointsByWeekStart.set(weekStart, (this.#pointsByWeekStart.get(weekStart) ?? 0) + points);
+    return effects;
+  }
+
+  setEnergy(energy) {
+    this.progress = { ...this.progress, energy };
+  }
+
+  /** Issues the writes together, under a new revision. */
+  save(client) {
+    this.progress = { ...this.progress, revision: this.progress.revision + 1 };
+    const weeks = [...this.#pointsByWeekStart].map(([weekStart, points]) => ({
+      weekStart,
+      points,
+    }));
+    const saveRows = (upsertRows, rows) =>
+      rows.length > 0 && upsertRows(client, this.#userId, rows);
+    return Promise.all([
+      updateEnergyLedger(client, this.#userId, this.progress),
+      saveRows(upsertConceptProgress, [...this.#concepts.values()]),
+      saveRows(upsertMistakeEntries, [...this.#mistakes.values()]),
+      saveRows(addWeeklyPoints, weeks),
+    ]);
+  }
+}

@@ -1,0 +1,38 @@
+import { refillEnergy } from '@secantly/domain/rules/energy.js';
+import { getActiveTier } from '@secantly/domain/rules/plans.js';
+
+import { selectQuestionsByIds } from '../content/contentQueries.js';
+import { listQuestionMisconceptions } from '../content/contentService.js';
+import { getLocalDate } from '../time/localDates.js';
+import { selectProgress } from './progressQueries.js';
+
+/** Returns the API's snapshot. It reports a refill that is due without storing it. */
+export function serializeProgress(user, progress, now) {
+  return {
+    ...progress,
+    serverTime: now.toISOString(),
+    tier: getActiveTier(user, now),
+    tierExpiresAt: user.tierExpiresAt,
+    energy: refillEnergy(progress.energy, getLocalDate(now, user.timeZone)),
+  };
+}
+
+export async function getProgress({ pool, clock }, user) {
+  return serializeProgress(user, await selectProgress(pool, user.id), clock.getNow());
+}
+
+export async function listMistakes({ pool }, user) {
+  const { mistakes } = await selectProgress(pool, user.id);
+  const questions = await selectQuestionsByIds(
+    pool,
+    mistakes.map(({ questionId }) => questionId),
+  );
+  const questionsById = new Map(questions.map((question) => [question.id, question]));
+  return {
+    mistakes: mistakes.map((entry) => ({
+      ...entry,
+      question: questionsById.get(entry.questionId),
+    })),
+    misconceptions: await listQuestionMisconceptions(pool, questions),
+  };
+}

@@ -1,0 +1,27 @@
+import { tzOffset } from '@date-fns/tz';
+import { LRUCache } from 'lru-cache';
+
+const MS_PER_MINUTE = 60_000;
+
+/** Constructing a DateTimeFormat is slow, and every attempt names a time zone. */
+const timeZoneValidity = new LRUCache({
+  max: 1000,
+  memoMethod(timeZone) {
+    try {
+      return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+    } catch {
+      return false;
+    }
+  },
+});
+
+export function isTimeZone(timeZone) {
+  return typeof timeZone === 'string' && timeZoneValidity.memo(timeZone);
+}
+
+/** Returns the date, as `YYYY-MM-DD`, that a clock in `timeZone` shows at `instant`. */
+export function getLocalDate(instant, timeZone) {
+  const date = new Date(instant);
+  const offsetMs = tzOffset(timeZone, date) * MS_PER_MINUTE;
+  return new Date(date.getTime() + offsetMs).toISOString().slice(0, 10);
+}

@@ -1,0 +1,20 @@
+// The app's tests fork this file and control the server by message: { id, command, parameters }.
+import { queryRows } from '../../src/database/query.js';
+import { startTestServer } from './startTestServer.js';
+
+const server = await startTestServer();
+
+const COMMANDS = {
+  setNow: (instant) => server.context.clock.setNow(instant),
+  queryRows: (text, values) => queryRows(server.context.pool, text, values),
+};
+
+process.on('message', async ({ id, command, parameters }) => {
+  try {
+    process.send({ id, result: await COMMANDS[command](...parameters) });
+  } catch (error) {
+    process.send({ id, errorMessage: error.message });
+  }
+});
+process.once('disconnect', () => server.stop());
+process.send({ url: server.url });
