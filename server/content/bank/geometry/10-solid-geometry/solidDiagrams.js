@@ -53,6 +53,7 @@ function createWireframe({
   hiddenEdges,
   constructionLines = [],
   labels = {},
+  vertexPositions = VERTEX_POSITIONS,
 }) {
   // Oblique projection: x runs to the right, y into the page and z upwards.
   const projectPoint = ([x, y, z]) => [x + depthDirection[0] * y, z + depthDirection[1] * y];
@@ -74,8 +75,8 @@ function createWireframe({
       drawEdges(visibleEdges),
       drawEdges(constructionLines, CONSTRUCTION_LINE),
       Object.entries(vertices)
-        .filter(([name]) => name in VERTEX_POSITIONS)
-        .map(([name, point]) => drawLabel(projectPoint(point), name, VERTEX_POSITIONS[name])),
+        .filter(([name]) => name in vertexPositions)
+        .map(([name, point]) => drawLabel(projectPoint(point), name, vertexPositions[name])),
     ],
   });
 }
@@ -96,6 +97,7 @@ export function createPyramidDiagram(dimensions, labels, constructionLines = ['M
   return createWireframe({
     description: 'A pyramid with base ABCD. Its apex V is directly above the centre of the base.',
     depthDirection: PYRAMID_DEPTH_DIRECTION,
+    vertexPositions: { ...VERTEX_POSITIONS, D: 'above-right' },
     vertices: getPyramidVertices(...dimensions),
     visibleEdges: ['AB', 'BC', 'VA', 'BV', 'CV'],
     hiddenEdges: ['AD', 'DC', 'DV'],

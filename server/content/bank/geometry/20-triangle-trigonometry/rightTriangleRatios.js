@@ -18,6 +18,7 @@ import {
   createOptions,
   formatExact,
   formatExactOption,
+  formatFunction,
   formatUnrounded,
   isRoundedOption,
 } from '../trigonometryAnswers.js';
@@ -111,7 +112,7 @@ export default {
         const name = random.drawItem(['sin', 'cos']);
         const [side, otherSide] = name === 'sin' ? [a, c] : [c, a];
         return {
-          stem: tex`In triangle ABC, $\mathrm{BC} = ${a}$, $\mathrm{AC} = ${b}$, $\mathrm{AB} = ${c}$ and $\hat{B} = 90^\circ$. Find $${`\\${name}`} A$.`,
+          stem: tex`In triangle ABC, $\mathrm{BC} = ${a}$, $\mathrm{AC} = ${b}$, $\mathrm{AB} = ${c}$ and $\hat{B} = 90^\circ$. Find $${formatFunction(name)} A$.`,
           figure: createRightTriangleDiagram(getArcsine(a / b), {
             BC: `${a}`,
             AC: `${b}`,
@@ -125,7 +126,7 @@ export default {
           }),
           solution: [
             tex`The hypotenuse is $${b}$, and the side ${name === 'sin' ? 'opposite' : 'adjacent to'} $\hat{A}$ is $${side}$.`,
-            math`${`\\${name}`} A = ${side} \div ${b} = ${formatExact(side / b)}`,
+            math`${formatFunction(name)} A = ${side} \div ${b} = ${formatExact(side / b)}`,
           ],
         };
       },

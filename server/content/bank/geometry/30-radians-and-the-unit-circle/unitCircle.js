@@ -27,6 +27,7 @@ import {
   createOptions,
   formatExact,
   formatExactOption,
+  formatFunction,
   formatRadians,
   formatRatio,
   isAtAngle,
@@ -154,7 +155,7 @@ export default {
         const [value, otherValue] = [RATIOS[name](angle), RATIOS[otherName](angle)];
         const sideNames = { sin: ['below', 'above'], cos: ['left of', 'right of'] }[otherName];
         return createAngleVariant({
-          stem: tex`Move the point to the angle $\theta$ for which $${`\\${name}`}\theta = ${formatExact(value)}$ and $${`\\${otherName}`}\theta ${formatSign(otherValue)}$.`,
+          stem: tex`Move the point to the angle $\theta$ for which $${formatFunction(name)}\theta = ${formatExact(value)}$ and $${formatFunction(otherName)}\theta ${formatSign(otherValue)}$.`,
           answer: angle,
           distractors: {
             wrongQuadrant: getSecondSolution(name, angle),
@@ -266,7 +267,7 @@ export default {
         const angles = listIntegers(1, termCount).map((k) => k * step);
         const values = angles.map(RATIOS[name]);
         return {
-          stem: tex`Find the exact value of $$\sum_{k=1}^{${termCount}} ${`\\${name}`}\left(\frac{k\pi}{${180 / step}}\right)$$`,
+          stem: tex`Find the exact value of $$\sum_{k=1}^{${termCount}} ${formatFunction(name)}\left(\frac{k\pi}{${180 / step}}\right)$$`,
           ...createOptions((terms) => math`${formatExactSum(terms)}`, {
             answer: values,
             coordinatesSwapped: angles.map(RATIOS[COFUNCTION_NAMES[name]]),

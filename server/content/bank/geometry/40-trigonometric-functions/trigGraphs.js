@@ -15,7 +15,7 @@ const { PI } = Math;
 /** Draws a wave with its first maximum at x = `peak`. */
 function drawWave(random) {
   const [a, period] = [random.drawInteger(1, 4), random.drawItem([8, 12, 16, 20])];
-  const d = a + random.drawInteger(1, 3);
+  const d = a + random.drawInteger(3, 5);
   const peak = period / 4 + random.drawInteger(1, period / 4);
   const [maximum, minimum] = [
     [peak, d + a],
