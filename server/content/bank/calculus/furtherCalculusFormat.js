@@ -1,0 +1,54 @@
+import {
+  createFraction,
+  formatSignificant,
+  formatTerm,
+  formatValue,
+  math,
+  tex,
+} from '#authoring/format.js';
+
+export function formatDerivative(dependent, independent) {
+  return tex`\frac{\mathrm{d}${dependent}}{\mathrm{d}${independent}}`;
+}
+
+export const E = tex`\mathrm{e}`;
+export const DX = tex`\,\mathrm{d}x`;
+export const DY = tex`\,\mathrm{d}y`;
+export const DY_DX = formatDerivative('y', 'x');
+
+/** Notation for the templates that an IB concept and a BC concept share. */
+export const IB_NOTATION = { e: E, dx: DX, dy: DY, dyDx: DY_DX, slopeWord: 'gradient' };
+
+/** `formatExponential(2)` gives e^{2x}, and `formatExponential(1, '')` gives e. */
+export function formatExponential(rate, variable = 'x', base = E) {
+  const exponent = formatTerm(rate, variable);
+  return exponent === '1' ? base : `${base}^{${exponent}}`;
+}
+
+/** Formats `coefficient * numerator / denominator` as one fraction with its sign in front. */
+export function formatQuotient(coefficient, numerator, denominator) {
+  const { s: sign, n, d } = createFraction(coefficient);
+  const [top, bottom] = [formatTerm(Number(n), numerator), formatTerm(Number(d), denominator)];
+  return tex`${sign < 0 ? '-' : ''}\frac{${top}}{${bottom}}`;
+}
+
+/** Returns a variant's `answer` and `distractors`, with `format` applied to each value. */
+export function formatOptions(answer, distractors, format = formatValue) {
+  const formatOption = (value) => (value === null ? null : math`${format(value)}`);
+  return {
+    answer: formatOption(answer),
+    distractors: Object.fromEntries(
+      Object.entries(distractors).map(([name, value]) => [name, formatOption(value)]),
+    ),
+  };
+}
+
+/** Like `formatOptions`, to 3 significant figures. */
+export function formatRoundedOptions(answer, distractors) {
+  return formatOptions(answer, distractors, formatSignificant);
+}
+
+/** Like `formatOptions`, with the constant of integration appended. */
+export function formatAntiderivativeOptions(answer, distractors) {
+  return formatOptions(answer, distractors, (latex) => `${latex} + C`);
+}
