@@ -2,8 +2,11 @@ import { MATH_PATTERN } from '../mathText.js';
 import { escapeHtml } from './escapeHtml.js';
 import { speakText } from './speakText.js';
 
-/** Trailing punctuation is captured so that it never wraps away from an inline formula. */
-const FORMULA_AT_POSITION = new RegExp(`(?:${MATH_PATTERN.source})([.,;:?]?)`, 'sy');
+/** A suffix ("-axis") or punctuation is captured so that it never wraps away from an inline formula. */
+const FORMULA_AT_POSITION = new RegExp(
+  `(?:${MATH_PATTERN.source})((?:-[a-z]+|th)?[).,;:?]*)`,
+  'sy',
+);
 const KATEX_OPTIONS = { trust: false, throwOnError: false, output: 'html', maxSize: 20 };
 const MAX_UNBREAKABLE_LATEX_LENGTH = 30;
 
@@ -11,11 +14,11 @@ function parseFormula(state, isSilent) {
   FORMULA_AT_POSITION.lastIndex = state.pos;
   const match = FORMULA_AT_POSITION.exec(state.src);
   if (!match) return false;
-  const [source, display, inline, punctuation] = match;
+  const [source, display, inline, suffix] = match;
   if (!isSilent) {
     const token = state.push('formula', '', 0);
     token.content = display ?? inline;
-    token.meta = { isDisplay: Boolean(display), punctuation };
+    token.meta = { isDisplay: Boolean(display), suffix };
   }
   state.pos += source.length;
   return true;
@@ -33,7 +36,7 @@ export function createTextRenderer({ MarkdownIt, katex, renderA11yString }) {
     const formula = `<span role="img" aria-label="${label}">${html}</span>`;
     if (meta.isDisplay) return `<span class="formula-display">${formula}</span>`;
     const className = content.length <= MAX_UNBREAKABLE_LATEX_LENGTH ? 'formula-short' : 'formula';
-    return `<span class="${className}">${formula}${meta.punctuation}</span>`;
+    return `<span class="${className}">${formula}${meta.suffix}</span>`;
   };
 
   return {

@@ -2,6 +2,7 @@ import { isClose } from '../authoring/numerics.js';
 import { evaluateLatex, toReal } from './evaluateLatex.js';
 
 const RELATION_PATTERN = /^(?:=|<|>|\\(?:leq?|geq?|neq?|equiv|approx)(?![a-z]))/;
+const TOKEN_PATTERN = /^(?:\\(?:[a-z]+|.)|.)/is;
 const NUMBER_PATTERN = /(?:(?<![\w)}]\s*)-|-\s+(?=\d))?\d+(?:\\,\d{3})*(?:\.\d+)?/g;
 const BRACKETED_PATTERN =
   /^(?:\\begin\{pmatrix\}|(?:\\left)?(?:[([]|\\\{|\\langle))(.*?)(?:\\end\{pmatrix\}|(?:\\right)?(?:[)\]]|\\\}|\\rangle))$/s;
@@ -30,13 +31,13 @@ function splitOutsideBrackets(latex, separatorPattern) {
   let depth = 0;
   for (let index = 0; index < latex.length;) {
     const separator = depth === 0 && latex.slice(index).match(separatorPattern)?.[0];
-    const token = separator || latex.slice(index, index + (latex[index] === '\\' ? 2 : 1));
+    const token = separator || latex.slice(index).match(TOKEN_PATTERN)[0];
     if (separator) {
       separators.push(separator);
       parts.push('');
     } else {
-      if (/[({[]$/.test(token)) depth += 1;
-      if (/[)}\]]$/.test(token)) depth -= 1;
+      if (/([({[]|\\begin|\\langle)$/.test(token)) depth += 1;
+      if (/([)}\]]|\\end|\\rangle)$/.test(token)) depth -= 1;
       parts[parts.length - 1] += token;
     }
     index += token.length;
@@ -50,7 +51,7 @@ export class Formula {
   #relations;
 
   constructor(latex) {
-    this.latex = latex.replace(/\\displaystyle|\\q?quad|\\[; ]/g, ' ').trim();
+    this.latex = latex.replace(/\\displaystyle|\\q?quad|(?<!\\)\\[; ]/g, ' ').trim();
     const { parts, separators } = splitOutsideBrackets(this.latex, RELATION_PATTERN);
     this.#sides = parts;
     this.#relations = separators.map((relation) => relation.replace(/^(\\[lgn]e)q$/, '$1'));
