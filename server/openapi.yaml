@@ -23,6 +23,36 @@ paths:
 
   /attempts: { $ref: './openapi/attempts.yaml#/paths/attempts' }
 
+  /classes: { $ref: './openapi/classes.yaml#/paths/classes' }
+  /classes/join: { $ref: './openapi/classes.yaml#/paths/join' }
+  /classes/{classId}: { $ref: './openapi/classes.yaml#/paths/class' }
+  /classes/{classId}/join-code: { $ref: './openapi/classes.yaml#/paths/joinCode' }
+  /classes/{classId}/questions: { $ref: './openapi/classes.yaml#/paths/classQuestions' }
+  /classes/{classId}/students/{studentId}: { $ref: './openapi/classes.yaml#/paths/classStudent' }
+  /me/classes: { $ref: './openapi/classes.yaml#/paths/joinedClasses' }
+  /me/classes/{classId}: { $ref: './openapi/classes.yaml#/paths/joinedClass' }
+
+  /assignments: { $ref: './openapi/assignments.yaml#/paths/assignments' }
+  /assignments/{assignmentId}: { $ref: './openapi/assignments.yaml#/paths/assignment' }
+  /assignments/{assignmentId}/publish: { $ref: './openapi/assignments.yaml#/paths/publish' }
+  /assignments/{assignmentId}/copy: { $ref: './openapi/assignments.yaml#/paths/copy' }
+  /assignments/{assignmentId}/extend: { $ref: './openapi/assignments.yaml#/paths/extend' }
+  /assignments/{assignmentId}/close: { $ref: './openapi/assignments.yaml#/paths/close' }
+  /assignments/{assignmentId}/questions/{questionId}:
+    { $ref: './openapi/assignments.yaml#/paths/assignmentQuestion' }
+
+  /me/assignments: { $ref: './openapi/submissions.yaml#/paths/studentAssignments' }
+  /me/assignments/{assignmentId}: { $ref: './openapi/submissions.yaml#/paths/studentAssignment' }
+  /assignments/{assignmentId}/start: { $ref: './openapi/submissions.yaml#/paths/start' }
+  /assignments/{assignmentId}/submit: { $ref: './openapi/submissions.yaml#/paths/submit' }
+
+  /insights/{assignmentId}: { $ref: './openapi/insights.yaml#/paths/insights' }
+  /insights/{assignmentId}/cell: { $ref: './openapi/insights.yaml#/paths/cell' }
+  /insights/{assignmentId}/students/{studentId}:
+    { $ref: './openapi/insights.yaml#/paths/studentResults' }
+  /insights/{assignmentId}/follow-ups: { $ref: './openapi/insights.yaml#/paths/followUps' }
+  /insights/{assignmentId}/export: { $ref: './openapi/insights.yaml#/paths/export' }
+
   /progress: { $ref: './openapi/progress.yaml#/paths/progress' }
   /mistakes: { $ref: './openapi/progress.yaml#/paths/mistakes' }
 components:

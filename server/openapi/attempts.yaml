@@ -3,6 +3,11 @@ paths:
     post:
       operationId: recordAttempts
       summary: Grades and records up to 200 attempts, in order and exactly once
+      description: >-
+        An attempt with `source: assignment` needs an `assignmentId` and costs no energy. Homework
+        and check-ins score the first answer to a question, and exams the last one received in time.
+        A late answer is `recorded` but not scored. The reasons for `rejected` are
+        `question_not_found`, `question_not_assigned`, `exam_not_started` and `invalid_answer`.
       security: [{ bearerAuth: [student] }]
       requestBody:
         required: true
@@ -97,7 +102,7 @@ schemas:
       id: { $ref: './common.yaml#/schemas/Uuid' }
       questionId: { $ref: './common.yaml#/schemas/Uuid' }
       answer: { $ref: './content.yaml#/schemas/Answer' }
-      correct: { type: boolean }
+      correct: { type: [boolean, 'null'], description: Null while the question is in an open exam. }
       misconceptionId: { type: [string, 'null'] }
       source: { $ref: '#/schemas/AttemptSource' }
       assignmentId: { type: [string, 'null'] }
