@@ -7,9 +7,11 @@ import {
   createLinearStepsTemplate,
   createUnknownConstantTemplate,
   EULER_MISCONCEPTIONS,
+  followTangents,
   formatEulerProblem,
   readEulerEstimate,
 } from '../../calculus/80-differential-equations-and-maclaurin-series/eulerTemplates.js';
+import { createFaultyStepVariant, isFirstCorrection } from '../../calculus/faultySteps.js';
 import {
   estimateHigherDerivative,
   readSlopeFunction,
@@ -68,6 +70,42 @@ export default {
       },
     },
     createLinearStepsTemplate(AP_NOTATION, { level: 3, stepCount: 2 }),
+    {
+      id: 'faulty-step-in-estimate',
+      level: 3,
+      generate(random) {
+        const [a, b] = [2 * random.drawSigned(1, 2), random.drawItem([1, 2, 3])];
+        const [startY, step] = [2 * random.drawInteger(1, 4), 0.5];
+        const getSlope = (x, y) => a * x + b * y;
+        const listValues = ([isStepOmitted, isOldYReused, isChangeGiven]) => {
+          const middleY = startY + (isStepOmitted ? 1 : step) * getSlope(1, startY);
+          const slope = getSlope(1 + step, isOldYReused ? startY : middleY);
+          return [middleY, slope, (isChangeGiven ? 0 : middleY) + step * slope];
+        };
+        const [middleY, slope, endY] = listValues([]);
+        return createFaultyStepVariant(random, {
+          problem: `${formatEulerProblem(AP_NOTATION, formatSum([a, 'x'], [b, 'y']), [1, startY], step)} A student writes:`,
+          errorNames: ['stepSizeOmitted', 'oldYReused', 'changeGivenAsValue'],
+          formatLines: (hasError) =>
+            listValues(hasError).map(
+              (value, index) => tex`${['y(1.5)', "y'(1.5)", 'y(2)'][index]} \approx ${value}`,
+            ),
+          solution: [
+            math`y(1.5) \approx ${startY} + ${step} \times ${formatOperand(getSlope(1, startY))} = ${middleY}`,
+            tex`At $(1.5, ${middleY})$ the slope is $${slope}$.`,
+            math`y(2) \approx ${middleY} + ${step} \times ${formatOperand(slope)} = ${endY}`,
+          ],
+        });
+      },
+      verify(stem, option) {
+        const [equation, initialValue, { value: step }] = stem.formulas;
+        const estimateY = (endX) => followTangents({ equation, initialValue, step, endX });
+        const isEstimate = (line) => line.isEqualTo(estimateY(line.numbers[0]));
+        const isSlope = ({ numbers: [x], value }) =>
+          isClose(value, readSlopeFunction(equation)(x, estimateY(x)));
+        return isFirstCorrection(stem, option, [isEstimate, isSlope, isEstimate]);
+      },
+    },
     {
       id: 'direction-of-error',
       level: 4,

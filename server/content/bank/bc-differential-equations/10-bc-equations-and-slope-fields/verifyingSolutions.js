@@ -141,6 +141,8 @@ export default {
         const [p, q] = [-(roots[0] + roots[1]), roots[0] * roots[1]];
         const formatRoots = ([first, second]) => tex`$${first}$ and $${second}$`;
         if ([0, -1, -2].includes(p)) return null;
+        // A distractor that is a true root could also result from discarding the other root.
+        if ([p + 1, p + 2].some((divisor) => roots.includes(-q / divisor))) return null;
         return {
           stem: tex`Find every $r$ for which $y = e^{rx}$ is a solution of $$${formatSum("y''", [p, "y'"], [q, 'y'])} = 0$$`,
           answer: formatRoots(roots),

@@ -45,9 +45,9 @@ export default {
       label: 'Growth taken as fastest at the start',
       explanation: tex`You assumed that growth only slows down. Below half the carrying capacity it speeds up, so the peak is at that halfway level.`,
     },
-    peakLevelTakenAsCapacity: {
-      label: 'Fastest-growth level taken as capacity',
-      explanation: tex`You used the population at which growth is fastest as the carrying capacity. The capacity is twice that population.`,
+    constantFromExponentialModel: {
+      label: 'k found without the limiting factor',
+      explanation: tex`You found $k$ by dividing the greatest rate by the population. There the factor $1 - \frac{P}{L}$ equals $\frac{1}{2}$, so include it when you solve for $k$.`,
     },
     rateAssumedConstant: {
       label: 'Greatest rate assumed to continue',
@@ -103,7 +103,7 @@ export default {
       level: 3,
       generate(random) {
         const [a, divisor] = [random.drawInteger(3, 6), 20 * random.drawInteger(3, 10)];
-        const [start, capacity] = [5 * random.drawInteger(1, 5), a * divisor];
+        const [start, capacity] = [5 * random.drawInteger(2, 5), a * divisor];
         return {
           stem: tex`A population starts at $${start}$ and satisfies ${formatEquation(tex`P\left(${a} - \frac{P}{${divisor}}\right)`)} How large is it when it is growing fastest?`,
           ...formatOptions(capacity / 2, {
@@ -152,15 +152,13 @@ export default {
         ];
         const level = (peakLevel * random.drawItem([1, 2, 3, 4])) / 5;
         const k = createFraction(2 * peakRate, peakLevel);
-        const getRate = (capacity) => k.mul(level * (capacity - level), capacity);
-        const rate = getRate(2 * peakLevel);
+        const rate = k.mul(level * (2 * peakLevel - level), 2 * peakLevel);
         return {
           stem: tex`A herd grows logistically. It grows fastest when it has $${peakLevel}$ animals, and its rate is then $${peakRate}$ animals per year. Find its rate of growth when it has $${level}$ animals.`,
           ...formatOptions(rate, {
             growthTakenAsUnbounded: createFraction(peakRate * level, peakLevel),
             rateAssumedConstant: peakRate,
-            // With that capacity, the greatest rate occurs at half of it and fixes a doubled k.
-            peakLevelTakenAsCapacity: getRate(peakLevel).mul(2),
+            constantFromExponentialModel: rate.div(2),
           }),
           solution: [
             tex`The carrying capacity is $${2 * peakLevel}$, so $\frac{dP}{dt} = kP\left(1 - \frac{P}{${2 * peakLevel}}\right)$.`,

@@ -7,15 +7,17 @@ import {
   math,
   tex,
 } from '#authoring/format.js';
-import { integrate } from '#authoring/numerics.js';
+import { integrate, isClose } from '#authoring/numerics.js';
 
 import {
   createGeneralSolutionTemplate,
   createSeparationTemplate,
   SEPARATION_MISCONCEPTIONS,
 } from '../../calculus/80-differential-equations-and-maclaurin-series/separationTemplates.js';
+import { createFaultyStepVariant, isFirstCorrection } from '../../calculus/faultySteps.js';
 import {
   isParticularSolution,
+  isSolution,
   solveInitialValueProblem,
 } from '../../calculus/furtherCalculusChecks.js';
 import { formatExponential, formatOptions } from '../../calculus/furtherCalculusFormat.js';
@@ -49,6 +51,10 @@ export default {
       label: 'Logarithm taken term by term',
       explanation: tex`You took the logarithm of each term of a sum separately. Since $\ln(a + b)$ is not $\ln a + \ln b$, add first and then take the logarithm.`,
     },
+    xTermIgnoredInConstant: {
+      label: 'Constant found from y alone',
+      explanation: tex`You substituted only the initial $y$-value to find $C$. The $x$ term is not zero at this point, so substitute both coordinates and solve.`,
+    },
   },
   templates: [
     createSeparationTemplate(AP_NOTATION),
@@ -79,6 +85,43 @@ export default {
         };
       },
       verify: isParticularSolution,
+    },
+    {
+      id: 'faulty-step-in-separation',
+      level: 3,
+      generate(random) {
+        const [a, start] = [random.drawInteger(1, 4), -random.drawInteger(5, 9)];
+        const formatLines = ([isNotIntegrated, isXTermIgnored, isRootPositive]) => {
+          const [coefficient, exponent] = isNotIntegrated ? [6 * a, 2] : [2 * a, 3];
+          const xTerm = formatMonomial(coefficient, exponent);
+          const constant = start ** 2 - (isXTermIgnored ? 0 : coefficient);
+          return [
+            `y^{2} = ${xTerm} + C`,
+            `C = ${constant}`,
+            tex`y = ${isRootPositive ? '' : '-'}\sqrt{${formatSum(xTerm, constant)}}`,
+          ];
+        };
+        const [generalLine, constantLine, particularLine] = formatLines([]);
+        return createFaultyStepVariant(random, {
+          problem: tex`A student solves $$\frac{dy}{dx} = \frac{${3 * a}x^{2}}{y}$$ with $y(1) = ${start}$.`,
+          errorNames: ['xSideNotIntegrated', 'xTermIgnoredInConstant', 'wrongBranch'],
+          formatLines,
+          solution: [
+            tex`$\int y\,dy = \int ${3 * a}x^{2}\,dx$. Integrating and doubling gives $${generalLine}$.`,
+            tex`At $x = 1$, $${start ** 2} = ${2 * a} + C$, so $${constantLine}$.`,
+            tex`$y$ starts negative, so $${particularLine}$.`,
+          ],
+        });
+      },
+      verify(stem, option) {
+        const [equation, initialValue, generalLine] = stem.formulas;
+        const [x, y] = initialValue.numbers;
+        return isFirstCorrection(stem, option, [
+          (line) => isSolution((input) => Math.sqrt(line.evaluate({ x: input, C: 5 })), equation),
+          (line) => generalLine.isSatisfiedBy({ x, y, C: line.value }),
+          (line) => isClose(line.evaluate({ x }), y) && isSolution(line.toFunction(), equation),
+        ]);
+      },
     },
     {
       id: 'domain-of-solution',
@@ -115,7 +158,7 @@ export default {
       },
     },
     {
-      id: 'exponential-of-difference',
+      id: 'exponential-in-denominator',
       level: 5,
       generate(random) {
         const [m, c] = [random.drawInteger(1, 4), random.drawInteger(2, 9)];

@@ -1,6 +1,8 @@
 import { createFraction, formatPolynomial, formatSum, math, tex } from '#authoring/format.js';
 import { differentiate, isClose, isSameFunction } from '#authoring/numerics.js';
 
+import { createFaultyStepVariant, isFirstCorrection } from '../faultySteps.js';
+
 function formatLine(gradient, x, y) {
   return math`y = ${formatPolynomial([gradient, createFraction(y).sub(createFraction(gradient).mul(x))])}`;
 }
@@ -117,6 +119,48 @@ export default {
       },
       verify: ({ formulas: [curve, x] }, option) =>
         isSameFunction(option.formula.toFunction(), createNormal(curve.toFunction(), x.value)),
+    },
+    {
+      id: 'faulty-step-in-normal',
+      level: 3,
+      generate(random) {
+        const [b, c, x] = [
+          random.drawSigned(1, 5),
+          random.drawSigned(1, 6),
+          random.drawSigned(1, 3),
+        ];
+        const [y, gradient] = [x ** 2 + b * x + c, 2 * x + b];
+        if (Math.abs(y) < 2 || Math.abs(gradient) < 2) return null;
+        const formatLines = ([isHeightUsed, isSignKept, isSwapped]) => {
+          const tangentGradient = isHeightUsed ? y : gradient;
+          const normalGradient = createFraction(isSignKept ? 1 : -1, tangentGradient);
+          const [x1, y1] = isSwapped ? [y, x] : [x, y];
+          return [
+            tex`m_{\text{tangent}} = ${tangentGradient}`,
+            tex`m_{\text{normal}} = ${normalGradient}`,
+            tex`${formatSum('y', -y1)} = ${normalGradient}(${formatSum('x', -x1)})`,
+          ];
+        };
+        return createFaultyStepVariant(random, {
+          problem: tex`A student finds the normal to $$y = ${formatPolynomial([1, b, c])}$$ at $(${x}, ${y})$.`,
+          errorNames: ['heightAsGradient', 'reciprocalOnly', 'coordinatesSwapped'],
+          formatLines,
+          solution: [
+            tex`The tangent's gradient is $${formatPolynomial([2, b])} = ${gradient}$ at $x = ${x}$.`,
+            tex`The normal's gradient is the negative reciprocal, $${createFraction(-1, gradient)}$.`,
+            tex`The normal is $${formatLines([]).at(-1)}$.`,
+          ],
+        });
+      },
+      verify(stem, option) {
+        const [f, [x]] = [stem.formula.toFunction(), stem.formulas[1].values];
+        const normal = createNormal(f, x);
+        return isFirstCorrection(stem, option, [
+          (line) => line.isEqualTo(differentiate(f)(x)),
+          (line) => line.isEqualTo(differentiate(normal)(x)),
+          (line) => [7, 9].every((input) => line.isSatisfiedBy({ x: input, y: normal(input) })),
+        ]);
+      },
     },
     {
       id: 'tangent-intercept',

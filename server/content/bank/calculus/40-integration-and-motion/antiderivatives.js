@@ -11,11 +11,11 @@ import {
 import { integrate, isClose, listIntegers } from '#authoring/numerics.js';
 
 import { createRegionGraph } from '../enclosedRegions.js';
+import { isAntiderivativeOfStem } from '../furtherCalculusChecks.js';
 import {
   formatAntiderivative,
   formatDefiniteIntegral,
   formatIntegral,
-  isAntiderivativeOfStem,
   isValueFromDerivative,
 } from './integralText.js';
 

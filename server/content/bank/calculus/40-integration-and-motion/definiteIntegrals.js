@@ -1,4 +1,5 @@
 import {
+  createFraction,
   formatOperand,
   formatPolynomial,
   formatSum,
@@ -9,7 +10,8 @@ import {
 } from '#authoring/format.js';
 import { differentiate, integrate } from '#authoring/numerics.js';
 
-import { formatDefiniteIntegral, isSolutionOfStem, isValueOfStem } from './integralText.js';
+import { isValueOfStem } from '../furtherCalculusChecks.js';
+import { formatDefiniteIntegral, isSolutionOfStem } from './integralText.js';
 
 export default {
   id: 'definite-integrals',
@@ -170,23 +172,25 @@ export default {
       id: 'unknown-upper-limit',
       level: 5,
       generate(random) {
-        const [a, startRoot, gap] = [
-          random.drawInteger(1, 5),
-          random.drawInteger(1, 3),
-          random.drawInteger(4, 6),
-        ];
+        const [a, m] = [random.drawInteger(1, 3), random.drawInteger(2, 4)];
+        const [startRoot, gap] = [random.drawInteger(1, 3), m * random.drawInteger(2, 3)];
+        const root = tex`\sqrt{${m}x + ${startRoot ** 2}}`;
+        const formatLimit = (rootValue) =>
+          math`${createFraction(rootValue ** 2 - startRoot ** 2, m)}`;
+        const endRoot = startRoot + gap;
         return {
-          stem: tex`Find $k$ such that $$${formatDefiniteIntegral(tex`\frac{${a}}{\sqrt{x}}`, startRoot ** 2, 'k')} = ${2 * a * gap}$$`,
-          answer: math`${(startRoot + gap) ** 2}`,
+          stem: tex`Find $k$ such that $$${formatDefiniteIntegral(tex`\frac{${a * m}}{${root}}`, 0, 'k')} = ${2 * a * gap}$$`,
+          answer: formatLimit(endRoot),
           distractors: {
-            lowerLimitIgnored: math`${gap ** 2}`,
-            valuesAdded: math`${(gap - startRoot) ** 2}`,
-            'antiderivatives.divisionOmitted': math`${(startRoot + 2 * gap) ** 2}`,
+            lowerLimitIgnored: formatLimit(gap),
+            valuesAdded: gap > 2 * startRoot ? formatLimit(gap - startRoot) : null,
+            'antiderivatives.divisionOmitted': formatLimit(startRoot + 2 * gap),
+            'standard-integrals.innerCoefficientIgnored': formatLimit(startRoot + gap / m),
           },
           solution: [
-            tex`An antiderivative is $${2 * a}\sqrt{x}$.`,
-            math`${2 * a}\sqrt{k} - ${2 * a * startRoot} = ${2 * a * gap}`,
-            tex`$\sqrt{k} = ${startRoot + gap}$, so $k = ${(startRoot + gap) ** 2}$.`,
+            tex`Raise the power $-\frac{1}{2}$ to $\frac{1}{2}$, then divide by $\frac{1}{2}$ and by $${m}$. An antiderivative is $${2 * a}${root}$.`,
+            math`${2 * a}\sqrt{${m}k + ${startRoot ** 2}} - ${2 * a * startRoot} = ${2 * a * gap}`,
+            tex`$${m}k + ${startRoot ** 2} = ${endRoot}^{2}$, so $k = ${createFraction(endRoot ** 2 - startRoot ** 2, m)}$.`,
           ],
         };
       },

@@ -9,14 +9,12 @@ import {
 } from '#authoring/format.js';
 import { differentiate, isSameFunction } from '#authoring/numerics.js';
 
+import { isAntiderivativeOfStem, isValueOfStem, readIntegrand } from '../furtherCalculusChecks.js';
 import {
   formatAntiderivative,
   formatDefiniteIntegral,
   formatIntegral,
-  isAntiderivativeOfStem,
   isSolutionOfStem,
-  isValueOfStem,
-  readIntegrand,
 } from './integralText.js';
 
 export default {
@@ -79,7 +77,7 @@ export default {
         const u = substitution.toFunction();
         return isSameFunction(
           (x) => option.formula.evaluate({ x, u: u(x) }) * differentiate(u)(x),
-          readIntegrand(integral),
+          readIntegrand(integral).toFunction(),
         );
       },
     },

@@ -8,12 +8,8 @@ import {
   tex,
 } from '#authoring/format.js';
 
-import {
-  formatAntiderivative,
-  formatIntegral,
-  isAntiderivativeOfStem,
-  isValueFromDerivative,
-} from './integralText.js';
+import { isAntiderivativeOfStem } from '../furtherCalculusChecks.js';
+import { formatAntiderivative, formatIntegral, isValueFromDerivative } from './integralText.js';
 
 export default {
   id: 'standard-integrals',

@@ -159,7 +159,7 @@ export default {
           solution: [
             math`${formatSum('2x', [a, 'y'])} + (${formatSum([a, 'x'], [2 * b, 'y'])})${DY_DX} = 0`,
             tex`A horizontal tangent has $${DY_DX} = 0$, so $x = ${formatMultiple(createFraction(-a, 2), 'y')}$.`,
-            tex`Substitute into the curve: $${createFraction(4 * b - a ** 2, 4)}y^{2} = ${c}$, so $y = ${formatSignificant(height)}$.`,
+            tex`Substitute into the curve: $${createFraction(4 * b - a ** 2, 4)}y^{2} = ${c}$, so $y \approx ${formatSignificant(height)}$.`,
           ],
         };
       },

@@ -155,7 +155,7 @@ export default {
           solution: [
             tex`$A = \frac{x^{2}}{16} + ${rectangleFactor}(${length} - x)^{2}$ for $0 \le x \le ${length}$.`,
             tex`$A'' > 0$, so the stationary point is a minimum and the maximum is at an endpoint.`,
-            tex`$A(0) = ${formatSignificant(rectangleArea)}$ and $A(${length}) = ${formatSignificant(squareArea)}$, which is the greater.`,
+            tex`$A(0) \approx ${formatSignificant(rectangleArea)}$ and $A(${length}) \approx ${formatSignificant(squareArea)}$, which is the greater.`,
           ],
         };
       },
@@ -204,9 +204,9 @@ export default {
           }),
           solution: [
             tex`$T = \frac{\sqrt{${offshore}^{2} + x^{2}}}{${rowingSpeed}} + \frac{${along} - x}{${runningSpeed}}$ for $0 \le x \le ${along}$.`,
-            tex`$T' = 0$ at $x = ${formatSignificant(stationaryX)}$, which is ${isInside ? 'inside' : 'outside'} the interval.`,
+            tex`$T' = 0$ at $x \approx ${formatSignificant(stationaryX)}$, which is ${isInside ? 'inside' : 'outside'} the interval.`,
             tex`The endpoints give $${formatSignificant(getTime(0))}$ and $${formatSignificant(getTime(along))}$.`,
-            tex`The least time is $T(${formatSignificant(bestX)}) = ${formatSignificant(getTime(bestX))}$ seconds.`,
+            tex`The least time is $T(${formatSignificant(bestX)}) \approx ${formatSignificant(getTime(bestX))}$ seconds.`,
           ],
         };
       },

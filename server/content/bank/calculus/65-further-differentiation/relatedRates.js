@@ -108,6 +108,8 @@ export default {
       level: 2,
       generate(random) {
         const [speed, r] = [random.drawInteger(2, 6), random.drawInteger(3, 12)];
+        // When speed equals r, the option for rateSubstitutedForLength is also the area.
+        if (speed === r) return null;
         return {
           stem: tex`The radius of a circular ripple grows at $${speed}$ cm per second. How fast is its area growing, in cm² per second, when the radius is $${r}$ cm?`,
           ...formatOptions(

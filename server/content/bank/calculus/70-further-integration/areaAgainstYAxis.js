@@ -201,7 +201,7 @@ export default {
           }),
           solution: [
             tex`$x$ is proportional to $y^{\frac{1}{${n}}}$, so the area below $y = k$ is proportional to $k^{${exponent}}$.`,
-            tex`$k^{${exponent}} = \frac{1}{${partCount}} \times ${top}^{${exponent}}$, so $k = ${formatSignificant(getLevel(exponent.valueOf()))}$.`,
+            tex`$k^{${exponent}} = \frac{1}{${partCount}} \times ${top}^{${exponent}}$, so $k \approx ${formatSignificant(getLevel(exponent.valueOf()))}$.`,
           ],
         };
       },

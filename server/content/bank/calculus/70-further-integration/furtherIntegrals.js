@@ -52,6 +52,14 @@ export default {
       label: 'Numerator split without adjusting',
       explanation: tex`You took the $x$ term alone as the derivative of the denominator and left the constant as it was. The derivative has a constant term too, and that must be subtracted from what remains.`,
     },
+    trigonometricSignWrong: {
+      label: 'Minus sign on the wrong function',
+      explanation: tex`You gave the integral the wrong sign. The derivative of $\sec x$ is $\sec x\tan x$, but that of $\operatorname{cosec} x$ is $-\operatorname{cosec} x\cot x$, so only the cosecant integral needs a minus sign.`,
+    },
+    partnersConfused: {
+      label: 'Two standard integrals swapped',
+      explanation: tex`You used the result for a squared function. It is $\sec^{2}x$ that gives $\tan x$ and $\operatorname{cosec}^{2}x$ that gives $-\cot x$; the products give $\sec x$ and $-\operatorname{cosec} x$.`,
+    },
   },
   templates: [
     {
@@ -109,6 +117,34 @@ export default {
         };
       },
       verify: isValueOfStem,
+    },
+    {
+      id: 'reciprocal-trigonometric-product',
+      level: 2,
+      generate(random) {
+        const [k, multiple] = [random.drawInteger(2, 5), random.drawInteger(2, 7)];
+        const { name, partner, sign } = random.drawItem([
+          { name: '\\sec', partner: '\\tan', sign: 1 },
+          { name: '\\operatorname{cosec}', partner: '\\cot', sign: -1 },
+        ]);
+        const product = `${name}(${k}x)${partner}(${k}x)`;
+        const formatResult = (coefficient, functionName = name) =>
+          formatTerm(sign * coefficient, `${functionName}(${k}x)`);
+        return {
+          stem: tex`Find $$\int ${k * multiple}${product}${DX}$$`,
+          ...formatAntiderivativeOptions(formatResult(multiple), {
+            trigonometricSignWrong: formatResult(-multiple),
+            partnersConfused: formatResult(multiple, partner),
+            constantFactorOmitted: formatResult(k * multiple),
+            derivativeRuleUsed: formatResult(k ** 2 * multiple),
+          }),
+          solution: [
+            tex`The derivative of $${formatResult(1)}$ is $${k}${product}$.`,
+            tex`The integrand is $${multiple}$ times this, so the integral is $${formatResult(multiple)} + C$.`,
+          ],
+        };
+      },
+      verify: isAntiderivativeOfStem,
     },
     {
       id: 'inverse-trigonometric',

@@ -5,11 +5,14 @@ import {
   formatPolynomial,
   formatSum,
   formatSurd,
+  formatTerm,
   math,
   tex,
 } from '#authoring/format.js';
+import { differentiate, isClose } from '#authoring/numerics.js';
 
-import { isAntiderivativeOfStem, isValueOfStem } from '../furtherCalculusChecks.js';
+import { createFaultyStepVariant, isFirstCorrection } from '../faultySteps.js';
+import { isAntiderivativeOfStem, isValueOfStem, rewriteFormula } from '../furtherCalculusChecks.js';
 import {
   DX,
   formatAntiderivativeOptions,
@@ -146,6 +149,47 @@ export default {
         };
       },
       verify: isAntiderivativeOfStem,
+    },
+    {
+      id: 'faulty-step-in-substitution',
+      level: 3,
+      generate(random) {
+        const [a, b, n] = [
+          random.drawInteger(2, 4),
+          random.drawInteger(2, 5),
+          random.drawInteger(3, 5),
+        ];
+        const formatLines = ([isSignKept, isInverted, areLimitsKept]) => {
+          const numerator = formatSum('u', isSignKept ? b : -b);
+          const factor = isInverted ? createFraction(a) : createFraction(1, a);
+          const [from, to] = areLimitsKept ? [0, 1] : [b, a + b];
+          return [
+            tex`x = \frac{${numerator}}{${a}}`,
+            tex`\mathrm{d}x = ${factor}${DU}`,
+            `I = ${formatTerm(factor.div(a), tex`\int_{${from}}^{${to}} (${numerator})u^{${n}}${DU}`)}`,
+          ];
+        };
+        const [xLine, differentialLine, integralLine] = formatLines([]);
+        return createFaultyStepVariant(random, {
+          problem: tex`A student uses $u = ${a}x + ${b}$ to rewrite $$I = \int_{0}^{1} x(${a}x + ${b})^{${n}}${DX}$$`,
+          errorNames: ['rearrangementSignWrong', 'differentialInverted', 'limitsUnchanged'],
+          formatLines,
+          solution: [
+            tex`Rearranging gives $${xLine}$, so $${differentialLine}$.`,
+            tex`When $x = 0$, $u = ${b}$, and when $x = 1$, $u = ${a + b}$.`,
+            math`${integralLine}`,
+          ],
+        });
+      },
+      verify(stem, option) {
+        const getU = stem.formulas[0].toFunction();
+        const readFactor = (line) => rewriteFormula(line, DU, '').value;
+        return isFirstCorrection(stem, option, [
+          (line) => line.isSatisfiedBy({ x: 0.7, u: getU(0.7) }),
+          (line) => isClose(readFactor(line) * differentiate(getU)(0.7), 1),
+          (line) => line.isEqualTo(stem.formula.value),
+        ]);
+      },
     },
     {
       id: 'root-substitution',

@@ -251,7 +251,7 @@ export default {
           solution: [
             tex`$x = ${a}${E}^{y/${k}}$, so $x^{2} = ${a ** 2}${E}^{y/${k / 2}}$.`,
             tex`At depth $h$, $V = \pi\int_{0}^{h} x^{2}${DY} = ${scale}\pi(${E}^{h/${k / 2}} - 1)$.`,
-            tex`Setting $V = ${volume}$ gives $h = ${formatSignificant(depth)}$.`,
+            tex`Setting $V = ${volume}$ gives $h \approx ${formatSignificant(depth)}$.`,
           ],
         };
       },

@@ -14,7 +14,7 @@ export const EULER_MISCONCEPTIONS = {
     explanation: tex`You gave only the change in $y$. Add it to the starting value: $y_{n+1} = y_{n} + h\,f(x_{n}, y_{n})$.`,
   },
   derivativeNotUpdated: {
-    label: 'First derivative reused at every step',
+    label: 'Starting derivative used at every step',
     explanation: tex`You kept the derivative from the starting point throughout, which follows a single tangent. Work it out again at each new point.`,
   },
   newXUsed: {

@@ -163,7 +163,7 @@ export default {
           solution: [
             tex`With $y = vx$, $v + ${X_DV_DX} = \frac{${a}}{v} + v$.`,
             tex`So $\int v\,\mathrm{d}v = \int \frac{${a}}{x}${DX}$, and $y(1) = ${c}$ gives $v^{2} = ${2 * a}\ln(x) + ${c ** 2}$.`,
-            tex`At $x = ${end}$, $v = ${formatFixed(v, 4)}$ and $y = vx = ${formatSignificant(end * v)}$.`,
+            tex`At $x = ${end}$, $v = ${formatFixed(v, 4)}$ and $y = vx \approx ${formatSignificant(end * v)}$.`,
           ],
         };
       },
@@ -191,7 +191,7 @@ export default {
           solution: [
             tex`With $y = vx$, $${X_DV_DX} = v^{2} + ${a ** 2}$.`,
             tex`So $\arctan\frac{v}{${a}} = ${a}\ln(x) + C$, and $y(1) = ${c}$ gives $C = ${formatFixed(startAngle, 4)}$.`,
-            tex`At $x = ${end}$, $v = ${formatFixed(v, 4)}$ and $y = vx = ${formatSignificant(end * v)}$.`,
+            tex`At $x = ${end}$, $v = ${formatFixed(v, 4)}$ and $y = vx \approx ${formatSignificant(end * v)}$.`,
           ],
         };
       },

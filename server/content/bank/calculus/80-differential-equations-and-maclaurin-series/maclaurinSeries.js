@@ -109,7 +109,7 @@ export default {
             derivativeGiven: coefficient.mul(computeFactorial(n)),
           }),
           solution: [
-            math`${series.latex} = ${formatSum(...terms)} \dots`,
+            math`${series.latex} = ${formatSum(...terms)} + \dots`,
             tex`So the coefficient of $x^{${n}}$ in $${formatTerm(a, series.latex)}$ is $${coefficient}$.`,
           ],
         };

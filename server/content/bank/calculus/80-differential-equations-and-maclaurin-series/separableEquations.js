@@ -128,7 +128,7 @@ export default {
           solution: [
             tex`By partial fractions, $\int\left(\frac{1}{P} + \frac{1}{${capacity} - P}\right)\mathrm{d}P = \int ${k}\,\mathrm{d}t$.`,
             tex`So $\ln\frac{P}{${capacity} - P} = ${k}t + C$, with $C = \ln ${getOdds(start)}$.`,
-            tex`When $P = ${target}$, $${k}t = \ln ${ratio}$, so $t = ${formatSignificant(time)}$.`,
+            tex`When $P = ${target}$, $${k}t = \ln ${ratio}$, so $t \approx ${formatSignificant(time)}$.`,
           ],
         };
       },
