@@ -166,7 +166,7 @@ export default {
           return [
             tex`x = \frac{${numerator}}{${a}}`,
             tex`\mathrm{d}x = ${factor}${DU}`,
-            `I = ${formatTerm(factor.div(a), tex`\int_{${from}}^{${to}} (${numerator})u^{${n}}${DU}`)}`,
+            `I = ${formatTerm(factor.div(a), tex`\int_{${from}}^{${to}} \left(${numerator}\right)u^{${n}}${DU}`)}`,
           ];
         };
         const [xLine, differentialLine, integralLine] = formatLines([]);
