@@ -1,5 +1,6 @@
 import { formatPolynomial, formatSum, formatSurd, math, tex } from '#authoring/format.js';
 
+import { createFaultyStepVariant, createFaultyStepVerifier } from '../faultyStep.js';
 import { createSolutionVerifier, hasStemValue } from '../stemVerifiers.js';
 
 export default {
@@ -120,6 +121,45 @@ export default {
       },
       verify: ({ formula, formulas: [p, q] }, option) =>
         formula.isEqualTo(option.formula.evaluate({ p: p.value, q: q.value })),
+    },
+    {
+      id: 'find-faulty-step',
+      level: 3,
+      generate(random) {
+        const [a, b] = random.drawSample([3, 4, 6, 8, 10], 2);
+        const [n, c] = [random.drawInteger(2, 3), random.drawInteger(2, 6)];
+        if (
+          c === b ||
+          a ** n > 220 ||
+          [a ** n * b, n * a * b, a ** n + b].some((value) => value % c !== 0)
+        )
+          return null;
+        return createFaultyStepVariant(random, {
+          task: tex`A student writes this as a single logarithm. $$${n}\ln(${a}) + \ln(${b}) - \ln(${c})$$`,
+          misconceptions: [
+            'coefficientMultipliesInside',
+            'logarithmTreatedAsLinear',
+            'logarithmsDivided',
+          ],
+          listLines(isCoefficientMultiplied, areInsidesAdded, areLogarithmsDivided) {
+            const first = isCoefficientMultiplied ? n * a : a ** n;
+            const combined = areInsidesAdded ? first + b : first * b;
+            return [
+              math`\ln(${first}) + \ln(${b}) - \ln(${c})`,
+              math`\ln(${combined}) - \ln(${c})`,
+              areLogarithmsDivided
+                ? math`\dfrac{\ln(${combined})}{\ln(${c})}`
+                : math`\ln(${combined / c})`,
+            ];
+          },
+          reasons: [
+            'The coefficient becomes an exponent:',
+            'Adding logarithms multiplies the insides:',
+            'Subtracting logarithms divides the insides:',
+          ],
+        });
+      },
+      verify: createFaultyStepVerifier(hasStemValue),
     },
     {
       id: 'change-base',

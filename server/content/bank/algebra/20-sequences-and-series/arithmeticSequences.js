@@ -38,7 +38,7 @@ export default {
     },
     termsAssumedProportional: {
       label: 'Terms assumed proportional to position',
-      explanation: tex`You scaled a term by its position, as if $u_{n} = n \times u_{1}$. That holds only when $d = u_{1}$, so find $d$ and count the steps.`,
+      explanation: tex`You scaled up a known term, as if doubling the position doubled the term. That holds only when $d = u_{1}$, so find $d$ and count the steps.`,
     },
     interestCompounded: {
       label: 'Simple interest compounded',

@@ -171,15 +171,24 @@ export default {
         const k = (n * divisor - a * d) / c;
         if (c === Math.abs(d) || !Number.isInteger(k)) return null;
         const imaginary = createFraction(a * c - k * d, divisor);
+        const undividedImaginary = createFraction(n - a * d, c)
+          .mul(-d)
+          .add(a * c);
+        const values = [
+          imaginary,
+          undividedImaginary,
+          createFraction(a, d),
+          createFraction(a, divisor),
+        ];
+        // An option equal to k would also be chosen by a student who stops at k.
+        if (values.some((value) => value.equals(k))) return null;
         return {
           stem: tex`For a real constant $k$, $$w = \frac{${formatSum('k', [a, I])}}{${formatComplex(c, d)}}$$ Given that $\operatorname{Re}(w) = ${n}$, find $\operatorname{Im}(w)$.`,
           answer: math`${imaginary}`,
           distractors: {
             partsTreatedSeparately: math`${createFraction(a, d)}`,
             numeratorNotMultiplied: math`${createFraction(a, divisor)}`,
-            denominatorDropped: math`${createFraction(n - a * d, c)
-              .mul(-d)
-              .add(a * c)}`,
+            denominatorDropped: math`${undividedImaginary}`,
           },
           solution: [
             tex`Multiply top and bottom by $${formatComplex(c, -d)}$: $$w = \frac{(${formatSum([c, 'k'], a * d)}) + (${formatSum(a * c, [-d, 'k'])})${I}}{${divisor}}$$`,

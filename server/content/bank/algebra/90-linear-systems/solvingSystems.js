@@ -46,7 +46,7 @@ export default {
     },
     otherUnknownGiven: {
       label: 'Stopped at another unknown',
-      explanation: tex`You gave the first unknown that you found. Substitute it back to reach the one that the question asks for.`,
+      explanation: tex`You gave the value of a different unknown. Solve for all three, and then pick the one that the question asks for.`,
     },
     missingTermAsOne: {
       label: 'Missing term given coefficient 1',

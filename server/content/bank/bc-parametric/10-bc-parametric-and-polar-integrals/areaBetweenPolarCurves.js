@@ -19,9 +19,9 @@ import {
   plotPolar,
   shadePolar,
   SINE,
+  THETA,
 } from './planeCurves.js';
 
-const THETA = tex`\theta`;
 const FULL_TURN = [0, 2 * Math.PI];
 
 const readRadii = ({ formulas }) =>

@@ -1,5 +1,6 @@
 import { plotParametric } from '#authoring/figures.js';
 import {
+  createFraction,
   formatFixed,
   formatMonomial,
   formatPolynomial,
@@ -11,6 +12,7 @@ import {
 } from '#authoring/format.js';
 import { findRoots, integrate } from '#authoring/numerics.js';
 
+import { createFaultyStepVariant, createFaultyStepVerifier } from '../../algebra/faultyStep.js';
 import {
   createCurveGraph,
   formatDecimalOption,
@@ -156,6 +158,42 @@ export default {
       verify: (stem, option) => isRoundedValue(option, measureStemCurve(stem)),
     },
     {
+      id: 'find-faulty-step',
+      level: 3,
+      generate(random) {
+        const [a, b, hypotenuse] = random.drawItem([
+          [3, 4, 5],
+          [4, 3, 5],
+          [5, 12, 13],
+          [12, 5, 13],
+        ]);
+        const [n, end] = [random.drawInteger(2, 3), random.drawInteger(2, 3)];
+        const formatPowerOfT = (coefficient, exponent) =>
+          formatMonomial(coefficient, exponent, 't');
+        return createFaultyStepVariant(random, {
+          task: tex`A student finds the length of ${describeCurve(formatPowerOfT(a, n), formatPowerOfT(b, n), 1, end)}.`,
+          misconceptions: ['notDifferentiated', 'rootTakenTermByTerm', 'lowerLimitIgnored'],
+          listLines(areCoordinatesUsed, isRootSplit, isLowerLimitIgnored) {
+            const [factor, exponent] = areCoordinatesUsed ? [1, n] : [n, n - 1];
+            const [x, y] = [a, b].map((value) => formatPowerOfT(factor * value, exponent));
+            const coefficient = factor * (isRootSplit ? a + b : hypotenuse);
+            const change = end ** (exponent + 1) - (isLowerLimitIgnored ? 0 : 1);
+            return [
+              math`${formatIntegral(1, end, tex`\sqrt{(${x})^{2} + (${y})^{2}}`)}`,
+              math`${formatIntegral(1, end, formatPowerOfT(coefficient, exponent))}`,
+              math`${createFraction(coefficient * change, exponent + 1)}`,
+            ];
+          },
+          reasons: [
+            tex`Put $x'(t)$ and $y'(t)$ in the length formula:`,
+            'Add the squares before taking the root:',
+            tex`Subtract the values of $${formatPowerOfT(hypotenuse, n)}$ at the two limits:`,
+          ],
+        });
+      },
+      verify: createFaultyStepVerifier(isLengthOfStemCurve),
+    },
+    {
       id: 'exact-length',
       level: 4,
       generate(random) {
@@ -168,6 +206,7 @@ export default {
           distractors: {
             lowerLimitIgnored: math`${2 * a * root ** 3}`,
             rootTakenTermByTerm: math`${3 * a * square} + ${formatSurd(square, 2 * a * square)}`,
+            squareRootOmitted: math`${formatSurd(square, createFraction(12 * a * a * square * (5 + 3 * square), 5))}`,
             chordMeasured: math`${formatSurd(9 + 4 * square, a * square)}`,
           },
           solution: [

@@ -6,6 +6,7 @@ import { integrate, sumValues } from '#authoring/numerics.js';
 
 const CHORD_COUNT = 300;
 
+export const THETA = tex`\theta`;
 export const COSINE = tex`\cos(\theta)`;
 export const SINE = tex`\sin(\theta)`;
 

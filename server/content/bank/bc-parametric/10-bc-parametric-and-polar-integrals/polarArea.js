@@ -1,6 +1,7 @@
 import {
   createFraction,
   formatFixed,
+  formatMonomial,
   formatMultiple,
   formatPiMultiple,
   formatSum,
@@ -8,8 +9,9 @@ import {
   math,
   tex,
 } from '#authoring/format.js';
-import { findRoots, integrate } from '#authoring/numerics.js';
+import { findRoots, integrate, isClose } from '#authoring/numerics.js';
 
+import { createFaultyStepVariant, createFaultyStepVerifier } from '../../algebra/faultyStep.js';
 import {
   COSINE,
   createCurveGraph,
@@ -21,9 +23,8 @@ import {
   plotPolar,
   shadePolar,
   SINE,
+  THETA,
 } from './planeCurves.js';
-
-const THETA = tex`\theta`;
 
 /** Reads the curve and the interval of theta from the first two formulas of the stem. */
 function measureStemRegion({ formulas: [curve, interval] }) {
@@ -57,6 +58,10 @@ export default {
     squaredTermByTerm: {
       label: 'Radius squared term by term',
       explanation: tex`You squared the two terms of $r$ separately. The square of a sum also contains twice their product.`,
+    },
+    coefficientNotSquared: {
+      label: 'Coefficient of θ not squared',
+      explanation: tex`You squared $\theta$ but not its coefficient. The whole radius is squared: $(a\theta)^{2} = a^{2}\theta^{2}$.`,
     },
     fullTurnUsed: {
       label: 'Integrated over a full turn',
@@ -117,7 +122,7 @@ export default {
           ),
           answer: math`${area}`,
           distractors: {
-            halfOmitted: math`${formatArea(createFraction(a * a, 3), 3)}`,
+            coefficientNotSquared: math`${formatArea(createFraction(a, 6), 3)}`,
             radiusNotSquared: math`${formatArea(createFraction(a, 4), 2)}`,
             cartesianFormulaUsed: math`${formatArea(createFraction(a, 2), 2)}`,
           },
@@ -162,6 +167,55 @@ export default {
         };
       },
       verify: (stem, option) => isRoundedValue(option, measureStemRegion(stem)),
+    },
+    {
+      id: 'find-faulty-step',
+      level: 3,
+      generate(random) {
+        const [a, b, end] = [
+          random.drawInteger(2, 5),
+          random.drawInteger(1, 3),
+          random.drawInteger(2, 3),
+        ];
+        const radius = formatSum(a, [b, THETA]);
+        return createFaultyStepVariant(random, {
+          task: tex`A student finds the area swept out by $r = ${radius}$ for $0 \le \theta \le ${end}$.`,
+          misconceptions: [
+            'halfOmitted',
+            'squaredTermByTerm',
+            'bc-vector-function-integrals.notDivided',
+          ],
+          listLines(isHalfOmitted, isSquaredTermByTerm, isDivisionOmitted) {
+            const factor = createFraction(1, isHalfOmitted ? 1 : 2);
+            const coefficients = [a * a, isSquaredTermByTerm ? 0 : 2 * a * b, b * b];
+            const formatTerms = (values, lowestExponent) =>
+              formatSum(
+                ...values.map((value, index) =>
+                  formatMonomial(value, lowestExponent + index, THETA),
+                ),
+              );
+            const antiderivative = coefficients.map((value, index) =>
+              createFraction(value, isDivisionOmitted ? 1 : index + 1),
+            );
+            return [
+              formatIntegral(0, end, `(${radius})^{2}`, THETA),
+              formatIntegral(0, end, `(${formatTerms(coefficients, 0)})`, THETA),
+              tex`\left[${formatTerms(antiderivative, 1)}\right]_{0}^{${end}}`,
+            ].map((latex) => math`${formatTerm(factor, latex)}`);
+          },
+          reasons: [
+            tex`A thin sector has area $\frac{1}{2}r^{2}\,d\theta$:`,
+            'The square of the sum has a middle term:',
+            'Raise each power by one and divide by the new power:',
+          ],
+        });
+      },
+      verify: createFaultyStepVerifier((stem, { formula }) => {
+        // Every antiderivative shown is 0 at the lower limit, so only the upper limit is substituted.
+        const latex = formula.latex.replace('\\left[', '(').replace(/\\right\].*/, ')');
+        const value = new formula.constructor(latex).evaluate({ theta: stem.formulas[1].value });
+        return isClose(value, measureStemRegion(stem));
+      }),
     },
     {
       id: 'rose-petal',

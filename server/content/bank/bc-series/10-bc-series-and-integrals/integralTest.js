@@ -7,8 +7,16 @@ import {
   math,
   tex,
 } from '#authoring/format.js';
-import { differentiate, findRoots, integrate, isClose, listIntegers } from '#authoring/numerics.js';
+import {
+  differentiate,
+  findRoots,
+  integrate,
+  isClose,
+  isSameFunction,
+  listIntegers,
+} from '#authoring/numerics.js';
 
+import { createFaultyStepVariant, createFaultyStepVerifier } from '../../algebra/faultyStep.js';
 import { formatSeries, readGeneralTerm } from './series.js';
 
 const DIVERGENT_CONCLUSION = 'Diverges: the integral is infinite';
@@ -90,6 +98,10 @@ export default {
     constantFactorLost: {
       label: 'Constant factor lost in antiderivative',
       explanation: tex`You did not divide by the constant that comes from the new power or the inner derivative. Differentiate your antiderivative to check it.`,
+    },
+    lowerLimitNotSubtracted: {
+      label: 'Value at the lower limit not subtracted',
+      explanation: tex`You took the value of the antiderivative at the lower limit as the integral. Subtract it from the limit at infinity: a positive function has a positive integral.`,
     },
     boundaryIncluded: {
       label: 'Exponent 1 counted as convergent',
@@ -205,6 +217,45 @@ export default {
         };
       },
       verify: isConclusionCorrect,
+    },
+    {
+      id: 'find-faulty-step',
+      level: 3,
+      generate(random) {
+        const [a, k, shift] = [
+          random.drawInteger(1, 5),
+          random.drawInteger(2, 5),
+          random.drawInteger(1, 4),
+        ];
+        const coefficient = a * k;
+        return createFaultyStepVariant(random, {
+          task: tex`A student applies the integral test on $[1, \infty)$ to $$${formatSeries(1, tex`\frac{${coefficient}}{(${k}n + ${shift})^{2}}`)}$$`,
+          misconceptions: ['constantFactorLost', 'lowerLimitNotSubtracted', 'integralAsSum'],
+          listLines(isFactorLost, isSubtractionOmitted, isIntegralTakenAsSum) {
+            const numerator = isFactorLost ? coefficient : a;
+            const value = createFraction(isSubtractionOmitted ? -numerator : numerator, k + shift);
+            return [
+              tex`An antiderivative is $-\frac{${numerator}}{${k}x + ${shift}}$.`,
+              tex`The integral is $${value}$.`,
+              isIntegralTakenAsSum
+                ? tex`The series converges to $${value}$.`
+                : 'The series converges.',
+            ];
+          },
+          reasons: [
+            tex`Divide by the new power, $-1$, and by the inner derivative, $${k}$.`,
+            tex`It tends to $0$ as $x \to \infty$, so subtract its value at $x = 1$ from $0$.`,
+            'The test gives convergence, but not the sum.',
+          ],
+        });
+      },
+      verify: createFaultyStepVerifier(({ formula }, line, index) => {
+        const f = readGeneralTerm(formula).toFunction('n');
+        if (index === 0) return isSameFunction(differentiate(line.formula.toFunction()), f);
+        if (index === 1) return line.formula.isEqualTo(integrate(f, 1, Infinity));
+        // The sum of decreasing terms exceeds the integral, so line 3 must state no value.
+        return !line.formula;
+      }),
     },
     {
       id: 'logarithmic-series',

@@ -14,6 +14,7 @@ import {
   sumValues,
 } from '#authoring/numerics.js';
 
+import { createFaultyStepVariant, createFaultyStepVerifier } from '../../algebra/faultyStep.js';
 import {
   ALTERNATING_FUNCTIONS,
   formatSeries,
@@ -175,6 +176,49 @@ export default {
           (x * 0.02 ** 3) / (3 * k + 1)
         );
       },
+    },
+    {
+      id: 'find-faulty-step',
+      level: 3,
+      generate(random) {
+        const outer = random.drawItem(ALTERNATING_FUNCTIONS.slice(0, 2));
+        const [a, k, start] = [
+          random.drawInteger(2, 3),
+          random.drawInteger(2, 3),
+          random.drawInteger(2, 9),
+        ];
+        return createFaultyStepVariant(random, {
+          task: tex`Given that $g(0) = ${start}$, a student finds the first terms of the Maclaurin series for $g$ from $$g'(x) = ${outer.format(formatMonomial(a, k))}$$`,
+          misconceptions: ['coefficientNotRaised', 'notDivided', 'constantOmitted'],
+          listLines(isCoefficientUnraised, isDivisionOmitted, isConstantOmitted) {
+            const terms = isCoefficientUnraised
+              ? listMaclaurinTerms(outer, [1, k], 2).map(([value, exponent]) => [
+                  exponent === 0 ? value : value.mul(a),
+                  exponent,
+                ])
+              : listMaclaurinTerms(outer, [a, k], 2);
+            const integral = formatTerms(
+              isDivisionOmitted ? raiseExponents(terms) : integrateTerms(terms),
+            );
+            return [
+              math`g'(x) \approx ${formatTerms(terms)}`,
+              math`g(x) \approx C + ${integral}`,
+              math`g(x) \approx ${formatSum(isConstantOmitted ? 0 : start, integral)}`,
+            ];
+          },
+          reasons: [
+            tex`Put $u = ${a}x^{${k}}$ in the series for $${outer.format('u')}$:`,
+            'Raise each power by one and divide by the new power:',
+            tex`At $x = 0$ only $C$ remains, so $C = ${start}$:`,
+          ],
+        });
+      },
+      verify: createFaultyStepVerifier(({ formula, formulas: [start] }, line, index) => {
+        const terms = measureMaclaurinTerms(formula, 'x', 9).slice(0, 2);
+        const getRate = (x) => sumValues(terms.map(([value, exponent]) => value * x ** exponent));
+        const expected = index === 0 ? getRate : (x) => start.value + integrate(getRate, 0, x);
+        return isSameFunction(line.formula.toFunction('x', { C: start.value }), expected);
+      }),
     },
     {
       id: 'coefficient-of-antiderivative',
