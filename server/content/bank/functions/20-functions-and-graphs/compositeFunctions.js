@@ -60,6 +60,7 @@ export default {
           random.drawItem(inputs),
         ];
         const [inner, fValue] = [g[x - 1], f[x - 1]];
+        if (inner === fValue || inner === x) return null;
         return {
           stem: tex`Use the table to find $(f \circ g)(${x})$.${formatTable([
             ['$x$', ...inputs],

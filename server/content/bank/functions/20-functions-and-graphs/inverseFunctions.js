@@ -167,7 +167,7 @@ export default {
         const inner = random.drawSigned(2, 4);
         const numerator = inner * (x + d);
         const target = a * inner + b;
-        if (numerator <= 0 || target === 0 || target + d === 0) return null;
+        if (numerator <= 0 || target === 0 || target + d === 0 || inner === x) return null;
         const forwardValue = createFraction(numerator, target + d)
           .mul(a)
           .add(b);

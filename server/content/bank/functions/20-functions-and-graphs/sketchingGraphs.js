@@ -76,7 +76,7 @@ export default {
     },
     changeTakenAsValue: {
       label: 'Starting value left out',
-      explanation: tex`You plotted the amount of change as the height. The graph shows the amount itself, which is the starting value together with the change.`,
+      explanation: tex`You used only the rate of change, as if the line began at the origin. Its height is the starting value together with the change, so include the value on the vertical axis.`,
     },
     rateSignIgnored: {
       label: 'Decrease drawn as an increase',

@@ -141,7 +141,8 @@ export default {
       id: 'constants-for-two-roots',
       level: 4,
       generate(random) {
-        const [a, root] = [random.drawInteger(1, 4), random.drawInteger(1, 4)];
+        // With a = 4, omitting the 4 and omitting a give the same option.
+        const [a, root] = [random.drawItem([1, 2, 3, 5]), random.drawInteger(1, 6)];
         const [c, bound] = [a * root ** 2, 2 * a * root];
         const bounds = [-bound, bound];
         if (bound > 18) return null;

@@ -6,8 +6,9 @@ import {
   math,
   tex,
 } from '#authoring/format.js';
-import { isClose } from '#authoring/numerics.js';
+import { isClose, isSameFunction } from '#authoring/numerics.js';
 
+import { correctsFirstMistake, createFaultyStepVariant } from '../faultySteps.js';
 import {
   createChoices,
   formatFactor,
@@ -160,6 +161,41 @@ export default {
         };
       },
       verify: (stem, option) => option.formula.isEqualTo(findStemVertex(stem)[1]),
+    },
+    {
+      id: 'faulty-vertex-form',
+      level: 4,
+      generate(random) {
+        const [a, h, c] = [
+          random.drawInteger(2, 5),
+          random.drawSigned(2, 5),
+          random.drawSigned(1, 9),
+        ];
+        return createFaultyStepVariant(random, {
+          problem: tex`A student looks for the vertex, $V$, of $$y = ${formatPolynomial([a, -2 * a * h, c])}$$`,
+          misconceptions: ['squareAdded', 'correctionNotScaled', 'bracketSignCopied'],
+          reasons: [
+            'Subtract the extra square',
+            tex`Multiply it by $${a}$`,
+            'Make the bracket zero',
+          ],
+          listLines([isSquareAdded, isUnscaled, isSignCopied]) {
+            const correction = isSquareAdded ? h ** 2 : -(h ** 2);
+            const k = c + (isUnscaled ? 1 : a) * correction;
+            return [
+              `y = ${formatSum([a, tex`\left(${formatVertexForm(1, h, correction)}\right)`], c)}`,
+              `y = ${formatVertexForm(a, h, k)}`,
+              `V = ${formatPoint([isSignCopied ? -h : h, k])}`,
+            ];
+          },
+        });
+      },
+      verify: (stem, option) =>
+        correctsFirstMistake(stem, option, (line, index) =>
+          index < 2
+            ? isSameFunction(line.toFunction(), stem.formula.toFunction())
+            : isSamePoint(line.values, findStemVertex(stem)),
+        ),
     },
     {
       id: 'equation-from-graph',

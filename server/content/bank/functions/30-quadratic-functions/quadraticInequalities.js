@@ -169,6 +169,8 @@ export default {
           random.drawInteger(1, 9),
         ];
         const end = start + duration;
+        // The start time and the vertex time must differ from the duration and from half of it.
+        if (duration === start || duration === 2 * start) return null;
         const level = platform + 5 * start * end;
         return {
           stem: tex`The height of a flare, in metres, after $t$ seconds is $$h(t) = ${platform} + ${5 * (start + end)}t - 5t^{2}$$ A ship can see it only while it is more than $${level}$ m high. For how many seconds can the ship see it?`,

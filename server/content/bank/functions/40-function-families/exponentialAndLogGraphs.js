@@ -197,19 +197,19 @@ export default {
           random.drawInteger(2, 4),
           random.drawInteger(2, 9),
         ];
-        const top = k * base ** 2 + c;
+        const markedHeight = k * base ** 2 + c;
         const points = [
           [0, k + c],
-          [2, top],
+          [2, markedHeight],
         ];
-        if (c < top / 10) return null;
+        if (c < markedHeight / 10) return null;
 
         return {
           stem: tex`The graph of $y = k \times a^{x} + c$ is shown, with its asymptote. Find $a$.`,
           figure: createFunctionGraph((x) => k * base ** x + c, {
             description: `A rising curve through ${describePoints(points)}, with asymptote y = ${c}.`,
             xRange: [-3, 3],
-            yRange: [0, 1.2 * top],
+            yRange: [0, 1.2 * markedHeight],
             hasGrid: false,
             yAxis: { step: undefined },
             asymptote: () => c,
@@ -224,14 +224,14 @@ export default {
             ],
           }),
           ...createChoices(base, {
-            shiftIgnored: formatRoot(createFraction(top, k + c)),
+            shiftIgnored: formatRoot(createFraction(markedHeight, k + c)),
             ratioNotRooted: base ** 2,
-            coefficientOmitted: formatRoot(createFraction(top - c)),
+            coefficientOmitted: formatRoot(createFraction(markedHeight - c)),
           }),
           solution: [
             tex`The asymptote gives $c = ${c}$.`,
             tex`At $x = 0$, $k + ${c} = ${k + c}$, so $k = ${k}$.`,
-            tex`At $x = 2$, $${k}a^{2} + ${c} = ${top}$, so $a^{2} = ${base ** 2}$ and $a = ${base}$.`,
+            tex`At $x = 2$, $${k}a^{2} + ${c} = ${markedHeight}$, so $a^{2} = ${base ** 2}$ and $a = ${base}$.`,
           ],
         };
       },

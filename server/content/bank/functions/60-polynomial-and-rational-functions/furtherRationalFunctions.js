@@ -209,6 +209,7 @@ export default {
         ];
         const [b, c] = [center - 2 * pole, pole ** 2 - center * pole + gap ** 2];
         const bounds = [center - 2 * gap, center + 2 * gap];
+        if (b === 0 || c === 0) return null;
         const settings = { variable: 'y', isClosed: true };
         return {
           stem: tex`Find the least value of $$y = ${formatQuotient([1, b, c], [1, -pole])}$$ for $x > ${pole}$.`,

@@ -8,6 +8,7 @@ import {
 } from '#authoring/format.js';
 import { isClose, sumValues } from '#authoring/numerics.js';
 
+import { correctsFirstMistake, createFaultyStepVariant } from '../faultySteps.js';
 import { createChoices, expandRoots } from '../formatting.js';
 import { findZeros, substituteFunction } from '../verifiers.js';
 
@@ -142,6 +143,37 @@ export default {
       },
       verify: (stem, option) =>
         option.formula.isEqualTo(sumValues(findStemRoots(stem).map((root) => root ** 2))),
+    },
+    {
+      id: 'faulty-sum-of-squares',
+      level: 3,
+      generate(random) {
+        const [a, b, c] = drawPolynomial(random, 2);
+        return createFaultyStepVariant(random, {
+          problem: tex`A student works with the roots, $\alpha$ and $\beta$, of $$${formatPolynomial([a, b, c])} = 0$$`,
+          misconceptions: ['sumSignOmitted', 'productSignWrong', 'crossTermAdded'],
+          reasons: [
+            tex`The sum is $-\frac{b}{a}$`,
+            tex`The product is $\frac{c}{a}$`,
+            tex`Subtract $2\alpha\beta$ from $(\alpha + \beta)^{2}$`,
+          ],
+          listLines([isSumNegated, isProductNegated, isCrossTermAdded]) {
+            const sum = createFraction(isSumNegated ? b : -b, a);
+            const product = createFraction(isProductNegated ? -c : c, a);
+            return [
+              tex`\alpha + \beta = ${sum}`,
+              tex`\alpha\beta = ${product}`,
+              tex`\alpha^{2} + \beta^{2} = ${sum.pow(2)} ${isCrossTermAdded ? '+' : '-'} 2 \times ${formatOperand(product)}`,
+            ];
+          },
+        });
+      },
+      verify(stem, option) {
+        const [alpha, beta] = findStemRoots(stem);
+        return correctsFirstMistake(stem, option, (line, index) =>
+          line.isEqualTo([alpha + beta, alpha * beta, alpha ** 2 + beta ** 2][index]),
+        );
+      },
     },
     {
       id: 'sum-after-translation',

@@ -239,7 +239,7 @@ export default {
         const knownTotal = a + b + c + d;
         const q = 6 * mean - knownTotal - p;
         const swappedQ = 6 * median - knownTotal - (2 * mean - c);
-        if (!Number.isInteger(median) || q <= d || swappedQ <= a) return null;
+        if (!Number.isInteger(median) || q <= d || swappedQ < d) return null;
         return {
           stem: tex`Six integers, in ascending order, are $$${a},\ ${b},\ ${c},\ p,\ ${d},\ q$$ Their median is $${median}$ and their mean is $${mean}$. Find their range.`,
           ...createExactOptions(q - a, {

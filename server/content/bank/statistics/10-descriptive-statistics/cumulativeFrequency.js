@@ -113,6 +113,7 @@ export default {
       generate(random) {
         const { totalCount, maxTime, timeByPercentage, figure } = drawCumulativeCurve(random);
         const [lower, upper] = [timeByPercentage[25], timeByPercentage[75]];
+        if (lower === totalCount / 2) return null;
         return {
           stem: `${describeCurve(totalCount)} Estimate the interquartile range, in minutes.`,
           figure,

@@ -287,6 +287,7 @@ export default {
           drawIntegers(random, 3, 9, 28),
           random.drawInteger(6, 12),
         ];
+        if (third === first || third === second) return null;
         const sampleSize = first + second + third;
         const knownSize = (first + second) * interval;
         return {

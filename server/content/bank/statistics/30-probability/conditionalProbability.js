@@ -1,6 +1,7 @@
 import { createFraction, formatSignificant, formatTable, math, tex } from '#authoring/format.js';
 import { findRoots, isClose, listIntegers, sumValues } from '#authoring/numerics.js';
 
+import { correctsFirstMistake, createFaultyStepVariant } from '../../functions/faultySteps.js';
 import { readTable } from '../dataSets.js';
 import { createExactOptions, createRoundedOptions } from '../options.js';
 import {
@@ -173,6 +174,41 @@ export default {
         };
       },
       verify: isRoundedStemProbability,
+    },
+    {
+      id: 'faulty-conditional',
+      level: 4,
+      generate(random) {
+        const { a, b, both, union } = drawEvents(random);
+        return createFaultyStepVariant(random, {
+          problem: `A student is given ${formatFact('A', a)}, ${formatFact('B', b)} and ${formatFact('A or B', union)}.`,
+          misconceptions: [
+            'venn-diagrams.independenceAssumed',
+            'venn-diagrams.wholeSetConfused',
+            'conditionReversed',
+          ],
+          reasons: [
+            tex`The overlap is $${a} + ${b} - ${union}$`,
+            tex`Remove the overlap from $A$`,
+            tex`Divide by $${formatEvent("B'")}$`,
+          ],
+          listLines([isIndependenceAssumed, isOverlapKept, isConditionReversed]) {
+            const overlap = isIndependenceAssumed ? a * b : both;
+            const onlyA = isOverlapKept ? a : a - overlap;
+            return [
+              tex`${formatEvent('A and B')} = ${overlap}`,
+              tex`${formatEvent("A and B'")} = ${onlyA}`,
+              tex`${formatEvent("A given B'")} = ${onlyA} \div ${isConditionReversed ? a : 1 - b}`,
+            ];
+          },
+        });
+      },
+      verify(stem, option) {
+        const regions = solveRegions(stem.formulas.slice(0, 3));
+        return correctsFirstMistake(stem, option, (line) =>
+          line.isEqualTo(evaluateProbability(line, regions)),
+        );
+      },
     },
     {
       id: 'independent-events-in-ratio',

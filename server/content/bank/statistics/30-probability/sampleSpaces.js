@@ -130,7 +130,7 @@ export default {
         const count = total - 1;
         if (count > n) return null;
         return {
-          stem: tex`Two fair dice are numbered $1$ to $${m}$ and $1$ to $${n}$. Both are rolled. Find the probability that the total is $${total}$.`,
+          stem: tex`A red die is numbered $1$ to $${m}$, and a blue die $1$ to $${n}$. Both are fair, and both are rolled. Find the probability that the total is $${total}$.`,
           ...createExactOptions(createFraction(count, m * n), {
             equallyLikelyAssumed: createFraction(1, m + n - 1),
             orderIgnored: createFraction(Math.ceil(count / 2), m * n),

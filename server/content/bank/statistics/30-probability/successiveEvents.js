@@ -145,7 +145,7 @@ export default {
         const [blueCount, drawCount] = [blue, total].map(
           (count) => count * (count - 1) * (count - 2),
         );
-        const none = createFraction(blueCount, drawCount);
+        const noRedProbability = createFraction(blueCount, drawCount);
         return {
           stem: tex`A bag holds $${red}$ red and $${blue}$ blue counters. Three are drawn at random, without replacement. Find the probability that at least one is red.`,
           ...createRoundedOptions(1 - blueCount / drawCount, {
@@ -155,8 +155,8 @@ export default {
             'sample-spaces.complementConfused': blueCount / drawCount,
           }),
           solution: [
-            tex`No reds: $${[0, 1, 2].map((index) => tex`\frac{${blue - index}}{${total - index}}`).join(tex` \times `)} = ${none}$.`,
-            tex`At least one red: $1 - ${none} \approx ${formatSignificant(1 - blueCount / drawCount)}$.`,
+            tex`No reds: $${[0, 1, 2].map((index) => tex`\frac{${blue - index}}{${total - index}}`).join(tex` \times `)} = ${noRedProbability}$.`,
+            tex`At least one red: $1 - ${noRedProbability} \approx ${formatSignificant(1 - blueCount / drawCount)}$.`,
           ],
         };
       },

@@ -193,6 +193,7 @@ export default {
       level: 4,
       generate(random) {
         const { a, b, both, union, onlyA, onlyB } = drawEvents(random);
+        if (isClose(union, 1 - onlyB) || isClose(union, 1 - b + a * b)) return null;
         return {
           stem: tex`${formatFact('A', a)}, ${formatFact('B', b)} and ${formatFact('A or B', union)}. Find $${formatEvent("A or B'")}$.`,
           ...createExactOptions(1 - onlyB, {

@@ -33,7 +33,7 @@ export default {
     wrongTail: {
       label: 'Wrong side of the curve',
       explanation:
-        'You used the area on the other side of the value. The calculator works with the area to the left, so subtract from 1 for the area to the right.',
+        'You used the area on the other side of the value. Sketch the curve and shade the part that is asked for: the areas to the left and to the right add up to 1.',
     },
     bothTailsCounted: {
       label: 'One tail and two tails confused',

@@ -1,7 +1,15 @@
-import { formatOperand, formatSignificant, formatSum, math, tex } from '#authoring/format.js';
+import {
+  formatOperand,
+  formatSignificant,
+  formatSum,
+  formatTable,
+  math,
+  tex,
+} from '#authoring/format.js';
 import { isClose } from '#authoring/numerics.js';
 
-import { createExactOptions, createRoundedOptions } from '../options.js';
+import { readTable } from '../dataSets.js';
+import { createExactOptions, createOptions, createRoundedOptions } from '../options.js';
 import {
   createNormalCurve,
   integrateNormal,
@@ -10,6 +18,7 @@ import {
 } from './normalCurves.js';
 
 const TAIL_PROBABILITIES = [0.04, 0.05, 0.08, 0.1, 0.12, 0.15, 0.2, 0.25];
+const TEST_NAMES = ['P', 'Q', 'R', 'S'];
 
 const formatZ = (z) => formatSignificant(z, 5);
 
@@ -28,7 +37,11 @@ export default {
     },
     meanNotSubtracted: {
       label: 'Mean not subtracted',
-      explanation: tex`You divided the value itself by $\sigma$. A $z$-score measures distance from the mean, so subtract $\mu$ first.`,
+      explanation: tex`You used $z = \frac{x}{\sigma}$, leaving out the mean. A $z$-score measures distance from the mean: $z = \frac{x - \mu}{\sigma}$.`,
+    },
+    rawValuesCompared: {
+      label: 'Raw marks compared',
+      explanation: tex`You chose the highest mark. The tests have different means and spreads, so compare the $z$-scores.`,
     },
     centralAreaAsCumulative: {
       label: 'Central area used as a left tail',
@@ -97,6 +110,53 @@ export default {
       },
       verify: ({ numbers: [mean, deviation, z] }, option) =>
         isClose((option.formula.value - mean) / deviation, z),
+    },
+    {
+      id: 'compare-z-scores',
+      level: 3,
+      allowsCalculator: true,
+      generate(random) {
+        const tests = random.drawSample([0.5, 1, 1.5, 2, 2.5], 4).map((z) => {
+          const [mean, deviation] = [random.drawInteger(40, 70), 2 * random.drawInteger(1, 6)];
+          return { mean, deviation, z, mark: mean + z * deviation };
+        });
+        const findGreatest = (getScore) => {
+          const scores = tests.map(getScore);
+          const names = TEST_NAMES.filter((name, index) => scores[index] === Math.max(...scores));
+          return names.length === 1 ? names[0] : null;
+        };
+        const best = findGreatest(({ z }) => z);
+        return {
+          stem: `The table shows Noor’s marks in four tests, with the class mean and standard deviation. In which test did she do best, relative to the class?${formatTable(
+            [
+              ['Test', ...TEST_NAMES],
+              ['Mark', ...tests.map(({ mark }) => mark)],
+              [math`\mu`, ...tests.map(({ mean }) => mean)],
+              [math`\sigma`, ...tests.map(({ deviation }) => deviation)],
+            ],
+          )}`,
+          ...createOptions(
+            best,
+            {
+              rawValuesCompared: findGreatest(({ mark }) => mark),
+              deviationIgnored: findGreatest(({ mark, mean }) => mark - mean),
+              meanNotSubtracted: findGreatest(({ mark, deviation }) => mark / deviation),
+            },
+            (name) => `Test ${name}`,
+          ),
+          solution: [
+            tex`From P to S, $z = \frac{x - \mu}{\sigma}$ is ${tests.map(({ z }) => math`${z}`).join(', ')}.`,
+            tex`Test ${best} has the greatest $z$-score.`,
+          ],
+        };
+      },
+      verify(stem, option) {
+        const [, marks, means, deviations] = readTable(stem);
+        const upperTails = marks.map((mark, index) =>
+          integrateNormal(means[index], deviations[index], mark, Infinity),
+        );
+        return option.text.endsWith(TEST_NAMES[upperTails.indexOf(Math.min(...upperTails))]);
+      },
     },
     {
       id: 'unknown-mean',

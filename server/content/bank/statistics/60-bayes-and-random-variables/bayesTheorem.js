@@ -51,7 +51,7 @@ export default {
     priorKept: {
       label: 'Evidence ignored',
       explanation:
-        'You gave the probability from before the result was known. The result is more likely in some cases than in others, so it changes that probability.',
+        'You took the probability to be the same before and after the result is known. The result is more likely in some cases than in others, so it changes that probability.',
     },
     priorsIgnored: {
       label: 'Sizes of the cases ignored',

@@ -136,23 +136,23 @@ export default {
       id: 'piecewise-constant',
       level: 4,
       generate(random) {
-        const [n, join] = [random.drawInteger(1, 2), random.drawInteger(2, 4)];
-        const end = join + random.drawInteger(1, 4);
+        const [n, breakpoint] = [random.drawInteger(1, 2), random.drawInteger(2, 4)];
+        const end = breakpoint + random.drawInteger(1, 4);
         const [firstArea, secondArea] = [
-          createFraction(join ** (n + 1), n + 1),
-          join ** n * (end - join),
+          createFraction(breakpoint ** (n + 1), n + 1),
+          breakpoint ** n * (end - breakpoint),
         ];
         const area = firstArea.add(secondArea);
         return {
-          stem: tex`${describeDensity([`k${formatPower('x', n)}`, 0, join], [`${join ** n}k`, join, end])} Find $k$.`,
+          stem: tex`${describeDensity([`k${formatPower('x', n)}`, 0, breakpoint], [`${breakpoint ** n}k`, breakpoint, end])} Find $k$.`,
           ...createExactOptions(area.inverse(), {
             pieceOmitted: firstArea.inverse(),
             firstFormulaExtended: createFraction(n + 1, end ** (n + 1)),
-            lowerLimitIgnored: firstArea.add(join ** n * end).inverse(),
+            lowerLimitIgnored: firstArea.add(breakpoint ** n * end).inverse(),
             integralNotInverted: area,
           }),
           solution: [
-            math`\int_{0}^{${join}} k${formatPower('x', n)}\,\mathrm{d}x = ${firstArea}k`,
+            math`\int_{0}^{${breakpoint}} k${formatPower('x', n)}\,\mathrm{d}x = ${firstArea}k`,
             tex`The second piece is a rectangle of area $${secondArea}k$.`,
             tex`$${area}k = 1$, so $k = ${area.inverse()}$.`,
           ],
@@ -164,14 +164,18 @@ export default {
       id: 'piecewise-conditional',
       level: 5,
       generate(random) {
-        const join = random.drawInteger(2, 4);
-        const [low, high] = [random.drawInteger(1, join - 1), join + random.drawInteger(1, 2)];
+        const breakpoint = random.drawInteger(2, 4);
+        const [low, high] = [
+          random.drawInteger(1, breakpoint - 1),
+          breakpoint + random.drawInteger(1, 2),
+        ];
         const end = high + random.drawInteger(1, 3);
-        const getAreaUpTo = (x) => createFraction(join ** 3, 3).add(join ** 2 * (x - join));
+        const getAreaUpTo = (x) =>
+          createFraction(breakpoint ** 3, 3).add(breakpoint ** 2 * (x - breakpoint));
         const lowArea = createFraction(low ** 3, 3);
         const [between, above] = [high, end].map((x) => getAreaUpTo(x).sub(lowArea));
         return {
-          stem: tex`${describeDensity(['kx^{2}', 0, join], [`${join ** 2}k`, join, end])} Find $\mathrm{P}(X < ${high} \mid X > ${low})$.`,
+          stem: tex`${describeDensity(['kx^{2}', 0, breakpoint], [`${breakpoint ** 2}k`, breakpoint, end])} Find $\mathrm{P}(X < ${high} \mid X > ${low})$.`,
           ...createExactOptions(between.div(above), {
             firstFormulaExtended: createFraction(high ** 3 - low ** 3, end ** 3 - low ** 3),
             'conditional-probability.intersectionForConditional': between.div(getAreaUpTo(end)),
@@ -179,7 +183,7 @@ export default {
             wrongSide: above.sub(between).div(above),
           }),
           solution: [
-            tex`From $${low}$ to $${join}$, the area is $\int_{${low}}^{${join}} kx^{2}\,\mathrm{d}x = ${getAreaUpTo(join).sub(lowArea)}k$.`,
+            tex`From $${low}$ to $${breakpoint}$, the area is $\int_{${low}}^{${breakpoint}} kx^{2}\,\mathrm{d}x = ${getAreaUpTo(breakpoint).sub(lowArea)}k$.`,
             tex`Adding rectangles, $\mathrm{P}(${low} < X < ${high}) = ${between}k$ and $\mathrm{P}(X > ${low}) = ${above}k$.`,
             tex`Dividing cancels $k$ and gives $${between.div(above)}$.`,
           ],

@@ -3,6 +3,7 @@ import jStat from 'jstat';
 import { formatSignificant, formatSum, math, tex } from '#authoring/format.js';
 import { findRoots, isClose } from '#authoring/numerics.js';
 
+import { correctsFirstMistake, createFaultyStepVariant } from '../../functions/faultySteps.js';
 import { formatProducts, sumProducts } from '../dataSets.js';
 import {
   drawDistribution,
@@ -93,6 +94,7 @@ export default {
           random.drawSigned(2, 5),
           random.drawSigned(1, 9),
         ];
+        if (a === variance || variance + b === a * variance) return null;
         return {
           stem: tex`$\mathrm{Var}(X) = ${variance}$. Find $\mathrm{Var}(Y)$, where $$Y = ${formatSum([a, 'X'], b)}$$`,
           ...createExactOptions(a ** 2 * variance, {
@@ -134,6 +136,50 @@ export default {
         };
       },
       verify: (stem, option) => option.formula.isRoundedFrom(jStat.variance(readOutcomes(stem))),
+    },
+    {
+      id: 'faulty-transformed-variance',
+      level: 3,
+      generate(random) {
+        const [mean, variance, a, b] = [
+          random.drawInteger(3, 7),
+          random.drawInteger(2, 9),
+          random.drawInteger(3, 5),
+          random.drawInteger(1, 9),
+        ];
+        const meanSquare = mean ** 2 + variance;
+        return createFaultyStepVariant(random, {
+          problem: tex`A student is given $\mathrm{E}(X) = ${mean}$, $\mathrm{E}(X^{2}) = ${meanSquare}$ and $$Y = ${a}X + ${b}$$`,
+          misconceptions: ['constantMultiplied', 'meanNotSquared', 'factorNotSquared'],
+          reasons: [
+            tex`Multiply the mean by $${a}$, then add $${b}$`,
+            tex`Subtract $${mean}^{2}$ from $${meanSquare}$`,
+            tex`Multiply by $${a}^{2}$`,
+          ],
+          listLines([isConstantMultiplied, isMeanUnsquared, isFactorUnsquared]) {
+            const displayedVariance = isMeanUnsquared ? meanSquare - mean : variance;
+            return [
+              tex`\mathrm{E}(Y) = ${a * mean + (isConstantMultiplied ? a * b : b)}`,
+              tex`\mathrm{Var}(X) = ${displayedVariance}`,
+              tex`\mathrm{Var}(Y) = ${(isFactorUnsquared ? a : a ** 2) * displayedVariance}`,
+            ];
+          },
+        });
+      },
+      verify(stem, option) {
+        const [mean, meanSquare] = stem.formulas.slice(0, 2).map(({ value }) => value);
+        const [variance] = findRoots(
+          (candidate) =>
+            jStat.mean(createOutcomes(mean, candidate).map((value) => value ** 2)) - meanSquare,
+          0,
+          20,
+        );
+        const transformed = transformOutcomes(stem, createOutcomes(mean, variance));
+        const expectedValues = [jStat.mean(transformed), variance, jStat.variance(transformed)];
+        return correctsFirstMistake(stem, option, (line, index) =>
+          line.isEqualTo(expectedValues[index]),
+        );
+      },
     },
     {
       id: 'unknown-constants',
