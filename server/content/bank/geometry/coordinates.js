@@ -2,6 +2,7 @@
 import { sumValues } from '#authoring/numerics.js';
 
 import { getArccosine, getCosine, getSine } from './trigonometry.js';
+import { computeCosine, subtractVectors } from './vectors.js';
 
 export const ORIGIN = [0, 0];
 
@@ -10,14 +11,12 @@ export function getPolarPoint(distance, degrees, start = ORIGIN) {
   return [start[0] + distance * getCosine(degrees), start[1] + distance * getSine(degrees)];
 }
 
-export const subtractPoints = (first, second) => first.map((value, index) => value - second[index]);
-export const measureDistance = (first, second) => Math.hypot(...subtractPoints(first, second));
+export const measureDistance = (first, second) => Math.hypot(...subtractVectors(first, second));
 
 /** Returns the angle at `vertex` in degrees, in two or three dimensions. */
 export function measureAngle(first, vertex, second) {
-  const [u, v] = [first, second].map((point) => subtractPoints(point, vertex));
-  const dotProduct = sumValues(u.map((value, index) => value * v[index]));
-  return getArccosine(dotProduct / (Math.hypot(...u) * Math.hypot(...v)));
+  const [u, v] = [first, second].map((point) => subtractVectors(point, vertex));
+  return getArccosine(computeCosine(u, v));
 }
 
 /** Returns the area of a polygon by the shoelace formula. */

@@ -41,6 +41,13 @@ export const formatQuadrant = ({ start }, variable = '\\theta') =>
 /** Formats an intermediate value of a worked solution. */
 export const formatUnrounded = (value) => formatValue(Number(value.toPrecision(5)));
 
+/** `formatEquality(13)` gives `= 13`, and `formatEquality(Math.SQRT2)` gives `\approx 1.4142`. */
+export function formatEquality(value, formatNumber = formatUnrounded) {
+  const latex = formatNumber(value);
+  const isExact = isClose(Number(latex.replaceAll('\\,', '')), value, 1e-12);
+  return `${isExact ? '=' : '\\approx'} ${latex}`;
+}
+
 export const formatExactOption = (value) => math`${formatExact(value)}`;
 export const formatRadianOption = (degrees) => math`${formatRadians(degrees)}`;
 export const formatDegreeOption = (degrees) => math`${formatSignificant(degrees)}^\circ`;

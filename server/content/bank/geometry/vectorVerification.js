@@ -1,6 +1,7 @@
 import { isClose } from '#authoring/numerics.js';
 
 import { addVectors, computeMagnitude, subtractVectors } from './vectors.js';
+import { measureDistance } from './coordinates.js';
 
 const COLUMN_OR_POINT_PATTERN = /\\begin\{pmatrix\}(.*?)\\end\{pmatrix\}|\(([^()]*,[^()]*)\)/g;
 
@@ -26,7 +27,6 @@ export function readVectors({ formulas }, variables) {
   });
 }
 
-export const measureDistance = (u, v) => computeMagnitude(subtractVectors(u, v));
 export const isSameVector = (u, v) => u?.length === v.length && measureDistance(u, v) < 1e-7;
 
 /** Returns the angle between `u` and `v` in radians, by the cosine rule. */

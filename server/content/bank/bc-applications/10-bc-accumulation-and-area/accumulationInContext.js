@@ -3,12 +3,11 @@ import { findRoots, integrate, solveDifferentialEquation } from '#authoring/nume
 
 import {
   createSegmentGraph,
-  formatDecimal,
-  formatDecimalOption,
-  formatIntegral,
+  formatDecimalDigits,
   integrateSegmentGraph,
-  isDecimalOf,
 } from './integralQuestions.js';
+import { formatDecimal, formatIntegral } from '../../bc-integration/apNotation.js';
+import { isDecimalOf } from '../../bc-integration/integralChecks.js';
 
 export default {
   id: 'bc-accumulation-in-context',
@@ -64,7 +63,7 @@ export default {
         ];
         const period = tex`from $t = ${from}$ to $t = ${to}$`;
         return {
-          stem: tex`Water enters a tank at $R(t)$ gallons per hour. What does this tell you? $$${formatIntegral('R(t)', from, to, 't')} = ${total}$$`,
+          stem: tex`Water enters a tank at $R(t)$ gallons per hour. What does this tell you? $$${formatIntegral('R(t)', [from, to], 't')} = ${total}$$`,
           answer: `${total} gallons enter ${period}`,
           distractors: {
             changeAsAmount: tex`The tank holds ${total} gallons at $t = ${to}$`,
@@ -124,15 +123,15 @@ export default {
         const outflow = integrate((t) => b * Math.log(t + 2), 0, time);
         return {
           stem: tex`A tank holds $${start}$ gallons at $t = 0$. Water enters at $${a}\sqrt{t^{2} + 1}$ and leaves at $${b}\ln(t + 2)$ gallons per hour. How many gallons does it hold at $t = ${time}$ hours?`,
-          answer: formatDecimalOption(start + inflow - outflow),
+          answer: formatDecimal(start + inflow - outflow),
           distractors: {
-            changeAsAmount: formatDecimalOption(inflow - outflow),
-            outflowIgnored: formatDecimalOption(start + inflow),
-            ratesAdded: formatDecimalOption(start + inflow + outflow),
+            changeAsAmount: formatDecimal(inflow - outflow),
+            outflowIgnored: formatDecimal(start + inflow),
+            ratesAdded: formatDecimal(start + inflow + outflow),
           },
           solution: [
-            tex`Integrating from $0$ to $${time}$, about $${formatDecimal(inflow)}$ gallons enter and $${formatDecimal(outflow)}$ leave.`,
-            tex`Add the net change to $${start}$ to get $${formatDecimal(start + inflow - outflow)}$.`,
+            tex`Integrating from $0$ to $${time}$, about $${formatDecimalDigits(inflow)}$ gallons enter and $${formatDecimalDigits(outflow)}$ leave.`,
+            tex`Add the net change to $${start}$ to get $${formatDecimalDigits(start + inflow - outflow)}$.`,
           ],
         };
       },
@@ -201,16 +200,16 @@ export default {
         const peakTime = scale * (Math.PI - Math.asin(outflow / a));
         return {
           stem: tex`A pond holds $${start}$ cubic feet at $t = 0$. For $0 \le t \le ${endTime}$ hours, water enters at $${a}\sin\left(\frac{t}{${scale}}\right)$ and drains at $${outflow}$ cubic feet per hour. Find the greatest volume in the pond.`,
-          answer: formatDecimalOption(getAmount(peakTime)),
+          answer: formatDecimal(getAmount(peakTime)),
           distractors: {
-            greatestRateUsed: formatDecimalOption(getAmount((scale * Math.PI) / 2)),
-            endAssumedGreatest: formatDecimalOption(getAmount(endTime)),
-            changeAsAmount: formatDecimalOption(getAmount(peakTime) - start),
+            greatestRateUsed: formatDecimal(getAmount((scale * Math.PI) / 2)),
+            endAssumedGreatest: formatDecimal(getAmount(endTime)),
+            changeAsAmount: formatDecimal(getAmount(peakTime) - start),
           },
           solution: [
-            tex`The net rate changes from positive to negative at $t \approx ${formatDecimal(peakTime)}$.`,
-            tex`Adding its integral up to then to $${start}$ gives $${formatDecimal(getAmount(peakTime))}$.`,
-            tex`That exceeds the end values, $${start}$ and $${formatDecimal(getAmount(endTime))}$.`,
+            tex`The net rate changes from positive to negative at $t \approx ${formatDecimalDigits(peakTime)}$.`,
+            tex`Adding its integral up to then to $${start}$ gives $${formatDecimalDigits(getAmount(peakTime))}$.`,
+            tex`That exceeds the end values, $${start}$ and $${formatDecimalDigits(getAmount(endTime))}$.`,
           ],
         };
       },

@@ -6,7 +6,7 @@ import {
   math,
   tex,
 } from '#authoring/format.js';
-import { findRoots, integrate } from '#authoring/numerics.js';
+import { findRoots, integrate, isClose } from '#authoring/numerics.js';
 
 import {
   createRegionGraph,
@@ -19,13 +19,16 @@ import {
   formatTerms,
   integrateTermsBetween,
 } from '../../calculus/powerTerms.js';
+import { createGapFunction, formatDecimalDigits } from './integralQuestions.js';
+import { formatDecimal, formatIntegral } from '../../bc-integration/apNotation.js';
+import { isDecimalOf } from '../../bc-integration/integralChecks.js';
 import {
-  createGapFunction,
-  formatDecimal,
-  formatDecimalOption,
-  formatIntegral,
-  isDecimalOf,
-} from './integralQuestions.js';
+  createFaultyStepVariant,
+  isFirstErrorCorrected,
+  evaluateLine,
+  EVALUATION_MISCONCEPTIONS,
+  listEvaluationLines,
+} from '../../bc-integration/faultySteps.js';
 
 export default {
   id: 'bc-area-in-x',
@@ -64,6 +67,7 @@ export default {
       label: 'Whole area used for one part',
       explanation: tex`You set the integral up to $k$ equal to the whole area, which just finds the far edge. Each part has half the area.`,
     },
+    ...EVALUATION_MISCONCEPTIONS,
   },
   templates: [
     {
@@ -72,7 +76,7 @@ export default {
       generate(random) {
         const [a, end] = [random.drawInteger(1, 3), random.drawInteger(2, 6)];
         const [line, parabola] = [formatMonomial(a * end, 1), formatMonomial(a, 2)];
-        const answer = math`${formatIntegral(`(${line} - ${parabola})`, 0, end)}`;
+        const answer = math`${formatIntegral(`(${line} - ${parabola})`, [0, end])}`;
         return {
           stem: tex`Which integral gives the area enclosed by $y = ${parabola}$ and $y = ${line}$?`,
           figure: createRegionGraph({
@@ -82,10 +86,10 @@ export default {
           }),
           answer,
           distractors: {
-            orderReversed: math`${formatIntegral(`(${parabola} - ${line})`, 0, end)}`,
-            heightsAsLimits: math`${formatIntegral(`(${line} - ${parabola})`, 0, a * end ** 2)}`,
-            curvesAdded: math`${formatIntegral(`(${line} + ${parabola})`, 0, end)}`,
-            topCurveOnly: math`${formatIntegral(line, 0, end)}`,
+            orderReversed: math`${formatIntegral(`(${parabola} - ${line})`, [0, end])}`,
+            heightsAsLimits: math`${formatIntegral(`(${line} - ${parabola})`, [0, a * end ** 2])}`,
+            curvesAdded: math`${formatIntegral(`(${line} + ${parabola})`, [0, end])}`,
+            topCurveOnly: math`${formatIntegral(line, [0, end])}`,
           },
           solution: [
             tex`The graphs meet at $x = 0$ and $x = ${end}$, and the line is on top in between.`,
@@ -164,11 +168,49 @@ export default {
           },
           solution: [
             tex`Top minus bottom is $${formatTerms(gap)}$, which is zero at $x = ${p}$ and $x = ${q}$.`,
-            math`${formatIntegral(`(${formatTerms(gap)})`, p, q)} = ${area}`,
+            math`${formatIntegral(`(${formatTerms(gap)})`, [p, q])} = ${area}`,
           ],
         };
       },
       verify: ({ formulas }, option) => option.formula.isEqualTo(measureEnclosedArea(formulas)),
+    },
+    {
+      id: 'faulty-step-in-area',
+      level: 3,
+      generate(random) {
+        const [a, slope] = [3 * random.drawInteger(1, 2), 2 * random.drawInteger(1, 4)];
+        const [constant, bounds] = [random.drawInteger(1, 5), [1, random.drawInteger(2, 3)]];
+        const faultyIntegrands = {
+          curvesAdded: [a, -slope, constant],
+          topCurveOnly: [a, 0, constant],
+          orderReversed: [-a, -slope, -constant],
+        };
+        const setUpError = random.drawItem(Object.keys(faultyIntegrands));
+        return createFaultyStepVariant(random, {
+          task: tex`A student finds the area $A$ between $y = ${formatPolynomial([a, 0, constant])}$ and $y = ${formatMonomial(-slope, 1)}$ for $${bounds[0]} \le x \le ${bounds[1]}$.`,
+          misconceptions: [setUpError, ...Object.keys(EVALUATION_MISCONCEPTIONS)],
+          listLines: ([hasSetUpError, ...errorFlags]) =>
+            listEvaluationLines(
+              {
+                name: 'A',
+                coefficients: hasSetUpError ? faultyIntegrands[setUpError] : [a, slope, constant],
+                bounds,
+              },
+              errorFlags,
+            ),
+          reasons: [
+            'The parabola is on top, so subtract the line',
+            'Raise each exponent and divide by it',
+            'Subtract the value at the lower bound',
+          ],
+        });
+      },
+      verify(stem, option) {
+        const [, top, bottom, interval] = stem.formulas;
+        const getGap = createGapFunction([top, bottom]);
+        const area = integrate((x) => Math.abs(getGap(x)), ...interval.numbers);
+        return isFirstErrorCorrected(stem, option, (line) => isClose(evaluateLine(line), area));
+      },
     },
     {
       id: 'crossing-by-calculator',
@@ -189,15 +231,15 @@ export default {
             description:
               'A falling parabola lies above a rising exponential from the y-axis until they cross.',
           }),
-          answer: formatDecimalOption(integrate(getGap, 0, end)),
+          answer: formatDecimal(integrate(getGap, 0, end)),
           distractors: {
-            topCurveOnly: formatDecimalOption(integrate(getTop, 0, end)),
-            interceptAsLimit: formatDecimalOption(integrate(getGap, 0, Math.sqrt(c / a))),
-            heightsAsLimits: formatDecimalOption(integrate(getGap, 0, Math.exp(end))),
+            topCurveOnly: formatDecimal(integrate(getTop, 0, end)),
+            interceptAsLimit: formatDecimal(integrate(getGap, 0, Math.sqrt(c / a))),
+            heightsAsLimits: formatDecimal(integrate(getGap, 0, Math.exp(end))),
           },
           solution: [
-            tex`The curves cross at $x = b \approx ${formatDecimal(end)}$. Store this value.`,
-            math`${formatIntegral(`(${top} - e^{x})`, 0, 'b')} \approx ${formatDecimal(integrate(getGap, 0, end))}`,
+            tex`The curves cross at $x = b \approx ${formatDecimalDigits(end)}$. Store this value.`,
+            math`${formatIntegral(`(${top} - e^{x})`, [0, 'b'])} \approx ${formatDecimalDigits(integrate(getGap, 0, end))}`,
           ],
         };
       },
@@ -226,16 +268,16 @@ export default {
             range: [1, end],
             description: `A shaded region from x = 1 to x = ${end}, between a rising line and a curve below the x-axis.`,
           }),
-          answer: formatDecimalOption(k),
+          answer: formatDecimal(k),
           distractors: {
-            widthHalved: formatDecimalOption((1 + end) / 2),
-            topCurveOnly: formatDecimalOption(Math.sqrt((end ** 2 + 1) / 2)),
-            areaNotHalved: formatDecimalOption(end),
+            widthHalved: formatDecimal((1 + end) / 2),
+            topCurveOnly: formatDecimal(Math.sqrt((end ** 2 + 1) / 2)),
+            areaNotHalved: formatDecimal(end),
           },
           solution: [
-            tex`The whole area is $${formatIntegral(tex`\left(${top} + \frac{${a}}{x}\right)`, 1, end)} \approx ${formatDecimal(total)}$.`,
-            tex`Solve $${formatSum([createFraction(b, 2), '(k^{2} - 1)'], [a, tex`\ln(k)`])} = ${formatDecimal(total / 2)}$.`,
-            math`k \approx ${formatDecimal(k)}`,
+            tex`The whole area is $${formatIntegral(tex`\left(${top} + \frac{${a}}{x}\right)`, [1, end])} \approx ${formatDecimalDigits(total)}$.`,
+            tex`Solve $${formatSum([createFraction(b, 2), '(k^{2} - 1)'], [a, tex`\ln(k)`])} = ${formatDecimalDigits(total / 2)}$.`,
+            math`k \approx ${formatDecimalDigits(k)}`,
           ],
         };
       },

@@ -17,14 +17,11 @@ import {
   integrateTerms,
   integrateTermsBetween,
 } from '../../calculus/powerTerms.js';
-import {
-  formatDecimal,
-  formatDecimalOption,
-  formatIntegral,
-  isDecimalOf,
-} from './integralQuestions.js';
+import { formatDecimalDigits } from './integralQuestions.js';
+import { formatDecimal, formatIntegral } from '../../bc-integration/apNotation.js';
+import { isDecimalOf } from '../../bc-integration/integralChecks.js';
 
-const formatIntegralInY = (integrand, from, to) => formatIntegral(integrand, from, to, 'y');
+const formatIntegralInY = (integrand, from, to) => formatIntegral(integrand, [from, to], 'y');
 
 export default {
   id: 'bc-area-in-y',
@@ -181,15 +178,15 @@ export default {
             isSideways: true,
             description: `A region shaded from the y-axis across to a logarithmic curve, from y = 0 to y = ${top}.`,
           }),
-          answer: formatDecimalOption(area),
+          answer: formatDecimal(area),
           distractors: {
-            notSolvedForX: formatDecimalOption(a * top * (Math.log(top) - 1)),
-            regionUnderCurve: formatDecimalOption(top * end - area),
-            limitsFromX: formatDecimalOption(a * (Math.exp(end / a) - 1)),
+            notSolvedForX: formatDecimal(a * top * (Math.log(top) - 1)),
+            regionUnderCurve: formatDecimal(top * end - area),
+            limitsFromX: formatDecimal(a * (Math.exp(end / a) - 1)),
           },
           solution: [
             tex`Solve for $x$: $x = e^{y/${a}}$.`,
-            math`${formatIntegralInY(`e^{y/${a}}`, 0, top)} \approx ${formatDecimal(area)}`,
+            math`${formatIntegralInY(`e^{y/${a}}`, 0, top)} \approx ${formatDecimalDigits(area)}`,
           ],
         };
       },

@@ -19,13 +19,9 @@ import {
   formatTerms,
   integrateTermsBetween,
 } from '../../calculus/powerTerms.js';
-import {
-  createGapFunction,
-  formatDecimal,
-  formatDecimalOption,
-  formatIntegral,
-  isDecimalOf,
-} from './integralQuestions.js';
+import { createGapFunction, formatDecimalDigits } from './integralQuestions.js';
+import { formatDecimal, formatIntegral } from '../../bc-integration/apNotation.js';
+import { isDecimalOf } from '../../bc-integration/integralChecks.js';
 
 export default {
   id: 'bc-area-with-crossings',
@@ -69,7 +65,7 @@ export default {
           random.drawInteger(5, 8),
         ];
         return {
-          stem: tex`The graphs of $f$ and $g$ cross only at $x = ${crossing}$. Find the area between them on $[0, ${end}]$, given $$${formatIntegral('(f - g)', 0, crossing)} = ${first}$$ $$${formatIntegral('(f - g)', crossing, end)} = ${second}$$`,
+          stem: tex`The graphs of $f$ and $g$ cross only at $x = ${crossing}$. Find the area between them on $[0, ${end}]$, given $$${formatIntegral('(f - g)', [0, crossing])} = ${first}$$ $$${formatIntegral('(f - g)', [crossing, end])} = ${second}$$`,
           answer: math`${first - second}`,
           distractors: {
             crossingIgnored: math`${first + second}`,
@@ -194,15 +190,15 @@ export default {
             description:
               'A cosine curve starts above a rising line and crosses it once. Both pieces between them are shaded.',
           }),
-          answer: formatDecimalOption(measureSplitArea(crossing)),
+          answer: formatDecimal(measureSplitArea(crossing)),
           distractors: {
-            absoluteValueOutside: formatDecimalOption(Math.abs(integrate(getGap, 0, end))),
-            splitAtAxis: formatDecimalOption(measureSplitArea(Math.PI / 2)),
-            onePieceOnly: formatDecimalOption(integrate(getGap, 0, crossing)),
+            absoluteValueOutside: formatDecimal(Math.abs(integrate(getGap, 0, end))),
+            splitAtAxis: formatDecimal(measureSplitArea(Math.PI / 2)),
+            onePieceOnly: formatDecimal(integrate(getGap, 0, crossing)),
           },
           solution: [
-            tex`The graphs cross at $x \approx ${formatDecimal(crossing)}$, so use an absolute value.`,
-            math`${formatIntegral(`|${formatSum([a, tex`\cos(x)`], [-slope, 'x'])}|`, 0, end)} \approx ${formatDecimal(measureSplitArea(crossing))}`,
+            tex`The graphs cross at $x \approx ${formatDecimalDigits(crossing)}$, so use an absolute value.`,
+            math`${formatIntegral(`|${formatSum([a, tex`\cos(x)`], [-slope, 'x'])}|`, [0, end])} \approx ${formatDecimalDigits(measureSplitArea(crossing))}`,
           ],
         };
       },
@@ -225,7 +221,7 @@ export default {
         const [first, second, third] = random.drawSample([3, 4, 5, 6, 7, 8, 9, 11, 13], 3);
         const totals = [0, first, first - second, first - second + third];
         return {
-          stem: tex`The graphs of the continuous functions $f$ and $g$ meet only at the $x$-values in the table, where $$H(x) = ${formatIntegral('(f(t) - g(t))', 0, 'x', 't')}$$ Find the total area that they enclose.${formatTable(
+          stem: tex`The graphs of the continuous functions $f$ and $g$ meet only at the $x$-values in the table, where $$H(x) = ${formatIntegral('(f(t) - g(t))', [0, 'x'], 't')}$$ Find the total area that they enclose.${formatTable(
             [
               ['$x$', ...inputs],
               ['$H(x)$', ...totals],

@@ -3,12 +3,11 @@ import { integrate } from '#authoring/numerics.js';
 
 import {
   createSegmentGraph,
-  formatDecimal,
-  formatDecimalOption,
-  formatIntegral,
+  formatDecimalDigits,
   integrateSegmentGraph,
-  isDecimalOf,
 } from './integralQuestions.js';
+import { formatDecimal, formatIntegral } from '../../bc-integration/apNotation.js';
+import { isDecimalOf } from '../../bc-integration/integralChecks.js';
 
 const measureAverage = (f, from, to) => integrate(f, from, to) / (to - from);
 
@@ -50,7 +49,7 @@ export default {
         ];
         const [to, total] = [from + width, width * average];
         return {
-          stem: tex`Find the average value of $f$ on $[${from}, ${to}]$, given $$${formatIntegral('f(x)', from, to)} = ${total}$$`,
+          stem: tex`Find the average value of $f$ on $[${from}, ${to}]$, given $$${formatIntegral('f(x)', [from, to])} = ${total}$$`,
           answer: math`${average}`,
           distractors: {
             divisionOmitted: math`${total}`,
@@ -153,15 +152,15 @@ export default {
         const total = integrate(getRate, from, to);
         return {
           stem: tex`An oven's temperature $H$ changes at the rate $$H'(t) = ${a}\ln(t^{2} + ${b})$$ degrees per minute. Find the average rate of change of $H$ on $[${from}, ${to}]$.`,
-          answer: formatDecimalOption(total / (to - from)),
+          answer: formatDecimal(total / (to - from)),
           distractors: {
-            averageRateFound: formatDecimalOption((getRate(to) - getRate(from)) / (to - from)),
-            endpointsAveraged: formatDecimalOption((getRate(to) + getRate(from)) / 2),
-            dividedByUpperLimit: formatDecimalOption(total / to),
+            averageRateFound: formatDecimal((getRate(to) - getRate(from)) / (to - from)),
+            endpointsAveraged: formatDecimal((getRate(to) + getRate(from)) / 2),
+            dividedByUpperLimit: formatDecimal(total / to),
           },
           solution: [
-            tex`The change in $H$ is $${formatIntegral("H'(t)", from, to, 't')} \approx ${formatDecimal(total)}$.`,
-            tex`Divide by $${to - from}$ minutes to get $${formatDecimal(total / (to - from))}$, the average value of $H'$.`,
+            tex`The change in $H$ is $${formatIntegral("H'(t)", [from, to], 't')} \approx ${formatDecimalDigits(total)}$.`,
+            tex`Divide by $${to - from}$ minutes to get $${formatDecimalDigits(total / (to - from))}$, the average value of $H'$.`,
           ],
         };
       },
@@ -177,15 +176,15 @@ export default {
         const k = ((3 * average) / (2 * a)) ** 2;
         return {
           stem: tex`The average value of $f(x) = ${a}\sqrt{x}$ on $[0, k]$ is $${average}$. Find $k$.`,
-          answer: formatDecimalOption(k),
+          answer: formatDecimal(k),
           distractors: {
-            divisionOmitted: formatDecimalOption(Math.cbrt(k)),
-            endpointsAveraged: formatDecimalOption(((2 * average) / a) ** 2),
-            averageRateFound: formatDecimalOption((a / average) ** 2),
+            divisionOmitted: formatDecimal(Math.cbrt(k)),
+            endpointsAveraged: formatDecimal(((2 * average) / a) ** 2),
+            averageRateFound: formatDecimal((a / average) ** 2),
           },
           solution: [
-            math`\frac{1}{k}${formatIntegral(tex`${a}\sqrt{x}`, 0, 'k')} = ${createFraction(2 * a, 3)}\sqrt{k}`,
-            tex`$\sqrt{k} = ${createFraction(3 * average, 2 * a)}$, so $k \approx ${formatDecimal(k)}$.`,
+            math`\frac{1}{k}${formatIntegral(tex`${a}\sqrt{x}`, [0, 'k'])} = ${createFraction(2 * a, 3)}\sqrt{k}`,
+            tex`$\sqrt{k} = ${createFraction(3 * average, 2 * a)}$, so to three decimal places $k$ is ${formatDecimal(k)}.`,
           ],
         };
       },

@@ -1,19 +1,12 @@
 import { createGraph } from '#authoring/figures.js';
-import { formatFixed, math, tex } from '#authoring/format.js';
+import { formatFixed } from '#authoring/format.js';
 import { integrate } from '#authoring/numerics.js';
 
 import { formatPoints, readCurve } from '../../calculus/drawnCurves.js';
+import { AP_DECIMAL_COUNT } from '../../bc-integration/apNotation.js';
 
-const DECIMAL_COUNT = 3;
-
-export const formatDecimal = (value) => formatFixed(value, DECIMAL_COUNT);
-export const formatDecimalOption = (value) => math`${formatDecimal(value)}`;
-
-export const isDecimalOf = (option, expected) =>
-  Math.abs(option.formula.value - expected) <= 0.5001 * 10 ** -DECIMAL_COUNT;
-
-export const formatIntegral = (integrand, from, to, variable = 'x') =>
-  tex`\int_{${from}}^{${to}} ${integrand}\,d${variable}`;
+/** Formats `value` to AP precision, for use inside a formula. */
+export const formatDecimalDigits = (value) => formatFixed(value, AP_DECIMAL_COUNT);
 
 export function createSegmentGraph(points, yRange, [xLabel, yLabel]) {
   return createGraph({

@@ -1,15 +1,26 @@
 import { formatPolynomial, formatSum, math, tex } from '#authoring/format.js';
-import { integrate, isClose, listIntegers } from '#authoring/numerics.js';
+import {
+  integrate,
+  isClose,
+  listIntegers,
+  solveDifferentialEquation,
+} from '#authoring/numerics.js';
 
 import { integrateMagnitude } from '../../calculus/enclosedRegions.js';
 import {
   createSegmentGraph,
-  formatDecimal,
-  formatDecimalOption,
-  formatIntegral,
+  formatDecimalDigits,
   integrateSegmentGraph,
-  isDecimalOf,
 } from './integralQuestions.js';
+import { formatDecimal, formatIntegral } from '../../bc-integration/apNotation.js';
+import { isDecimalOf } from '../../bc-integration/integralChecks.js';
+import {
+  createFaultyStepVariant,
+  isFirstErrorCorrected,
+  evaluateLine,
+  EVALUATION_MISCONCEPTIONS,
+  listEvaluationLines,
+} from '../../bc-integration/faultySteps.js';
 
 export default {
   id: 'bc-motion-from-integrals',
@@ -48,6 +59,7 @@ export default {
       label: 'First turning point assumed farthest',
       explanation: tex`You stopped at the first time the particle turns. Compare its position at every turn and at both ends of the interval.`,
     },
+    ...EVALUATION_MISCONCEPTIONS,
   },
   templates: [
     {
@@ -55,7 +67,7 @@ export default {
       level: 1,
       generate(random) {
         const [from, to] = [random.drawInteger(0, 3), random.drawInteger(5, 9)];
-        const formatOverTime = (integrand) => formatIntegral(integrand, from, to, 't');
+        const formatOverTime = (integrand) => formatIntegral(integrand, [from, to], 't');
         return {
           stem: tex`A particle on the $x$-axis has velocity $v(t)$ and changes direction. Which gives the total distance it travels from $t = ${from}$ to $t = ${to}$?`,
           answer: math`${formatOverTime('|v(t)|')}`,
@@ -102,7 +114,7 @@ export default {
             velocityChangeUsed: math`${start + 2 * a * (to - from)}`,
           },
           solution: [
-            math`${formatIntegral('a(t)', from, to, 't')} = \left[${formatPolynomial([a, b, 0], 't')}\right]_{${from}}^{${to}} = ${change}`,
+            math`${formatIntegral('a(t)', [from, to], 't')} = \left[${formatPolynomial([a, b, 0], 't')}\right]_{${from}}^{${to}} = ${change}`,
             math`v(${to}) = ${formatSum(start, change)} = ${start + change}`,
           ],
         };
@@ -111,6 +123,46 @@ export default {
         option.formula.isEqualTo(
           known.value + integrate(rate.toFunction('t'), known.numbers[0], unknown.numbers[0]),
         ),
+    },
+    {
+      id: 'faulty-step-in-position',
+      level: 2,
+      generate(random) {
+        const coefficients = [2 * random.drawInteger(1, 4), random.drawSigned(1, 6)];
+        const [position, start] = [random.drawSigned(2, 9), random.drawInteger(1, 2)];
+        const end = start + random.drawInteger(2, 3);
+        return createFaultyStepVariant(random, {
+          task: tex`A particle has velocity $v(t) = ${formatPolynomial(coefficients, 't')}$ and position $x(${start}) = ${position}$. A student finds $x(${end})$.`,
+          misconceptions: ['initialValueOmitted', ...Object.keys(EVALUATION_MISCONCEPTIONS)],
+          listLines: ([isPositionOmitted, ...errorFlags]) =>
+            listEvaluationLines(
+              {
+                name: `x(${end})`,
+                offset: isPositionOmitted ? 0 : position,
+                coefficients,
+                bounds: [start, end],
+                variable: 't',
+              },
+              errorFlags,
+            ),
+          reasons: [
+            'Add the displacement to the known position',
+            'Raise each exponent and divide by it',
+            'Subtract the value at the lower bound',
+          ],
+        });
+      },
+      verify(stem, option) {
+        const [velocity, knownPosition, target] = stem.formulas;
+        const position = solveDifferentialEquation(
+          velocity.toFunction('t'),
+          knownPosition.numbers,
+          target.numbers[0],
+        );
+        return isFirstErrorCorrected(stem, option, (line) =>
+          isClose(evaluateLine(line, 't'), position),
+        );
+      },
     },
     {
       id: 'distance-by-calculator',
@@ -129,15 +181,15 @@ export default {
         ];
         return {
           stem: tex`A particle on the $x$-axis has velocity $$v(t) = ${formatSum([a, tex`\cos(t)`], [-b, tex`\sqrt{t}`])}$$ Find the total distance it travels for $0 \le t \le ${to}$.`,
-          answer: formatDecimalOption(distance),
+          answer: formatDecimal(distance),
           distractors: {
-            displacementAsDistance: formatDecimalOption(displacement),
-            absoluteValueOutside: formatDecimalOption(Math.abs(displacement)),
-            velocityChangeUsed: formatDecimalOption(Math.abs(getVelocity(to) - getVelocity(0))),
+            displacementAsDistance: formatDecimal(displacement),
+            absoluteValueOutside: formatDecimal(Math.abs(displacement)),
+            velocityChangeUsed: formatDecimal(Math.abs(getVelocity(to) - getVelocity(0))),
           },
           solution: [
             'The velocity changes sign, so integrate the speed, in radian mode.',
-            math`${formatIntegral('|v(t)|', 0, to, 't')} \approx ${formatDecimal(distance)}`,
+            math`${formatIntegral('|v(t)|', [0, to], 't')} \approx ${formatDecimalDigits(distance)}`,
           ],
         };
       },
@@ -162,17 +214,17 @@ export default {
         const change = integrate(getVelocity, from, to);
         return {
           stem: tex`A particle has position $x(${to}) = ${position}$ and velocity $$v(t) = ${a}\sin(t^{2})$$ Find $x(${from})$.`,
-          answer: formatDecimalOption(position - change),
+          answer: formatDecimal(position - change),
           distractors: {
-            directionOfTimeIgnored: formatDecimalOption(position + change),
-            initialValueOmitted: formatDecimalOption(-change),
-            distanceAsDisplacement: formatDecimalOption(
+            directionOfTimeIgnored: formatDecimal(position + change),
+            initialValueOmitted: formatDecimal(-change),
+            distanceAsDisplacement: formatDecimal(
               position - integrateMagnitude(getVelocity, from, to),
             ),
           },
           solution: [
-            tex`The displacement is $${formatIntegral('v(t)', from, to, 't')} \approx ${formatDecimal(change)}$.`,
-            math`x(${from}) \approx ${position} - ${formatDecimal(change)} = ${formatDecimal(position - change)}`,
+            tex`The displacement is $${formatIntegral('v(t)', [from, to], 't')} \approx ${formatDecimalDigits(change)}$.`,
+            math`x(${from}) \approx ${position} - ${formatDecimalDigits(change)} = ${formatDecimalDigits(position - change)}`,
           ],
         };
       },

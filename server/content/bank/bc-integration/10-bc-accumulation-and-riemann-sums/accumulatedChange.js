@@ -175,6 +175,7 @@ export default {
         const amounts = zeros.map(
           (zero, index) => initialAmount + sumValues(areas.slice(0, index)),
         );
+        if (amounts[1] === amounts[3]) return null;
         const maximum = Math.max(...amounts);
         return {
           stem: tex`A tank holds $${initialAmount}$ litres at $t = 0$. Water enters at the rate $r$ shown, in litres per minute, and drains at a steady $${outflow}$ litres per minute. Find the greatest number of litres in the tank for $0 \le t \le ${end}$.`,

@@ -48,7 +48,7 @@ export default {
     },
     lengthAsUpperBound: {
       label: 'Length confused with the upper bound',
-      explanation: tex`You treated the numerator of $\Delta x$ as the upper bound. It is the length of the interval: $\Delta x = \frac{b - a}{n}$.`,
+      explanation: tex`You treated the upper bound $b$ and the length of the interval as the same number. They agree only when the interval starts at $0$. In general $\Delta x = \frac{b - a}{n}$.`,
     },
     unitLengthAssumed: {
       label: 'Width assumed to be 1/n',

@@ -7,7 +7,7 @@ import {
   math,
   tex,
 } from '#authoring/format.js';
-import { differentiate, isSameFunction } from '#authoring/numerics.js';
+import { differentiate, isClose, isSameFunction } from '#authoring/numerics.js';
 
 import {
   formatAntiderivative,
@@ -23,6 +23,13 @@ import {
   isValueOfStem,
   readIntegrand,
 } from '../integralChecks.js';
+import {
+  createFaultyStepVariant,
+  isFirstErrorCorrected,
+  evaluateLine,
+  EVALUATION_MISCONCEPTIONS,
+  listEvaluationLines,
+} from '../faultySteps.js';
 
 export default {
   id: 'bc-substitution',
@@ -65,6 +72,7 @@ export default {
       label: 'Leftover x renamed u',
       explanation: tex`You changed the remaining $x$ into $u$, but they are not equal. Solve the substitution for $x$ and use that expression.`,
     },
+    ...EVALUATION_MISCONCEPTIONS,
   },
   templates: [
     {
@@ -148,6 +156,42 @@ export default {
         };
       },
       verify: isValueOfStem,
+    },
+    {
+      id: 'faulty-step-in-substitution',
+      level: 3,
+      generate(random) {
+        const [multiplier, constant] = [random.drawInteger(1, 4), random.drawInteger(1, 4)];
+        const bounds = [random.drawInteger(0, 1), 2];
+        const inner = formatPolynomial([1, 0, constant]);
+        const setUpError = random.drawItem(['boundsNotConverted', 'constantNotAdjusted']);
+        return createFaultyStepVariant(random, {
+          task: tex`A student uses $u = ${inner}$ to evaluate $$I = ${formatIntegral(tex`${6 * multiplier}x(${inner})^{2}`, bounds)}$$`,
+          misconceptions: [setUpError, ...Object.keys(EVALUATION_MISCONCEPTIONS)],
+          listLines([hasSetUpError, ...errorFlags]) {
+            const error = hasSetUpError ? setUpError : null;
+            return listEvaluationLines(
+              {
+                name: 'I',
+                variable: 'u',
+                coefficients: [(error === 'constantNotAdjusted' ? 6 : 3) * multiplier, 0, 0],
+                bounds:
+                  error === 'boundsNotConverted' ? bounds : bounds.map((x) => x ** 2 + constant),
+              },
+              errorFlags,
+            );
+          },
+          reasons: [
+            tex`Use $x\,dx = \frac{1}{2}\,du$ and convert both bounds`,
+            'Raise the exponent and divide by it',
+            'Subtract the value at the lower bound',
+          ],
+        });
+      },
+      verify: (stem, option) =>
+        isFirstErrorCorrected(stem, option, (line) =>
+          isClose(evaluateLine(line, 'u'), stem.formula.value),
+        ),
     },
     {
       id: 'leftover-factor',

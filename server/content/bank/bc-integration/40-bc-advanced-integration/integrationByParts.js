@@ -8,7 +8,7 @@ import {
   math,
   tex,
 } from '#authoring/format.js';
-import { differentiate, integrate, listIntegers } from '#authoring/numerics.js';
+import { differentiate, integrate, isSameFunction, listIntegers } from '#authoring/numerics.js';
 
 import {
   formatAntiderivative,
@@ -18,7 +18,13 @@ import {
   formatLogarithm,
   formatOptions,
 } from '../apNotation.js';
-import { fitCubic, isAntiderivativeOfStem, isValueOfStem } from '../integralChecks.js';
+import {
+  fitCubic,
+  isAntiderivativeOfStem,
+  isValueOfStem,
+  readIntegrand,
+} from '../integralChecks.js';
+import { createFaultyStepVariant, isFirstErrorCorrected } from '../faultySteps.js';
 
 const formatParts = ([u, dv]) => tex`$u = ${u}$, $dv = ${dv}\,dx$`;
 
@@ -143,6 +149,54 @@ export default {
         };
       },
       verify: isValueOfStem,
+    },
+    {
+      id: 'faulty-step-in-parts',
+      level: 3,
+      generate(random) {
+        const rate = random.drawInteger(2, 5);
+        const coefficient = random.drawInteger(1, 3) * rate ** 2;
+        const [sine, cosine] = [tex`\sin(${rate}x)`, tex`\cos(${rate}x)`];
+        return createFaultyStepVariant(random, {
+          task: tex`A student takes $u = ${coefficient}x$ to find $$I = ${formatIndefiniteIntegral(tex`${coefficient}x${cosine}`)}$$`,
+          misconceptions: [
+            'innerConstantIgnored',
+            'plusSign',
+            'bc-basic-antiderivatives.sineSignLost',
+          ],
+          listLines([isRateIgnored, hasPlusSign, isSineSignLost]) {
+            const divisor = isRateIgnored ? 1 : rate;
+            const factor = coefficient / divisor;
+            const product = formatTerm(factor, `x${sine}`);
+            const cosineSign = hasPlusSign === isSineSignLost ? 1 : -1;
+            return [
+              tex`v = ${formatTerm(createFraction(1, divisor), sine)}`,
+              tex`I = ${product} ${hasPlusSign ? '+' : '-'} ${formatIndefiniteIntegral(formatTerm(factor, sine))}`,
+              tex`I = ${formatSum(product, [(cosineSign * factor) / rate, cosine], 'C')}`,
+            ];
+          },
+          reasons: [
+            tex`Integrate $${cosine}$`,
+            tex`Use $uv - \int v\,du$`,
+            'Sine integrates to minus cosine',
+          ],
+        });
+      },
+      verify(stem, option) {
+        const [u, integrand] = [
+          stem.formulas[0].toFunction(),
+          readIntegrand(stem.formula).toFunction(),
+        ];
+        return isFirstErrorCorrected(stem, option, (line, index) => {
+          // An indefinite integral in the line is evaluated from 0 to x, with t as its variable.
+          const latex = line.latex.replace(
+            /\\int (.*)\\,dx/,
+            (_, body) => tex`\int_{0}^{x} ${body.replaceAll('x', 't')}\,dt`,
+          );
+          const derivative = differentiate(new line.constructor(latex).toFunction('x', { C: 0 }));
+          return isSameFunction(derivative, (x) => integrand(x) / (index === 0 ? u(x) : 1));
+        });
+      },
     },
     {
       id: 'parts-twice',

@@ -6,6 +6,7 @@ import { getArcsine, getArctangent, getSine, getTangent } from '../trigonometry.
 import {
   createMeasureOptions,
   createOptions,
+  formatEquality,
   formatUnrounded,
   isRoundedOption,
 } from '../trigonometryAnswers.js';
@@ -118,7 +119,7 @@ export default {
             angleInsideBase: getArctangent(width / length),
           }),
           solution: [
-            math`\mathrm{AC} = \sqrt{${length}^2 + ${width}^2} \approx ${formatUnrounded(diagonal)}`,
+            math`\mathrm{AC} = \sqrt{${length}^2 + ${width}^2} ${formatEquality(diagonal)}`,
             tex`In triangle ACG, $\tan\theta = \frac{${height}}{\mathrm{AC}}$, so $\theta \approx ${formatSignificant(angle)}^\circ$.`,
           ],
         };
@@ -148,7 +149,7 @@ export default {
             angleWithVertical: 90 - angle,
           }),
           solution: [
-            tex`Half the base diagonal is $\frac{1}{2}\sqrt{${side}^2 + ${side}^2} \approx ${formatUnrounded(halfDiagonal)}$.`,
+            tex`Half the base diagonal is $\frac{1}{2}\sqrt{${side}^2 + ${side}^2} ${formatEquality(halfDiagonal)}$.`,
             tex`$\tan\theta \approx \frac{${height}}{${formatUnrounded(halfDiagonal)}}$, so $\theta \approx ${formatSignificant(angle)}^\circ$.`,
           ],
         };
@@ -179,7 +180,7 @@ export default {
             hypotenuseMisplaced: 2 * getArctangent(halfDiagonal / edge),
           }),
           solution: [
-            tex`Triangle AVC is isosceles, and half of AC is $\frac{1}{2}\sqrt{${length}^2 + ${width}^2} \approx ${formatUnrounded(halfDiagonal)}$.`,
+            tex`Triangle AVC is isosceles, and half of AC is $\frac{1}{2}\sqrt{${length}^2 + ${width}^2} ${formatEquality(halfDiagonal)}$.`,
             tex`$\sin\frac{\theta}{2} \approx \frac{${formatUnrounded(halfDiagonal)}}{${edge}}$, so $\frac{\theta}{2} \approx ${formatUnrounded(halfAngle)}^\circ$.`,
             math`\theta \approx ${formatSignificant(2 * halfAngle)}^\circ`,
           ],

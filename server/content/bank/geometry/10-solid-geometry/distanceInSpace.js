@@ -1,20 +1,23 @@
 import { formatOperand, formatSignificant, formatSum, math, tex } from '#authoring/format.js';
 import { findRoots, integrate, isClose, sumValues } from '#authoring/numerics.js';
 
-import { measureDistance, subtractPoints } from '../coordinates.js';
+import { measureDistance } from '../coordinates.js';
 import {
   createMeasureOptions,
   createOptions,
-  formatUnrounded,
+  formatEquality,
   isRoundedOption,
 } from '../trigonometryAnswers.js';
 import { createPyramidDiagram } from './solidDiagrams.js';
+import {
+  addVectors,
+  computeSquare,
+  drawVector,
+  formatPointOption,
+  scaleVector,
+  subtractVectors,
+} from '../vectors.js';
 
-const drawPoint = (random, maximum) => [0, 1, 2].map(() => random.drawSigned(1, maximum));
-const addPoints = (first, second) => first.map((value, index) => value + second[index]);
-const scalePoint = (point, factor) => point.map((value) => factor * value);
-const sumSquares = (values) => sumValues(values.map((value) => value ** 2));
-const formatPoint = (point) => `$(${point.join(', ')})$`;
 const formatSquares = (values) => values.map((value) => `${formatOperand(value)}^2`).join(' + ');
 const formatDecimal = (value) => math`${formatSignificant(value)}`;
 
@@ -73,19 +76,19 @@ export default {
       id: 'midpoint',
       level: 1,
       generate(random) {
-        const [middle, step] = [drawPoint(random, 6), drawPoint(random, 5)];
-        const [A, B] = [subtractPoints(middle, step), addPoints(middle, step)];
+        const [middle, step] = [drawVector(random, 6), drawVector(random, 5)];
+        const [A, B] = [subtractVectors(middle, step), addVectors(middle, step)];
         return {
-          stem: tex`Find the midpoint of the line segment from ${formatPoint(A)} to ${formatPoint(B)}.`,
-          ...createOptions(formatPoint, {
+          stem: tex`Find the midpoint of the line segment from ${formatPointOption(A)} to ${formatPointOption(B)}.`,
+          ...createOptions(formatPointOption, {
             answer: middle,
             differenceHalved: step,
-            sumNotHalved: scalePoint(middle, 2),
-            displacementGiven: scalePoint(step, 2),
+            sumNotHalved: scaleVector(middle, 2),
+            displacementGiven: scaleVector(step, 2),
           }),
           solution: [
-            tex`Add matching coordinates: ${formatPoint(addPoints(A, B))}.`,
-            tex`Halve each one: ${formatPoint(middle)}.`,
+            tex`Add matching coordinates: ${formatPointOption(addVectors(A, B))}.`,
+            tex`Halve each one: ${formatPointOption(middle)}.`,
           ],
         };
       },
@@ -97,19 +100,19 @@ export default {
       level: 2,
       allowsCalculator: true,
       generate(random) {
-        const [A, step] = [drawPoint(random, 7), drawPoint(random, 6)];
-        const B = addPoints(A, step);
+        const [A, step] = [drawVector(random, 7), drawVector(random, 6)];
+        const B = addVectors(A, step);
         return {
-          stem: tex`Find the distance between ${formatPoint(A)} and ${formatPoint(B)}.`,
+          stem: tex`Find the distance between ${formatPointOption(A)} and ${formatPointOption(B)}.`,
           ...createMeasureOptions('units', {
             answer: Math.hypot(...step),
-            rootOmitted: sumSquares(step),
+            rootOmitted: computeSquare(step),
             stepsAdded: sumValues(step.map(Math.abs)),
-            coordinatesAdded: Math.hypot(...addPoints(A, B)),
+            coordinatesAdded: Math.hypot(...addVectors(A, B)),
           }),
           solution: [
-            tex`The coordinates change by ${formatPoint(step)}.`,
-            math`\sqrt{${formatSquares(step)}} = \sqrt{${sumSquares(step)}} \approx ${formatSignificant(Math.hypot(...step))}`,
+            tex`The coordinates change by ${formatPointOption(step)}.`,
+            math`\sqrt{${formatSquares(step)}} = \sqrt{${computeSquare(step)}} ${formatEquality(Math.hypot(...step), formatSignificant)}`,
           ],
         };
       },
@@ -120,20 +123,20 @@ export default {
       id: 'other-end-of-diameter',
       level: 3,
       generate(random) {
-        const [middle, halfStep] = [drawPoint(random, 7), drawPoint(random, 3)];
-        const step = scalePoint(halfStep, 2);
-        const [A, B] = [subtractPoints(middle, step), addPoints(middle, step)];
+        const [middle, halfStep] = [drawVector(random, 7), drawVector(random, 3)];
+        const step = scaleVector(halfStep, 2);
+        const [A, B] = [subtractVectors(middle, step), addVectors(middle, step)];
         return {
-          stem: tex`A sphere has centre ${formatPoint(middle)}. One end of a diameter is ${formatPoint(A)}. Find the other end.`,
-          ...createOptions(formatPoint, {
+          stem: tex`A sphere has centre ${formatPointOption(middle)}. One end of a diameter is ${formatPointOption(A)}. Find the other end.`,
+          ...createOptions(formatPointOption, {
             answer: B,
-            midpointAsEnd: addPoints(A, halfStep),
+            midpointAsEnd: addVectors(A, halfStep),
             sumNotHalved: step,
-            differenceHalved: addPoints(A, scalePoint(middle, 2)),
+            differenceHalved: addVectors(A, scaleVector(middle, 2)),
           }),
           solution: [
-            tex`The centre is the midpoint of the diameter. The step from the given end to the centre is ${formatPoint(step)}.`,
-            tex`The same step from the centre reaches ${formatPoint(B)}.`,
+            tex`The centre is the midpoint of the diameter. The step from the given end to the centre is ${formatPointOption(step)}.`,
+            tex`The same step from the centre reaches ${formatPointOption(B)}.`,
           ],
         };
       },
@@ -145,17 +148,17 @@ export default {
       level: 4,
       allowsCalculator: true,
       generate(random) {
-        const [A, step] = [drawPoint(random, 7), drawPoint(random, 5).slice(1)];
+        const [A, step] = [drawVector(random, 7), drawVector(random, 5).slice(1)];
         const [z, horizontalSum] = [A[2], sumValues(step.map(Math.abs))];
         const distance = horizontalSum + random.drawInteger(1, 4);
-        const square = distance ** 2 - sumSquares(step);
+        const square = distance ** 2 - computeSquare(step);
         if (Number.isInteger(Math.sqrt(square))) return null;
         return {
-          stem: tex`The distance between ${formatPoint(A)} and ${formatPoint([...addPoints(step, A), 'k'])} is $${distance}$. Find the larger possible value of $k$.`,
+          stem: tex`The distance between ${formatPointOption(A)} and ${formatPointOption([...addVectors(step, A), 'k'])} is $${distance}$. Find the larger possible value of $k$.`,
           ...createOptions(formatDecimal, {
             answer: z + Math.sqrt(square),
             rootOmitted: z + square,
-            squaresAdded: z + Math.sqrt(distance ** 2 + sumSquares(step)),
+            squaresAdded: z + Math.sqrt(distance ** 2 + computeSquare(step)),
             stepsAdded: z + distance - horizontalSum,
           }),
           solution: [
@@ -180,20 +183,20 @@ export default {
       allowsCalculator: true,
       generate(random) {
         const [middle, halfDiagonal, axis] = [
-          drawPoint(random, 5),
-          drawPoint(random, 4),
-          drawPoint(random, 5),
+          drawVector(random, 5),
+          drawVector(random, 4),
+          drawVector(random, 5),
         ];
         if (sumValues(axis.map((value, index) => value * halfDiagonal[index])) !== 0) return null;
         const [A, C, V] = [
-          subtractPoints(middle, halfDiagonal),
-          addPoints(middle, halfDiagonal),
-          addPoints(middle, axis),
+          subtractVectors(middle, halfDiagonal),
+          addVectors(middle, halfDiagonal),
+          addVectors(middle, axis),
         ];
-        const baseArea = 2 * sumSquares(halfDiagonal);
+        const baseArea = 2 * computeSquare(halfDiagonal);
         const volume = (baseArea * Math.hypot(...axis)) / 3;
         return {
-          stem: tex`A right pyramid has square base ABCD and apex V. A is ${formatPoint(A)}, C is ${formatPoint(C)} and V is ${formatPoint(V)}. Find its volume. The diagram is not to scale.`,
+          stem: tex`A right pyramid has square base ABCD and apex V. A is ${formatPointOption(A)}, C is ${formatPointOption(C)} and V is ${formatPointOption(V)}. Find its volume. The diagram is not to scale.`,
           figure: createPyramidDiagram([1, 1, 1], {}, []),
           ...createMeasureOptions('units³', {
             answer: volume,
@@ -203,9 +206,9 @@ export default {
           }),
           solution: [
             tex`$\mathrm{AC}^2 = ${2 * baseArea}$, so the square base has area $${baseArea}$.`,
-            tex`The centre of the base is the midpoint of AC, ${formatPoint(middle)}.`,
-            tex`Its distance from V is $\sqrt{${sumSquares(axis)}} \approx ${formatUnrounded(Math.hypot(...axis))}$.`,
-            math`\frac{1}{3} \times ${baseArea} \times \sqrt{${sumSquares(axis)}} \approx ${formatSignificant(volume)}`,
+            tex`The centre of the base is the midpoint of AC, ${formatPointOption(middle)}.`,
+            tex`Its distance from V is $\sqrt{${computeSquare(axis)}} ${formatEquality(Math.hypot(...axis))}$.`,
+            math`\frac{1}{3} \times ${baseArea} \times \sqrt{${computeSquare(axis)}} ${formatEquality(volume, formatSignificant)}`,
           ],
         };
       },

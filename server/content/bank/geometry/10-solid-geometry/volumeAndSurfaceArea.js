@@ -6,6 +6,7 @@ import { PYTHAGOREAN_TRIPLES } from '../trigonometry.js';
 import {
   createMeasureOptions,
   createOptions,
+  formatEquality,
   formatUnrounded,
   isRoundedOption,
 } from '../trigonometryAnswers.js';
@@ -67,6 +68,10 @@ export default {
       label: 'Cone treated as a cylinder',
       explanation: tex`You divided the extra volume by the area of the old water surface. The cone widens as the water rises, so write the radius in terms of the depth using similar triangles.`,
     },
+    radiusSquared: {
+      label: 'Radius squared, not cubed',
+      explanation: tex`You used $\frac{4}{3}\pi r^2$. A volume multiplies three lengths, so cube the radius: $\frac{4}{3}\pi r^3$.`,
+    },
   },
   templates: [
     {
@@ -83,6 +88,7 @@ export default {
             diameterAsRadius: 32 * r ** 3,
             formulasSwapped: 12 * r ** 2,
             thirdOmitted: 12 * r ** 3,
+            radiusSquared: 4 * r ** 2,
           }),
           solution: [
             tex`The radius is $${r}$ ${unit}.`,
@@ -146,8 +152,8 @@ export default {
             formulasSwapped: (PI * r ** 2 * h) / 3,
           }),
           solution: [
-            math`l = \sqrt{${r}^2 + ${h}^2} \approx ${formatUnrounded(slant)}`,
-            tex`$\pi r l + \pi r^2 \approx ${formatUnrounded(PI * r * slant)} + ${formatUnrounded(PI * r ** 2)} \approx ${formatSignificant(area)}$ cm²`,
+            math`l = \sqrt{${r}^2 + ${h}^2} ${formatEquality(slant)}`,
+            tex`$\pi r l + \pi r^2 \approx ${formatUnrounded(PI * r * slant)} + ${formatUnrounded(PI * r ** 2)} ${formatEquality(area, formatSignificant)}$ cm²`,
           ],
         };
       },
@@ -177,8 +183,8 @@ export default {
             formulasSwapped: (side ** 2 * h) / 3,
           }),
           solution: [
-            tex`Each face has slant height $\sqrt{${side / 2}^2 + ${h}^2} \approx ${formatUnrounded(slant)}$.`,
-            tex`$${side}^2 + 4 \times \frac{1}{2} \times ${side} \times ${formatUnrounded(slant)} \approx ${formatSignificant(area)}$ cm²`,
+            tex`Each face has slant height $\sqrt{${side / 2}^2 + ${h}^2} ${formatEquality(slant)}$.`,
+            tex`$${side}^2 + 4 \times \frac{1}{2} \times ${side} \times ${formatUnrounded(slant)} ${formatEquality(area, formatSignificant)}$ cm²`,
           ],
         };
       },
@@ -210,9 +216,9 @@ export default {
             formulasSwapped: (PI * r ** 2 * (2 * r + h)) / 3,
           }),
           solution: [
-            tex`The cone has height $${r + h} - ${r} = ${h}$, so $l = \sqrt{${r}^2 + ${h}^2} \approx ${formatUnrounded(slant)}$.`,
+            tex`The cone has height $${r + h} - ${r} = ${h}$, so $l = \sqrt{${r}^2 + ${h}^2} ${formatEquality(slant)}$.`,
             tex`Only the two curved surfaces are on the outside.`,
-            tex`$\pi r l + 2\pi r^2 \approx ${formatUnrounded(PI * r * slant)} + ${formatUnrounded(2 * PI * r ** 2)} \approx ${formatSignificant(area)}$ cm²`,
+            tex`$\pi r l + 2\pi r^2 \approx ${formatUnrounded(PI * r * slant)} + ${formatUnrounded(2 * PI * r ** 2)} ${formatEquality(area, formatSignificant)}$ cm²`,
           ],
         };
       },

@@ -7,10 +7,16 @@ import { getArccosine, getCosine, getSine } from '../trigonometry.js';
 import {
   createMeasureOptions,
   createOptions,
+  formatEquality,
+  formatExact,
   formatUnrounded,
   isRoundedOption,
 } from '../trigonometryAnswers.js';
 import { constructFromIncludedAngle, constructFromSides } from './triangleConstructions.js';
+import {
+  createFaultyStepVariant,
+  isFirstErrorCorrected,
+} from '../../bc-integration/faultySteps.js';
 
 /** Returns the cosine of the angle opposite side `a`. */
 const getOppositeCosine = (a, b, c) => (b ** 2 + c ** 2 - a ** 2) / (2 * b * c);
@@ -22,7 +28,7 @@ const formatSides = (a, b, c) =>
   tex`In triangle ABC, $\mathrm{BC} = ${a}$ cm, $\mathrm{AC} = ${b}$ cm and $\mathrm{AB} = ${c}$ cm.`;
 
 const formatCosineStep = (a, b, c) =>
-  math`\cos A = \frac{${b}^2 + ${c}^2 - ${a}^2}{2 \times ${b} \times ${c}} \approx ${formatUnrounded(getOppositeCosine(a, b, c))}`;
+  math`\cos A = \frac{${b}^2 + ${c}^2 - ${a}^2}{2 \times ${b} \times ${c}} ${formatEquality(getOppositeCosine(a, b, c))}`;
 
 const createSidesDiagram = (a, b, c) =>
   createTriangleDiagram(
@@ -134,6 +140,40 @@ export default {
       },
       verify: ({ numbers: [c, b, A] }, option) =>
         isRoundedOption(option, measureThirdSide({ b, c, A })),
+    },
+    {
+      id: 'faulty-step-in-side',
+      level: 2,
+      generate(random) {
+        const [b, c] = [random.drawInteger(3, 6), random.drawInteger(7, 12)];
+        const cosine = createFraction(1, random.drawInteger(3, 5));
+        if ((b * c * cosine) % 1 !== 0) return null;
+        return createFaultyStepVariant(random, {
+          task: tex`A triangle has $b = ${b}$, $c = ${c}$ and $\cos A = ${cosine}$. A student finds side $a$.`,
+          misconceptions: ['twoOmitted', 'subtractedBeforeMultiplying', 'rootOmitted'],
+          listLines([isTwoOmitted, isSubtractedFirst, isRootOmitted]) {
+            const [sum, product] = [b ** 2 + c ** 2, (isTwoOmitted ? 1 : 2) * b * c];
+            const square = isSubtractedFirst
+              ? cosine.mul(sum - product)
+              : cosine.mul(-product).add(sum);
+            return [
+              tex`a^2 = ${sum} - ${product} \times ${cosine}`,
+              tex`a^2 = ${square}`,
+              tex`a = ${isRootOmitted ? square : formatExact(Math.sqrt(square))}`,
+            ];
+          },
+          reasons: [
+            tex`Subtract $2bc\cos A$ from $b^2 + c^2$`,
+            'Multiply before subtracting',
+            'Take the square root',
+          ],
+        });
+      },
+      verify(stem, option) {
+        const [b, c, cosine] = stem.formulas.slice(0, 3).map(({ value }) => value);
+        const a = measureThirdSide({ b, c, A: getArccosine(cosine) });
+        return isFirstErrorCorrected(stem, option, (line) => line.isSatisfiedBy({ a }));
+      },
     },
     {
       id: 'find-angle',

@@ -278,7 +278,8 @@ export default {
           solution: [
             tex`Every $${period}$ terms go once round the circle. Opposite points cancel, so each full turn adds $0$.`,
             tex`$${termCount} = ${turnCount} \times ${period} + ${remainder}$, so only the first $${remainder}$ terms count.`,
-            math`${formatSum(...values.slice(0, remainder).map(formatExact))} = ${formatExactSum(values)}`,
+            tex`They are ${values.slice(0, remainder).map(formatExactOption).join(', ')}.`,
+            tex`Their sum is $${formatExactSum(values)}$.`,
           ],
         };
       },

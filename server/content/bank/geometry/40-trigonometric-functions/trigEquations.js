@@ -78,7 +78,7 @@ export default {
     },
     dividedTooEarly: {
       label: 'Divided too early',
-      explanation: tex`You divided by the multiple first and did the rest afterwards. Find every value of the whole bracket, undo any shift, and divide last.`,
+      explanation: tex`You divided by the number in front of $x$ too soon, and then applied the symmetry or the shift to $x$ itself. Find every value of the whole bracket, undo any shift, and divide last.`,
     },
     shiftReversed: {
       label: 'Shift undone the wrong way',

@@ -9,7 +9,12 @@ import {
   formatQuadrant,
   formatRadians,
   isValueAtSolution,
+  solveInInterval,
 } from '../trigonometryAnswers.js';
+import {
+  createFaultyStepVariant,
+  isFirstErrorCorrected,
+} from '../../bc-integration/faultySteps.js';
 
 const describeSign = (sign) => (sign > 0 ? 'positive' : 'negative');
 
@@ -136,6 +141,36 @@ export default {
         };
       },
       verify: isValueAtSolution,
+    },
+    {
+      id: 'faulty-step-in-double-angle',
+      level: 3,
+      generate(random) {
+        const quadrant = random.drawItem(QUADRANTS.filter(({ xSign }) => xSign < 0));
+        const sine = quadrant.ySign * drawProperFraction(random, 7);
+        return createFaultyStepVariant(random, {
+          task: tex`Given $\sin\theta = ${formatExact(sine)}$ and $${formatQuadrant(quadrant)}$, a student finds $\sin 2\theta$.`,
+          misconceptions: ['givenNotSquared', 'quadrantIgnored', 'twoOmitted'],
+          listLines([isNotSquared, isQuadrantIgnored, isTwoOmitted]) {
+            const square = 1 - (isNotSquared ? sine : sine ** 2);
+            const cosine = (isQuadrantIgnored ? 1 : -1) * Math.sqrt(square);
+            return [
+              tex`\cos^2\theta = ${formatExact(square)}`,
+              tex`\cos\theta = ${formatExact(cosine)}`,
+              tex`\sin 2\theta = ${formatExact((isTwoOmitted ? 1 : 2) * sine * cosine)}`,
+            ];
+          },
+          reasons: [
+            tex`Subtract $\sin^2\theta$ from $1$`,
+            'Cosine is negative in this quadrant',
+            tex`Use $2\sin\theta\cos\theta$`,
+          ],
+        });
+      },
+      verify(stem, option) {
+        const [theta] = solveInInterval(stem.formulas[0], stem.formulas[1], 'theta');
+        return isFirstErrorCorrected(stem, option, (line) => line.isSatisfiedBy({ theta }));
+      },
     },
     {
       id: 'ratio-from-double-angle',

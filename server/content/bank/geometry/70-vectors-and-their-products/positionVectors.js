@@ -20,9 +20,9 @@ import {
   areParallel,
   evaluateCombination,
   isSameVector,
-  measureDistance,
   readVectors,
 } from '../vectorVerification.js';
+import { measureDistance } from '../coordinates.js';
 
 const RATIOS = [
   [1, 2],

@@ -27,9 +27,9 @@ import {
   evaluateCombination,
   isRoundedAngle,
   measureAngle,
-  measureDistance,
   readVectors,
 } from '../vectorVerification.js';
+import { measureDistance } from '../coordinates.js';
 
 const [A, B] = ['a', 'b'].map(formatName);
 

@@ -5,7 +5,7 @@ import {
   math,
   tex,
 } from '#authoring/format.js';
-import { differentiate, findRoots } from '#authoring/numerics.js';
+import { differentiate, findRoots, sumValues } from '#authoring/numerics.js';
 
 import {
   addVectors,
@@ -28,7 +28,6 @@ import {
   isOnLine,
   isRoundedAngle,
   measureAcuteAngle,
-  measureDistance,
   readVectors,
 } from '../vectorVerification.js';
 import {
@@ -38,6 +37,7 @@ import {
   listCoordinates,
   readCartesianLine,
 } from './linesAndPlanes.js';
+import { measureDistance } from '../coordinates.js';
 
 export default {
   id: 'vector-equations-of-lines',
@@ -75,6 +75,10 @@ export default {
     reciprocalsUsed: {
       label: 'Reciprocals of the coefficients used',
       explanation: tex`You inverted the coefficients, as you would when reading denominators in Cartesian form. In parametric form the coefficients of the parameter are already the direction.`,
+    },
+    positionAsVelocity: {
+      label: 'Position used as the velocity',
+      explanation: tex`You put $t = 1$ and found the distance from the origin. The motion does not start there. The velocity is only the vector that multiplies $t$, and the speed is its magnitude.`,
     },
   },
   templates: [
@@ -128,6 +132,35 @@ export default {
       },
       verify: (stem, option) =>
         readVectors(stem).every((point) => isOnLine(point, readVectors(option))),
+    },
+    {
+      id: 'speed-from-position',
+      level: 2,
+      allowsCalculator: true,
+      generate(random) {
+        const [start, velocity] = drawVectors(random, 2, 9);
+        const formatSpeed = (speed) => tex`$${formatSignificant(speed)}$ m/s`;
+        const speed = computeMagnitude(velocity);
+        return {
+          stem: tex`After $t$ seconds, a drone has this position, in metres. $$${formatLine(start, velocity, 't')}$$ Find its speed.`,
+          answer: formatSpeed(speed),
+          distractors: {
+            pointAndDirectionExchanged: formatSpeed(computeMagnitude(start)),
+            positionAsVelocity: formatSpeed(computeMagnitude(addVectors(start, velocity))),
+            'vector-components.componentsAdded': formatSpeed(sumValues(velocity.map(Math.abs))),
+            'vector-components.squareRootOmitted': formatSpeed(computeSquare(velocity)),
+          },
+          solution: [
+            tex`The velocity is the vector that multiplies $t$, $${formatColumn(velocity)}$.`,
+            tex`The speed is its magnitude, $\sqrt{${velocity.map((value) => value ** 2).join(' + ')}}$, which is ${formatSpeed(speed)} to 3 significant figures.`,
+          ],
+        };
+      },
+      verify(stem, option) {
+        const [start, velocity] = readVectors(stem);
+        const [earlier, later] = [2, 7].map((time) => addVectors(start, velocity, time));
+        return option.formula.isRoundedFrom(measureDistance(earlier, later) / 5);
+      },
     },
     {
       id: 'cartesian-to-vector',

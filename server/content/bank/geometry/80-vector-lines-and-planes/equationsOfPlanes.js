@@ -28,8 +28,12 @@ const formatOption = (point, normal) => math`${formatPlaneThrough(point, normal)
 const formatVectorForm = (point, u, v) =>
   tex`${formatColumn(point)} + \lambda${formatColumn(u)} + \mu${formatColumn(v)}`;
 
-const describeConstant = (point, normal) =>
-  tex`At $${formatPoint(point)}$, $${formatLinearForm(normal)} = ${computeDot(point, normal)}$. In its simplest form the plane is ${formatOption(point, normal)}.`;
+function describeConstant(point, normal) {
+  const equation = math`${formatLinearForm(normal)} = ${computeDot(point, normal)}`;
+  const simplified = formatOption(point, normal);
+  const step = tex`Substituting $${formatPoint(point)}$ gives the constant, so the plane is ${equation}.`;
+  return simplified === equation ? step : `${step} This simplifies to ${simplified}.`;
+}
 
 export default {
   id: 'equations-of-planes',

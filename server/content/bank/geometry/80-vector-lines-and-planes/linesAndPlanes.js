@@ -1,7 +1,7 @@
 import { createFraction, formatSum, math, tex } from '#authoring/format.js';
 import { findRoots } from '#authoring/numerics.js';
 
-import { addVectors, computeDot, formatColumn } from '../vectors.js';
+import { addVectors, computeDot, drawVector, formatColumn } from '../vectors.js';
 
 const AXIS_NAMES = ['x', 'y', 'z'];
 
@@ -43,6 +43,9 @@ export function readCartesianLine({ sides }) {
 export const formatLinearForm = (normal) =>
   formatSum(...normal.map((value, index) => [value, AXIS_NAMES[index]]));
 
+export const drawNormal = (random) => drawVector(random, 3).with(0, random.drawInteger(1, 2));
+export const formatEquation = (normal, constant) => tex`${formatLinearForm(normal)} = ${constant}`;
+
 /** Formats a plane in lowest terms with a positive leading coefficient, so equal planes match. */
 export function formatPlane(normal, constant) {
   const commonFactor = normal
@@ -61,9 +64,9 @@ export const containsLine = (plane, [point, direction], variables) =>
   [0, 1].every((parameter) => isOnPlane(addVectors(point, direction, parameter), plane, variables));
 
 /** Returns the gradient of the first side minus the last side of a displayed plane. */
-export function readNormal(plane) {
+export function readNormal(plane, variables) {
   return AXIS_NAMES.map((name) => {
-    const getResidual = plane.toResidual(name, { x: 0, y: 0, z: 0 });
+    const getResidual = plane.toResidual(name, { ...variables, x: 0, y: 0, z: 0 });
     return getResidual(1) - getResidual(0);
   });
 }

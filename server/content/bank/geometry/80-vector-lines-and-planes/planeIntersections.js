@@ -26,16 +26,15 @@ import {
 } from '../vectorVerification.js';
 import {
   containsLine,
+  drawNormal,
+  formatEquation,
   formatLine,
-  formatLinearForm,
   formatLineOption,
   isOnPlane,
   listCoordinates,
   readNormal,
 } from './linesAndPlanes.js';
-
-const drawNormal = (random) => drawVector(random, 3).with(0, random.drawInteger(1, 2));
-const formatEquation = (normal, constant) => tex`${formatLinearForm(normal)} = ${constant}`;
+import { threePlaneTemplates } from './threePlanes.js';
 
 /** Returns the angle between `direction` and its projection onto the plane with `normal`. */
 function measureAngleToPlane(direction, normal) {
@@ -86,7 +85,27 @@ export default {
     },
     parallelPlanesAssumed: {
       label: 'Third plane made a multiple of the first',
-      explanation: tex`You scaled the first equation to match the $x$ term of the third. Three planes can share a line without two being the same: the third equation is a combination of both others.`,
+      explanation: tex`You scaled the first equation to match the $x$ term of the third. That does not match the $y$ term, so these planes are not parallel. Use a combination of both of the other equations.`,
+    },
+    thirdPlaneIgnored: {
+      label: 'Third plane not used',
+      explanation: tex`You put $z = 0$ and solved the first two equations. That finds one point on their common line. The third equation decides which point of that line lies on all three planes.`,
+    },
+    constantsAdded: {
+      label: 'Left sides subtracted, right sides added',
+      explanation: tex`You subtracted the left-hand sides of the equations but added their right-hand sides. Do the same to both sides, and check your point in all three planes.`,
+    },
+    signsKeptWhenMoved: {
+      label: 'Terms moved without changing sign',
+      explanation: tex`You found $z$, then moved the known terms across each equation without changing their signs. Subtract them from both sides, and check your point in all three planes.`,
+    },
+    identityAsContradiction: {
+      label: '0 = 0 read as no solution',
+      explanation: tex`You chose the values for which elimination leaves $0 = 0$. That is always true, so the planes share a whole line. They have no common point when it leaves $0$ equal to a non-zero number.`,
+    },
+    uniqueSolutionCondition: {
+      label: 'Condition for a single point given',
+      explanation: tex`You chose the values for which a $z$ term is left after elimination. That equation can be solved, so the planes meet at one point. For no common point, the $z$ term must vanish while the constant does not.`,
     },
   },
   templates: [
@@ -212,7 +231,7 @@ export default {
         };
       },
       verify: ({ formulas }, option) =>
-        isRoundedAngle(option, measureAcuteAngle(...formulas.map(readNormal))),
+        isRoundedAngle(option, measureAcuteAngle(...formulas.map((plane) => readNormal(plane)))),
     },
     {
       id: 'line-of-two-planes',
@@ -249,41 +268,6 @@ export default {
         return formulas.every((plane) => containsLine(plane, readVectors(option)));
       },
     },
-    {
-      id: 'three-planes-share-line',
-      level: 5,
-      generate(random) {
-        const [u, v] = [drawNormal(random).with(0, 1), drawNormal(random)];
-        const [c, d] = [random.drawSigned(1, 6), random.drawSigned(1, 6)];
-        const [m, n] = [random.drawInteger(2, 3), random.drawSigned(1, 2)];
-        const [w, q] = [addVectors(scaleVector(u, m), v, n), m * c + n * d];
-        if (computeCross(u, v)[2] === 0 || w.includes(0)) return null;
-        const formatConstants = (first, second) => tex`$p = ${first}$, $q = ${second}$`;
-        return {
-          stem: tex`These three planes meet in a line. $$${formatEquation(u, c)}$$ $$${formatEquation(v, d)}$$ $$${formatEquation(w.with(2, 'p'), 'q')}$$ Find $p$ and $q$.`,
-          answer: formatConstants(w[2], q),
-          distractors: {
-            constantsDropped: formatConstants(w[2], 0),
-            equationsSimplyAdded: formatConstants(u[2] + v[2], c + d),
-            parallelPlanesAssumed: formatConstants(w[0] * u[2], w[0] * c),
-          },
-          solution: [
-            tex`The third equation must be $m$ times the first plus $n$ times the second.`,
-            tex`The $x$ and $y$ terms give $${formatSum('m', [v[0], 'n'])} = ${w[0]}$ and $${formatSum([u[1], 'm'], [v[1], 'n'])} = ${w[1]}$, so $m = ${m}$ and $n = ${n}$.`,
-            tex`The $z$ terms and the constants then give ${formatConstants(w[2], q)}.`,
-          ],
-        };
-      },
-      // Builds the line common to the first two planes and substitutes it into the third.
-      verify({ formulas: [first, second, third] }, { formulas: [p, q] }) {
-        const [u, v] = [first, second].map(readNormal);
-        const direction = computeCross(u, v);
-        const point = scaleVector(
-          computeCross(addVectors(scaleVector(v, first.value), u, -second.value), direction),
-          1 / computeSquare(direction),
-        );
-        return containsLine(third, [point, direction], { p: p.value, q: q.value });
-      },
-    },
+    ...threePlaneTemplates,
   ],
 };
