@@ -1,0 +1,10 @@
+import { ProfileScreen } from '../account/ProfileScreen';
+import { SCREEN_OPTIONS, Stack } from './navigators';
+
+export function ParentNavigator() {
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+    </Stack.Navigator>
+  );
+}

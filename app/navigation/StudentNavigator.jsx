@@ -1,0 +1,39 @@
+import { ProgressGate } from '@/Components/Progress/ProgressGate';
+
+import { DownloadsScreen } from '../account/DownloadsScreen';
+import { ProfileScreen } from '../account/ProfileScreen';
+import { HomeScreen } from '../student/HomeScreen';
+import { LeaderboardScreen } from '../student/LeaderboardScreen';
+import { MistakesScreen } from '../student/MistakesScreen';
+import { PracticeScreen } from '../student/PracticeScreen';
+import { QuizScreen } from '../student/QuizScreen';
+import { RetryScreen } from '../student/RetryScreen';
+import { TopicScreen } from '../student/TopicScreen';
+import { SCREEN_OPTIONS, Stack, Tab, TASK_OPTIONS } from './navigators';
+import { renderTabBar } from './TabBar';
+
+function StudentTabs() {
+  return (
+    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+      <Tab.Screen name="Home" component={HomeScreen} options={{ icon: 'home' }} />
+      <Tab.Screen name="Practice" component={PracticeScreen} options={{ icon: 'grid' }} />
+      <Tab.Screen name="Mistakes" component={MistakesScreen} options={{ icon: 'book' }} />
+      <Tab.Screen name="Leaderboard" component={LeaderboardScreen} options={{ icon: 'trophy' }} />
+      <Tab.Screen name="Profile" component={ProfileScreen} options={{ icon: 'person' }} />
+    </Tab.Navigator>
+  );
+}
+
+export function StudentNavigator() {
+  return (
+    <ProgressGate>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="Tabs" component={StudentTabs} />
+        <Stack.Screen name="Topic" component={TopicScreen} />
+        <Stack.Screen name="Quiz" component={QuizScreen} options={TASK_OPTIONS} />
+        <Stack.Screen name="Retry" component={RetryScreen} options={TASK_OPTIONS} />
+        <Stack.Screen name="Downloads" component={DownloadsScreen} />
+      </Stack.Navigator>
+    </ProgressGate>
+  );
+}

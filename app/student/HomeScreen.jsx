@@ -1,0 +1,52 @@
+import { AppText } from '@/Components/Common/AppText';
+import { QueryState } from '@/Components/Common/LoadState';
+import { Screen } from '@/Components/Common/Screen';
+import { ScreenHeader } from '@/Components/Common/ScreenHeader';
+import { FirstChapterCard } from '@/Components/Home/FirstChapterCard';
+import { KeepGoingCard } from '@/Components/Home/KeepGoingCard';
+import { useStartPractice } from '@/Components/Practice/useStartPractice';
+import { EnergyMeter } from '@/Components/Progress/EnergyMeter';
+import { SyncNotice } from '@/Components/Progress/SyncNotice';
+import { CURRICULUM_NAMES } from '@/constants/curricula';
+import { useAccount } from '@/hooks/useAccount';
+import { useStudentConcepts } from '@/hooks/useConcepts';
+import { useCurrentUser } from '@/hooks/useSession';
+import { findLastChapter } from '@/utils/conceptSummaries';
+
+export function HomeScreen({ navigation }) {
+  const user = useCurrentUser();
+  const { refresh } = useAccount();
+  const conceptsQuery = useStudentConcepts();
+  const { startPractice, energySheet } = useStartPractice();
+
+  function renderChapterCard(concepts) {
+    const chapter = findLastChapter(concepts);
+    if (!chapter) return <FirstChapterCard onPress={() => navigation.navigate('Practice')} />;
+    return <KeepGoingCard chapter={chapter} onConceptPress={startPractice} />;
+  }
+
+  const greeting = (
+    <>
+      Hello,{' '}
+      <AppText variant="title" color="primary" maxFontSizeMultiplier={1.4}>
+        {user.displayName}
+      </AppText>
+    </>
+  );
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          caption={CURRICULUM_NAMES[user.curriculum]}
+          title={greeting}
+          action={<EnergyMeter />}
+        />
+      }
+      onRefresh={refresh}
+    >
+      <SyncNotice />
+      <QueryState query={conceptsQuery}>{renderChapterCard}</QueryState>
+      {energySheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import './ignoreSvgWarning';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+
+import { createFakeHaptics } from '../fakes/createFakeHaptics';
+import { IframeWebView } from './IframeWebView';
+import { SvgLottieView } from './SvgLottieView';
+
+const browserNetwork = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    window.addEventListener('online', () => listener(true), { signal: controller.signal });
+    window.addEventListener('offline', () => listener(false), { signal: controller.signal });
+    return () => controller.abort();
+  },
+};
+
+export const browserAdapters = {
+  // Browser tests set SECANTLY_API_URL to their own server.
+  apiUrl:
+    window.SECANTLY_API_URL ??
+    `http://${window.location.hostname}:${Constants.expoConfig.extra.apiPort}`,
+  haptics: createFakeHaptics(),
+  LottieView: SvgLottieView,
+  network: browserNetwork,
+  secureStorage: AsyncStorage,
+  WebView: IframeWebView,
+};

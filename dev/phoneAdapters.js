@@ -1,0 +1,20 @@
+import Constants from 'expo-constants';
+import LottieView from 'lottie-react-native';
+import { WebView } from 'react-native-webview';
+
+import { deviceHaptics } from '@/adapters/deviceHaptics';
+import { createDeviceNetwork } from '@/adapters/deviceNetwork';
+import { deviceSecureStorage } from '@/adapters/deviceSecureStorage';
+
+// The server runs on the computer that serves the bundle.
+const { hostUri, extra } = Constants.expoConfig;
+const apiUrl = `http://${hostUri.split(':')[0]}:${extra.apiPort}`;
+
+export const phoneAdapters = {
+  apiUrl,
+  haptics: deviceHaptics,
+  LottieView,
+  network: createDeviceNetwork(apiUrl),
+  secureStorage: deviceSecureStorage,
+  WebView,
+};

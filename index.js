@@ -1,0 +1,31 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import LottieView from 'lottie-react-native';
+import { WebView } from 'react-native-webview';
+
+import { createBugsnagCrashReporter } from '@/adapters/bugsnagCrashReporter';
+import { deviceClock } from '@/adapters/deviceClock';
+import { deviceHaptics } from '@/adapters/deviceHaptics';
+import { createDeviceNetwork } from '@/adapters/deviceNetwork';
+import { deviceRandom } from '@/adapters/deviceRandom';
+import { deviceSecureStorage } from '@/adapters/deviceSecureStorage';
+
+import { App } from './app/App';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
+
+const adapters = {
+  apiUrl,
+  clock: deviceClock,
+  crashReporter: createBugsnagCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
+  haptics: deviceHaptics,
+  LottieView,
+  network: createDeviceNetwork(apiUrl),
+  random: deviceRandom,
+  secureStorage: deviceSecureStorage,
+  storage: AsyncStorage,
+  WebView,
+};
+
+registerRootComponent(() => <App adapters={adapters} />);

@@ -1,0 +1,79 @@
+// Usage: npm run capture:screenshots -- [scene file name ...]
+// Plays the scenes of scripts/screenshots/ on the demo data. Each capture is saved light and dark at
+// two sizes and checked with axe. A console warning or a serious axe finding fails the run.
+import { readdir } from 'node:fs/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import axe from 'axe-core';
+
+import { DEMO_TIME_ZONE } from '../server/dev/seed/demoAccounts.js';
+import { seedDemoData } from '../server/dev/seed/seedDemoData.js';
+import { PHONE_VIEWPORT, startPreview } from '../test/e2e/support/startPreview.mjs';
+
+const SCENE_DIRECTORY = new URL('./screenshots/', import.meta.url);
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+const ANIMATION_DURATION_MS = 700;
+const REPAINT_DURATION_MS = 200;
+
+async function findAxeViolations(page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => window.axe.run({ iframes: false }));
+  return violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+}
+
+async function saveScreenshots(page, name) {
+  for (const viewport of [SMALL_VIEWPORT, PHONE_VIEWPORT]) {
+    await page.setViewportSize(viewport);
+    await sleep(ANIMATION_DURATION_MS);
+    for (const colorScheme of ['dark', 'light']) {
+      await page.emulateMedia({ colorScheme });
+      await sleep(REPAINT_DURATION_MS);
+      await page.screenshot({ path: `screenshots/${viewport.width}-${colorScheme}/${name}.png` });
+    }
+  }
+}
+
+async function playScene(preview, sceneName) {
+  const { default: play } = await import(new URL(`${sceneName}.mjs`, SCENE_DIRECTORY));
+  const phones = [];
+  const problems = [];
+  let captureCount = 0;
+
+  async function openPhone(options) {
+    phones.push(await preview.openPhone({ timezoneId: DEMO_TIME_ZONE, ...options }));
+    return phones.at(-1);
+  }
+
+  async function capture(page, captureName) {
+    const name = `${sceneName}-${String((captureCount += 1)).padStart(2, '0')}-${captureName}`;
+    await saveScreenshots(page, name);
+    problems.push(...(await findAxeViolations(page)).map((violation) => `${name}: ${violation}`));
+  }
+
+  await play({ server: preview.server, openPhone, capture }).catch(async (error) => {
+    await phones.at(-1)?.page.screenshot({ path: `screenshots/${sceneName}-failure.png` });
+    problems.push(error.stack);
+  });
+  await Promise.all(phones.map(({ page }) => page.context().close()));
+  console.log(`${sceneName}: ${captureCount} captures`);
+  return [...problems, ...new Set(phones.flatMap(({ consoleProblems }) => consoleProblems))];
+}
+
+const allSceneNames = (await readdir(SCENE_DIRECTORY)).map((name) => name.replace('.mjs', ''));
+const sceneNames = process.argv.length > 2 ? process.argv.slice(2) : allSceneNames;
+
+// Each scene has its own database, so none depends on what another has done.
+for (const sceneName of sceneNames) {
+  const preview = await startPreview();
+  try {
+    await seedDemoData(preview.server.context);
+    for (const problem of await playScene(preview, sceneName)) {
+      console.error(problem);
+      process.exitCode = 1;
+    }
+  } finally {
+    await preview.stop();
+  }
+}

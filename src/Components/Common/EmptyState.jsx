@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Illustration } from './Illustration';
+import { Column } from './Stack';
+
+/** An illustration, a title, one sentence and at most one action. */
+export function EmptyState({ illustration = 'start', title, message, actionLabel, onAction }) {
+  return (
+    <Column gap="lg" isCentered style={styles.container}>
+      <Illustration name={illustration} />
+      <Column gap="sm" style={styles.text}>
+        <AppText variant="heading" role="heading" isCentered>
+          {title}
+        </AppText>
+        <AppText color="textMuted" isCentered>
+          {message}
+        </AppText>
+      </Column>
+      {onAction && <Button label={actionLabel} variant="secondary" onPress={onAction} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.xxl },
+  text: { maxWidth: 300 },
+});

@@ -1,0 +1,56 @@
+import { useEffect, useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { REQUEST_TIMEOUT_MS } from '@/services/apiClient';
+import { SPACING } from '@/theme/tokens';
+import { useColors } from '@/theme/useColors';
+import { getErrorMessage } from '@/utils/getErrorMessage';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Column } from './Stack';
+
+function Spinner({ onRetry }) {
+  const colors = useColors();
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), REQUEST_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Column gap="lg" isCentered style={styles.spinner}>
+      <ActivityIndicator size="large" color={colors.primary} aria-label="Loading" />
+      {isSlow && <AppText color="textMuted">This is taking longer than usual.</AppText>}
+      {isSlow && <Button label="Retry" variant="secondary" onPress={onRetry} />}
+    </Column>
+  );
+}
+
+/** Takes the place of data that is not here yet: a spinner, or the `error` with Retry. */
+export function LoadState({ error, onRetry }) {
+  if (!error) return <Spinner onRetry={onRetry} />;
+  const title = error.code === 'network_error' ? 'You’re offline' : 'This didn’t load';
+  return (
+    <EmptyState
+      illustration="error"
+      title={title}
+      message={getErrorMessage(error)}
+      actionLabel="Retry"
+      onAction={onRetry}
+    />
+  );
+}
+
+/** Renders `children(data)` once `query` has data, cached or fresh, and its `LoadState` before. */
+export function QueryState({ query, children }) {
+  if (query.data !== undefined) return children(query.data);
+  return (
+    <LoadState error={query.isFetching ? null : query.error} onRetry={() => query.refetch()} />
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { flexGrow: 1, justifyContent: 'center', padding: SPACING.xxxl },
+});

@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native';
+
+import { RADII, SPACING, TONES } from '@/theme/tokens';
+import { useColors } from '@/theme/useColors';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row } from './Stack';
+
+/** A tinted message. With the `danger` tone it is an alert. It renders nothing without children. */
+export function Notice({
+  tone = 'neutral',
+  icon = tone === 'danger' ? 'alert-circle' : 'information-circle',
+  children,
+}) {
+  const colors = useColors();
+  const { foreground, background } = TONES[tone];
+  if (!children) return null;
+  return (
+    <Row
+      role={tone === 'danger' ? 'alert' : undefined}
+      aria-live="polite"
+      accessible
+      style={[styles.notice, { backgroundColor: colors[background] }]}
+    >
+      <Icon name={icon} color={foreground} />
+      <AppText variant="secondary" style={styles.text}>
+        {children}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    borderRadius: RADII.control,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,26 @@
+import { Switch } from 'react-native';
+
+import { useColors } from '@/theme/useColors';
+
+import { ListCard } from './ListCard';
+
+export function SwitchCard({ title, isOn, onChange, isDisabled, ...props }) {
+  const colors = useColors();
+  return (
+    <ListCard
+      title={title}
+      trailing={
+        <Switch
+          aria-label={title}
+          value={isOn}
+          onValueChange={onChange}
+          disabled={isDisabled}
+          trackColor={{ true: colors.primary, false: colors.border }}
+          thumbColor={isOn ? colors.cardBackground : colors.textMuted}
+          activeThumbColor={colors.cardBackground}
+        />
+      }
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/Components/Common/AppText';
+import { Card } from '@/Components/Common/Card';
+import { Column, Row } from '@/Components/Common/Stack';
+import { ConceptRow } from '@/Components/Progress/ConceptRow';
+import { SPACING } from '@/theme/tokens';
+import { isMastered } from '@/utils/conceptSummaries';
+
+import { DownloadButton } from './DownloadButton';
+
+export function ChapterCard({ chapter, onConceptPress }) {
+  const { concepts } = chapter;
+  const isHigherLevel = concepts.every(({ curriculum }) => curriculum === 'AA_HL');
+  const mastery = `${concepts.filter(isMastered).length} of ${concepts.length} mastered`;
+  return (
+    <Card style={styles.card}>
+      <Row gap="xs">
+        <Column isFlexible>
+          <AppText variant="heading" role="heading">
+            {chapter.title}
+          </AppText>
+          <AppText variant="secondary" color="textMuted">
+            {isHigherLevel ? `Higher Level · ${mastery}` : mastery}
+          </AppText>
+        </Column>
+        <DownloadButton chapter={chapter} />
+      </Row>
+      <Column>
+        {concepts.map((concept) => (
+          <ConceptRow key={concept.id} concept={concept} onPress={() => onConceptPress(concept)} />
+        ))}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BundledPage } from '@/Components/Common/BundledPage';
+import questionPage from '@/webview/generated/questionPage.json';
+
+const INITIAL_HEIGHT = 96;
+
+/**
+ * Renders any of a question's `stem`, `options` and `explanation` with the bundled KaTeX. It takes
+ * its content's height, up to `maxHeight`, unless `fillsScreen` is set.
+ * @param {{ stem: string, params: object }} [props.stem]
+ * @param {{ items: object[], isDisabled: boolean }} [props.options] from `getOptionsContent`
+ * @param {{ explanation?: string, solution: string }} [props.explanation]
+ * @param {unknown} [props.scrollKey] the page scrolls to the top when this changes
+ */
+export function MathView({
+  label,
+  fillsScreen = false,
+  maxHeight = Infinity,
+  onOptionPress,
+  ...content
+}) {
+  const [contentHeight, setContentHeight] = useState(INITIAL_HEIGHT);
+  const isScrollable = fillsScreen || contentHeight > maxHeight;
+
+  function handleEvent(event) {
+    if (event.type === 'optionPress') onOptionPress(event.optionId);
+    if (event.type === 'resize' && event.height > 0 && !fillsScreen) setContentHeight(event.height);
+  }
+
+  return (
+    <View style={fillsScreen ? styles.flexible : { height: Math.min(contentHeight, maxHeight) }}>
+      <BundledPage
+        source={questionPage}
+        label={label}
+        content={{ ...content, fillsScreen }}
+        onEvent={handleEvent}
+        scrollEnabled={isScrollable}
+        nestedScrollEnabled={isScrollable}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+});

@@ -1,0 +1,104 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/Components/Common/AppText';
+import { Button } from '@/Components/Common/Button';
+import { Icon } from '@/Components/Common/Icon';
+import { IconTile } from '@/Components/Common/IconTile';
+import { Column, Row } from '@/Components/Common/Stack';
+import { useSheetProps } from '@/Components/Common/useSheetProps';
+import { MathView } from '@/Components/Question/MathView';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { CONTENT_COLUMN, MIN_TARGET_SIZE, SCREEN_PADDING, SPACING } from '@/theme/tokens';
+
+const MAX_TEXT_HEIGHT_SHARE = 0.42;
+
+function SheetHeading({ misconception }) {
+  const tone = misconception ? 'danger' : 'success';
+  return (
+    <Row accessible>
+      <IconTile icon="bulb" tone={tone} />
+      <Column isFlexible>
+        <AppText variant="caption" color={tone}>
+          {misconception ? 'What went wrong' : 'You got it'}
+        </AppText>
+        <AppText variant="heading" role="heading" maxFontSizeMultiplier={1.4}>
+          {misconception?.label ?? 'How it works'}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}
+
+/**
+ * Explains an answer. It stays mounted while closed, so that its WebView is ready for the first tap.
+ * @param {{ question: object, misconception: object | null } | null} props.content null closes it
+ */
+export function ExplanationSheet({ content, onDismiss, onContinue }) {
+  const sheetRef = useRef(null);
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const isOpen = content !== null;
+
+  // The last content stays on the sheet while it slides away.
+  const [shownContent, setShownContent] = useState(content);
+  if (content && content !== shownContent) setShownContent(content);
+  const { question, misconception } = shownContent ?? {};
+  const sheetProps = useSheetProps(misconception ? 'danger' : 'success');
+
+  useAndroidBack(isOpen, onDismiss);
+  useEffect(() => {
+    if (isOpen) sheetRef.current.expand();
+    else sheetRef.current.close();
+  }, [isOpen]);
+  useEffect(() => {
+    if (content?.misconception)
+      AccessibilityInfo.announceForAccessibility(content.misconception.label);
+  }, [content]);
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      index={-1}
+      {...sheetProps}
+      topInset={insets.top}
+      enableContentPanningGesture={false}
+      onClose={() => isOpen && onDismiss()}
+    >
+      <BottomSheetView>
+        <View
+          aria-hidden={!isOpen}
+          onAccessibilityEscape={onDismiss}
+          style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+        >
+          <SheetHeading misconception={misconception} />
+          <MathView
+            label="Explanation"
+            maxHeight={windowHeight * MAX_TEXT_HEIGHT_SHARE}
+            scrollKey={question?.id}
+            explanation={
+              question && { explanation: misconception?.explanation, solution: question.solution }
+            }
+          />
+          <Column>
+            <Row gap="sm" style={styles.note}>
+              {misconception && <Icon name="book" size={16} />}
+              <AppText variant="secondary" color="textMuted" style={styles.noteText}>
+                {misconception && 'Saved to your mistake book'}
+              </AppText>
+            </Row>
+            <Button label="Continue" disabled={!isOpen} onPress={onContinue} />
+          </Column>
+        </View>
+      </BottomSheetView>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...CONTENT_COLUMN, gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING },
+  note: { minHeight: MIN_TARGET_SIZE, marginTop: -SPACING.sm },
+  noteText: { flex: 1 },
+});

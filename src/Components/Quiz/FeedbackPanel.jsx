@@ -1,0 +1,64 @@
+import { CLEARED_MISTAKE_ENERGY } from '@secantly/domain/rules/energy.js';
+import { STREAK_TO_LEVEL_UP } from '@secantly/domain/rules/levels.js';
+import { RETRIES_TO_CLEAR } from '@secantly/domain/rules/mistakes.js';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/Components/Common/AppText';
+import { Button } from '@/Components/Common/Button';
+import { Card } from '@/Components/Common/Card';
+import { IconTile } from '@/Components/Common/IconTile';
+import { Column, Row } from '@/Components/Common/Stack';
+import { LevelBars } from '@/Components/Progress/LevelBars';
+import { isMastered } from '@/utils/conceptSummaries';
+
+import { SuccessAnimation } from './SuccessAnimation';
+
+function describeResult({ correct, misconception, effects }) {
+  const { newLevel, points, isMistakeCleared, concept, mistake } = effects;
+  if (!correct) return { title: misconception.label, detail: 'Saved to your mistake book' };
+  if (newLevel) return { title: `Level ${newLevel} unlocked`, detail: `+${points} points` };
+  if (isMistakeCleared)
+    return { title: 'Mistake cleared', detail: `+${CLEARED_MISTAKE_ENERGY} energy` };
+  if (mistake)
+    return {
+      title: 'Correct',
+      detail: `${RETRIES_TO_CLEAR - mistake.correctRetries} more to clear it`,
+    };
+  if (!concept || isMastered(concept)) return { title: 'Correct', detail: 'Nicely done' };
+  return {
+    title: 'Correct',
+    detail: `${STREAK_TO_LEVEL_UP - concept.streak} more in a row to move up`,
+  };
+}
+
+/** Follows a correct answer, and a wrong one whose explanation has been swiped away. */
+export function FeedbackPanel({ result, onShowExplanation, onContinue }) {
+  const { title, detail } = describeResult(result);
+  const tone = result.correct ? 'success' : 'danger';
+  return (
+    <Card backgroundColor={`${tone}Tint`} borderColor={tone} style={styles.panel}>
+      <Row>
+        {result.correct ? <SuccessAnimation size={56} /> : <IconTile icon="bulb" tone="danger" />}
+        <Column isFlexible accessible role="alert">
+          <AppText variant="heading" color={tone}>
+            {title}
+          </AppText>
+          <AppText variant="secondary">{detail}</AppText>
+        </Column>
+        {result.effects.newLevel && <LevelBars level={result.effects.newLevel} scale={1.4} />}
+      </Row>
+      <Button label="Continue" onPress={onContinue} />
+      <Button
+        label={result.correct ? 'See the worked solution' : 'See the explanation'}
+        variant="link"
+        onPress={onShowExplanation}
+        style={styles.link}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingBottom: 0 },
+  link: { marginTop: -12 },
+});

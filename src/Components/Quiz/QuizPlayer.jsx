@@ -1,0 +1,91 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { MASTERED_LEVEL } from '@secantly/domain/rules/levels.js';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ScreenFrame } from '@/Components/Common/Screen';
+import { QuestionView } from '@/Components/Question/QuestionView';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+
+import { ExplanationSheet } from './ExplanationSheet';
+import { FeedbackPanel } from './FeedbackPanel';
+import { MasteredOverlay } from './MasteredOverlay';
+import { SessionSummary } from './SessionSummary';
+
+/** The explanation opens by itself for a wrong answer, and on request for a correct one. */
+function useExplanation({ question, result }) {
+  const [toggledResult, setToggledResult] = useState(null);
+  const isOpen = result !== null && result.correct === (toggledResult === result);
+  return {
+    content: useMemo(
+      () => (isOpen ? { question, misconception: result.misconception } : null),
+      [isOpen, question, result],
+    ),
+    toggle: () => setToggledResult(toggledResult === result ? null : result),
+  };
+}
+
+/**
+ * Shows a `useQuizSession`: the question, its feedback, and the summary when the student leaves or
+ * the session has no question left.
+ * @param {(onClose: () => void) => React.ReactNode} props.renderHeader
+ */
+export function QuizPlayer({ title, session, renderHeader }) {
+  const navigation = useNavigation();
+  const [isFinished, setIsFinished] = useState(false);
+  const { question, result, results, showNextQuestion } = session;
+  const explanation = useExplanation(session);
+  const showsSummary = isFinished || !question;
+  const isMastered = result?.effects.newLevel === MASTERED_LEVEL;
+  const finishSession = () => (results.length > 0 ? setIsFinished(true) : navigation.goBack());
+  useAndroidBack(useIsFocused() && !showsSummary, finishSession);
+
+  if (showsSummary)
+    return <SessionSummary title={title} results={results} onDone={navigation.goBack} />;
+
+  const showsFeedback = result && !explanation.content && !isMastered;
+  return (
+    <View style={styles.flexible}>
+      <View style={styles.flexible} aria-hidden={isMastered}>
+        <ScreenFrame
+          header={renderHeader(finishSession)}
+          footer={
+            showsFeedback && (
+              <FeedbackPanel
+                result={result}
+                onShowExplanation={explanation.toggle}
+                onContinue={showNextQuestion}
+              />
+            )
+          }
+        >
+          <QuestionView
+            question={question}
+            turnKey={session.turnIndex}
+            answer={result?.answer ?? null}
+            isRevealed={result !== null}
+            onAnswer={session.submitAnswer}
+            onSkip={showNextQuestion}
+          />
+        </ScreenFrame>
+      </View>
+      <ExplanationSheet
+        content={explanation.content}
+        onDismiss={explanation.toggle}
+        onContinue={showNextQuestion}
+      />
+      {isMastered && (
+        <MasteredOverlay
+          conceptTitle={title}
+          effects={result.effects}
+          onFinish={finishSession}
+          onContinue={showNextQuestion}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+});

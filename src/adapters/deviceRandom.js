@@ -1,0 +1,6 @@
+import { randomUUID } from 'expo-crypto';
+
+export const deviceRandom = {
+  createUuid: () => randomUUID(),
+  getRandom: () => Math.random(),
+};

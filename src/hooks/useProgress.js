@@ -1,0 +1,27 @@
+import { refillEnergy } from '@secantly/domain/rules/energy.js';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useAccount } from './useAccount';
+
+/** Selects from the student's progress store. Screens inside `ProgressGate` always have `progress`. */
+export function useProgress(selector) {
+  return useStore(useAccount().student.progressStore, selector);
+}
+
+export function selectEnergy({ progress, localDate, isUnlimited }) {
+  const { balance } = refillEnergy(progress.energy, localDate);
+  return { balance, isUnlimited, canPractice: isUnlimited || balance > 0 };
+}
+
+export function useEnergy() {
+  return useProgress(useShallow(selectEnergy));
+}
+
+export function useMistakeItems() {
+  return useStore(useAccount().student.mistakeStore, ({ itemsByQuestionId }) => itemsByQuestionId);
+}
+
+export function useQueuedAttemptCount() {
+  return useProgress(({ entries }) => entries.length);
+}

@@ -1,0 +1,106 @@
+import { QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+
+import { showErrorToast } from '@/utils/showToast';
+
+import { createApiClient } from './apiClient';
+import { createConnectionMonitor } from './createConnectionMonitor';
+import { createStudentServices } from './createStudentServices';
+import { createQueryPersister } from './storage/createQueryPersister';
+import { fetchCurrentUser, patchCurrentUser } from './userService';
+
+const STALE_TIME_MS = 30_000;
+
+/** Requests are always tried, because the phone's own network status can be wrong. */
+export function createQueryClient() {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: STALE_TIME_MS, gcTime: Infinity },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+/** A query opts in with `meta: { isPersisted: true }`. Its data is kept after a failed refetch too. */
+const shouldDehydrateQuery = ({ meta, state }) =>
+  Boolean(meta?.isPersisted) && state.data !== undefined;
+
+/** Builds everything that belongs to one signed-in user. Nothing in it outlives the session. */
+export function createAccount({ adapters, sessionStore }) {
+  const { token, user } = sessionStore.getState().session;
+  const queryClient = createQueryClient();
+  const persistence = {
+    queryClient,
+    persister: createQueryPersister(adapters, user.id),
+    maxAge: Infinity,
+    dehydrateOptions: { shouldDehydrateQuery },
+  };
+  const connection = createConnectionMonitor(adapters, {
+    checkServer: () => apiClient.get('/health'),
+    onReconnect: refresh,
+  });
+  const apiClient = createApiClient({
+    apiUrl: adapters.apiUrl,
+    token,
+    onConnectionChange: connection.reportConnection,
+    onUnauthenticated: () => sessionStore.getState().expireSession(token),
+  });
+  const student =
+    user.role === 'student'
+      ? createStudentServices({
+          adapters,
+          apiClient,
+          userId: user.id,
+          onStorageError: showErrorToast,
+        })
+      : null;
+  let stopPersisting;
+
+  async function refreshUser() {
+    const timeZone = adapters.clock.getTimeZone();
+    const currentUser = await fetchCurrentUser(apiClient);
+    sessionStore.getState().updateUser(currentUser);
+    if (currentUser.timeZone === timeZone) return;
+    sessionStore.getState().updateUser(await patchCurrentUser(apiClient, { timeZone }));
+  }
+
+  /** Brings everything on screen up to date. Each part keeps its cached data if it fails. */
+  function refresh() {
+    return Promise.allSettled([
+      refreshUser(),
+      student?.refresh(),
+      queryClient.invalidateQueries({}, { cancelRefetch: false }),
+    ]);
+  }
+
+  return {
+    apiClient,
+    queryClient,
+    connectionStore: connection.store,
+    student,
+    refresh,
+
+    /** The time by the server's clock for a student, and by the device's for the other roles. */
+    getNow: () => (student ? student.progressStore.getState().getNow() : adapters.clock.getNow()),
+
+    /** Reads the device only. An unreadable query cache is discarded. */
+    load: () =>
+      Promise.all([student?.load(), persistQueryClientRestore(persistence).catch(() => {})]),
+
+    start() {
+      stopPersisting = persistQueryClientSubscribe(persistence);
+      connection.start();
+      student?.start();
+      refresh();
+    },
+
+    stop() {
+      stopPersisting?.();
+      connection.stop();
+      student?.stop();
+    },
+  };
+}

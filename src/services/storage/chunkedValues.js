@@ -1,0 +1,40 @@
+import { listStorageKeys, readJson, removeStorageKeys } from './storageKeys';
+
+/** Android cannot read back a value above about 2 MB. A chunk is at most 750 kB of UTF-8. */
+const CHUNK_PATTERN = /[^]{1,250000}(?![\udc00-\udfff])/g;
+
+const getChunkKey = (key, index) => `${key}#${index}`;
+
+export class StorageFullError extends Error {
+  code = 'storage_full';
+}
+
+export async function removeChunkedValue(storage, key) {
+  const chunkKeys = await listStorageKeys(storage, getChunkKey(key, ''));
+  await removeStorageKeys(storage, [key, ...chunkKeys]);
+}
+
+/** Stores `text` in chunks, then `metadata` under `key`. A failure leaves nothing behind. */
+export async function writeChunkedValue(storage, key, text, metadata) {
+  const chunks = text.match(CHUNK_PATTERN);
+  try {
+    await removeChunkedValue(storage, key);
+    await storage.multiSet(chunks.map((chunk, index) => [getChunkKey(key, index), chunk]));
+    const manifest = { ...metadata, chunkCount: chunks.length, length: text.length };
+    await storage.setItem(key, JSON.stringify(manifest));
+  } catch (cause) {
+    await removeChunkedValue(storage, key);
+    throw new StorageFullError(`Cannot store ${text.length} characters: ${cause.message}`);
+  }
+}
+
+/** Returns the stored metadata with its `text`, or null. */
+export async function readChunkedValue(storage, key) {
+  const manifest = await readJson(storage, key);
+  if (!manifest) return null;
+  const chunkKeys = Array.from({ length: manifest.chunkCount }, (_, index) =>
+    getChunkKey(key, index),
+  );
+  const text = (await storage.multiGet(chunkKeys)).map(([, chunk]) => chunk).join('');
+  return text.length === manifest.length ? { ...manifest, text } : null;
+}

@@ -1,0 +1,53 @@
+import { createQuestionRenderer } from '@secantly/domain/questions/rendering/createQuestionRenderer.js';
+import katex from 'katex';
+import renderA11yString from 'katex/contrib/render-a11y-string';
+import MarkdownIt from 'markdown-it';
+
+import { connectPage, sendEvent } from '../pageBridge';
+
+const renderer = createQuestionRenderer({ MarkdownIt, katex, renderA11yString });
+const main = document.querySelector('main');
+
+/** Returns a function that redraws one part of the page, only when its data has changed. */
+function createPart(name, renderHtml) {
+  const element = main.appendChild(document.createElement('div'));
+  element.className = `part-${name}`;
+  let renderedJson;
+  return (data) => {
+    const json = JSON.stringify(data);
+    if (json === renderedJson) return;
+    renderedJson = json;
+    element.innerHTML = data ? renderHtml(data) : '';
+  };
+}
+
+const renderStem = createPart('stem', renderer.renderStem);
+const renderOptions = createPart('options', ({ items, isDisabled }) =>
+  renderer.renderOptions(items, { isDisabled }),
+);
+const renderExplanation = createPart('explanation', renderer.renderExplanation);
+let scrollKey;
+
+main.addEventListener('click', ({ target }) => {
+  const optionId = target.closest('.option')?.dataset.optionId;
+  if (optionId) sendEvent({ type: 'optionPress', optionId });
+});
+// iOS applies :active only when the page has a touch listener.
+main.addEventListener('touchstart', () => {}, { passive: true });
+
+new ResizeObserver(() =>
+  sendEvent({ type: 'resize', height: Math.ceil(main.getBoundingClientRect().height) }),
+).observe(main);
+
+// Fonts otherwise load on first use, and the first question would be laid out twice.
+document.fonts.forEach((font) => font.load());
+
+connectPage((content) => {
+  main.classList.toggle('fills-screen', Boolean(content.fillsScreen));
+  renderStem(content.stem);
+  renderOptions(content.options);
+  renderExplanation(content.explanation);
+  if (content.scrollKey !== scrollKey) window.scrollTo(0, 0);
+  scrollKey = content.scrollKey;
+  main.querySelector('.option.correct')?.scrollIntoView({ block: 'nearest' });
+});

@@ -1,0 +1,5 @@
+import setUpTemplateDatabase from '../../server/test/support/globalSetup.js';
+
+export default async function setUpGlobals() {
+  globalThis.dropTemplateDatabase = await setUpTemplateDatabase();
+}

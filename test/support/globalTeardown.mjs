@@ -1,0 +1,3 @@
+export default function tearDownGlobals() {
+  return globalThis.dropTemplateDatabase();
+}
