@@ -9,6 +9,7 @@ import { deviceHaptics } from '@/adapters/deviceHaptics';
 import { createDeviceNetwork } from '@/adapters/deviceNetwork';
 import { deviceRandom } from '@/adapters/deviceRandom';
 import { deviceSecureStorage } from '@/adapters/deviceSecureStorage';
+import { deviceSharing } from '@/adapters/deviceSharing';
 
 import { App } from './app/App';
 
@@ -24,6 +25,7 @@ const adapters = {
   network: createDeviceNetwork(apiUrl),
   random: deviceRandom,
   secureStorage: deviceSecureStorage,
+  sharing: deviceSharing,
   storage: AsyncStorage,
   WebView,
 };

@@ -5,6 +5,7 @@ import { WebView } from 'react-native-webview';
 import { deviceHaptics } from '@/adapters/deviceHaptics';
 import { createDeviceNetwork } from '@/adapters/deviceNetwork';
 import { deviceSecureStorage } from '@/adapters/deviceSecureStorage';
+import { deviceSharing } from '@/adapters/deviceSharing';
 
 // The server runs on the computer that serves the bundle.
 const { hostUri, extra } = Constants.expoConfig;
@@ -16,5 +17,6 @@ export const phoneAdapters = {
   LottieView,
   network: createDeviceNetwork(apiUrl),
   secureStorage: deviceSecureStorage,
+  sharing: deviceSharing,
   WebView,
 };

@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 
 import { createFakeHaptics } from '../fakes/createFakeHaptics';
+import { browserSharing } from './browserSharing';
 import { IframeWebView } from './IframeWebView';
 import { SvgLottieView } from './SvgLottieView';
 
@@ -25,5 +26,6 @@ export const browserAdapters = {
   LottieView: SvgLottieView,
   network: browserNetwork,
   secureStorage: AsyncStorage,
+  sharing: browserSharing,
   WebView: IframeWebView,
 };

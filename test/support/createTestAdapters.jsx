@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { View } from 'react-native';
 
 import { createFakeHaptics } from '../../dev/fakes/createFakeHaptics';
+import { createFakeSharing } from '../../dev/fakes/createFakeSharing';
 import { createFakeClock } from '../fakes/createFakeClock';
 import { createFakeNetwork } from '../fakes/createFakeNetwork';
 import { createFakeStorage } from '../fakes/createFakeStorage';
@@ -17,6 +18,7 @@ export function createTestAdapters(overrides) {
     network: createFakeNetwork(),
     random: { createUuid: randomUUID, getRandom: Math.random },
     secureStorage: createFakeStorage(),
+    sharing: createFakeSharing(),
     storage: createFakeStorage(),
     WebView: FakeWebView,
     ...overrides,
