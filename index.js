@@ -10,6 +10,7 @@ import { createDeviceNetwork } from '@/adapters/deviceNetwork';
 import { deviceRandom } from '@/adapters/deviceRandom';
 import { deviceSecureStorage } from '@/adapters/deviceSecureStorage';
 import { deviceSharing } from '@/adapters/deviceSharing';
+import { unavailableBilling } from '@/adapters/unavailableBilling';
 
 import { App } from './app/App';
 
@@ -18,6 +19,7 @@ if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle w
 
 const adapters = {
   apiUrl,
+  billing: unavailableBilling,
   clock: deviceClock,
   crashReporter: createBugsnagCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
   haptics: deviceHaptics,

@@ -6,6 +6,7 @@ import { deviceClock } from '@/adapters/deviceClock';
 import { deviceRandom } from '@/adapters/deviceRandom';
 
 import { App } from '../app/App';
+import { createFakeBilling } from './fakes/createFakeBilling';
 
 // The phone's native modules cannot even be imported in a browser, so each set is required lazily.
 const platformAdapters =
@@ -14,11 +15,15 @@ const platformAdapters =
     : require('./phoneAdapters').phoneAdapters;
 
 const adapters = {
+  billing: createFakeBilling({ clock: deviceClock, random: deviceRandom }),
   clock: deviceClock,
   crashReporter: { reportError: console.error },
   random: deviceRandom,
   storage: AsyncStorage,
   ...platformAdapters,
 };
+
+// In the debugger's console, `adapters.billing.isFailing = true` or `.delayMs = 5000` sets the fake.
+globalThis.adapters = adapters;
 
 registerRootComponent(() => <App adapters={adapters} />);

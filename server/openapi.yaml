@@ -18,6 +18,8 @@ paths:
 
   /me: { $ref: './openapi/users.yaml#/paths/me' }
 
+  /receipts: { $ref: './openapi/plans.yaml#/paths/receipts' }
+
   /concepts: { $ref: './openapi/content.yaml#/paths/concepts' }
   /questions: { $ref: './openapi/content.yaml#/paths/questions' }
 

@@ -6,6 +6,7 @@ import { ListCard } from '@/Components/Common/ListCard';
 import { Screen } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
 import { Column, Row } from '@/Components/Common/Stack';
+import { PlanCard } from '@/Components/Plans/PlanCard';
 import { CURRICULUM_NAMES } from '@/constants/curricula';
 import { useAccount } from '@/hooks/useAccount';
 import { useCurrentUser } from '@/hooks/useSession';
@@ -29,6 +30,7 @@ export function ProfileScreen({ navigation }) {
           </Column>
         </Row>
       </Card>
+      {user.role !== 'parent' && <PlanCard onPress={() => navigation.navigate('ManagePlan')} />}
       {user.role === 'student' && (
         <ListCard
           icon="cloud-download"

@@ -9,6 +9,7 @@ import { PracticeScreen } from '../student/PracticeScreen';
 import { QuizScreen } from '../student/QuizScreen';
 import { RetryScreen } from '../student/RetryScreen';
 import { TopicScreen } from '../student/TopicScreen';
+import { renderAccountScreens } from './accountScreens';
 import { SCREEN_OPTIONS, Stack, Tab, TASK_OPTIONS } from './navigators';
 import { renderTabBar } from './TabBar';
 
@@ -33,6 +34,7 @@ export function StudentNavigator() {
         <Stack.Screen name="Quiz" component={QuizScreen} options={TASK_OPTIONS} />
         <Stack.Screen name="Retry" component={RetryScreen} options={TASK_OPTIONS} />
         <Stack.Screen name="Downloads" component={DownloadsScreen} />
+        {renderAccountScreens()}
       </Stack.Navigator>
     </ProgressGate>
   );

@@ -9,3 +9,6 @@ export function getActiveTier({ tier, tierStartedAt, tierExpiresAt }, instant) {
 export function hasUnlimitedEnergy(plan, instant) {
   return getActiveTier(plan, instant) === 'pro';
 }
+
+/** The tier that each role can buy. Parents pay nothing. */
+export const PAID_TIERS = { student: 'pro', teacher: 'teacher_pro' };

@@ -4,6 +4,7 @@ import { openDatabase } from '../src/database/openDatabase.js';
 import { runCommand } from '../src/runCommand.js';
 import { startServer } from '../src/startServer.js';
 import { systemClock } from '../src/time/systemClock.js';
+import { fakeReceiptVerifier } from './fakeReceiptVerifier.js';
 import { createDatabaseIfMissing, readDevEnvironment } from './localDatabases.js';
 import { DEMO_LOGINS, DEMO_PASSWORD } from './seed/demoAccounts.js';
 import { seedDemoData } from './seed/seedDemoData.js';
@@ -16,7 +17,13 @@ await runCommand(async () => {
   };
   const logger = createLogger(config.logLevel);
   await createDatabaseIfMissing(config.databaseUrl);
-  const context = { config, logger, pool: await openDatabase(config, logger), clock: systemClock };
+  const context = {
+    config,
+    logger,
+    pool: await openDatabase(config, logger),
+    clock: systemClock,
+    receiptVerifier: fakeReceiptVerifier,
+  };
   await seedDemoData(context);
   const server = await startServer(context);
 

@@ -12,6 +12,7 @@ import { handleError } from './middleware/handleError.js';
 import { logRequests } from './middleware/logRequests.js';
 import { rejectUnstorableInput } from './middleware/rejectUnstorableInput.js';
 import { validateContract } from './middleware/validateContract.js';
+import { createPlanRouter } from './plans/planRoutes.js';
 import { createProgressRouter } from './progress/progressRoutes.js';
 import { createSchoolRouter } from './schools/schoolRoutes.js';
 import { createUserRouter } from './users/userRoutes.js';
@@ -24,6 +25,7 @@ const ROUTER_FACTORIES = [
   createAuthRouter,
   createContentRouter,
   createHealthRouter,
+  createPlanRouter,
   createProgressRouter,
   createSchoolRouter,
   createUserRouter,
@@ -36,6 +38,7 @@ const ROUTER_FACTORIES = [
  * @property {import('pg').Pool} pool
  * @property {{ getNow: () => Date }} clock
  * @property {import('pino').Logger} logger
+ * @property {import('./plans/refusingReceiptVerifier.js').ReceiptVerifier} receiptVerifier
  */
 
 /** @param {Context} context */

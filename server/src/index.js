@@ -1,6 +1,7 @@
 import { parseConfig, readEnvironment } from './config.js';
 import { createLogger } from './createLogger.js';
 import { openDatabase } from './database/openDatabase.js';
+import { refusingReceiptVerifier } from './plans/refusingReceiptVerifier.js';
 import { runCommand } from './runCommand.js';
 import { startServer } from './startServer.js';
 import { systemClock } from './time/systemClock.js';
@@ -9,5 +10,11 @@ await runCommand(async () => {
   const config = parseConfig(readEnvironment());
   const logger = createLogger(config.logLevel);
   const pool = await openDatabase(config, logger);
-  await startServer({ config, logger, pool, clock: systemClock });
+  await startServer({
+    config,
+    logger,
+    pool,
+    clock: systemClock,
+    receiptVerifier: refusingReceiptVerifier,
+  });
 });

@@ -9,6 +9,7 @@ import { showErrorToast } from '@/utils/showToast';
 import { createApiClient } from './apiClient';
 import { createConnectionMonitor } from './createConnectionMonitor';
 import { createStudentServices } from './createStudentServices';
+import { isRenewal, postReceipt } from './planService';
 import { createQueryPersister } from './storage/createQueryPersister';
 import { fetchCurrentUser, patchCurrentUser } from './userService';
 
@@ -61,10 +62,16 @@ export function createAccount({ adapters, sessionStore }) {
 
   async function refreshUser() {
     const timeZone = adapters.clock.getTimeZone();
+    const { updateUser } = sessionStore.getState();
     const currentUser = await fetchCurrentUser(apiClient);
-    sessionStore.getState().updateUser(currentUser);
-    if (currentUser.timeZone === timeZone) return;
-    sessionStore.getState().updateUser(await patchCurrentUser(apiClient, { timeZone }));
+    updateUser(currentUser);
+    if (currentUser.timeZone !== timeZone)
+      updateUser(await patchCurrentUser(apiClient, { timeZone }));
+
+    const entitlement = await adapters.billing.getEntitlement();
+    if (!isRenewal(entitlement, currentUser)) return;
+    updateUser(await postReceipt(apiClient, entitlement.receipt));
+    await student?.syncProgress();
   }
 
   /** Brings everything on screen up to date. Each part keeps its cached data if it fails. */

@@ -6,6 +6,12 @@ const MESSAGES_BY_CODE = {
   not_found: 'This is no longer available.',
   storage_full: 'There is no room for this. Remove a downloaded chapter and try again.',
 
+  purchase_failed: 'The purchase didn’t go through, and you haven’t been charged.',
+  store_unavailable: 'Plans can’t be bought in this version of Secantly.',
+  invalid_receipt: 'We couldn’t confirm that purchase for this account.',
+  receipt_in_use: 'That purchase belongs to another Secantly account.',
+  nothing_to_restore: 'We found no purchase to restore.',
+
   email_taken: 'This e-mail address already has an account. Sign in instead.',
   invalid_credentials: 'That e-mail address and password don’t match.',
 };

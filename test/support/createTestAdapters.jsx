@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { View } from 'react-native';
 
+import { createFakeBilling } from '../../dev/fakes/createFakeBilling';
 import { createFakeHaptics } from '../../dev/fakes/createFakeHaptics';
 import { createFakeSharing } from '../../dev/fakes/createFakeSharing';
 import { createFakeClock } from '../fakes/createFakeClock';
@@ -10,13 +11,16 @@ import { createFakeStorage } from '../fakes/createFakeStorage';
 import { FakeWebView } from '../fakes/FakeWebView';
 
 export function createTestAdapters(overrides) {
+  const clock = createFakeClock();
+  const random = { createUuid: randomUUID, getRandom: Math.random };
   return {
-    clock: createFakeClock(),
+    billing: createFakeBilling({ clock, random }),
+    clock,
     crashReporter: { reportError: jest.fn() },
     haptics: createFakeHaptics(),
     LottieView: () => <View testID="lottie" />,
     network: createFakeNetwork(),
-    random: { createUuid: randomUUID, getRandom: Math.random },
+    random,
     secureStorage: createFakeStorage(),
     sharing: createFakeSharing(),
     storage: createFakeStorage(),

@@ -32,6 +32,12 @@ export async function signIn(account) {
   await pressButton('Sign in');
 }
 
+export async function openPaywall() {
+  await openTab('Profile');
+  await pressButton(/^Manage Plan/);
+  await pressButton('See plans');
+}
+
 export async function signOut() {
   await openTab('Profile');
   await pressButton('Sign out');

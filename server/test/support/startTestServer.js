@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { promisify } from 'node:util';
 
+import { fakeReceiptVerifier } from '../../dev/fakeReceiptVerifier.js';
 import { dropDatabase } from '../../dev/localDatabases.js';
 import { parseConfig } from '../../src/config.js';
 import { createApp } from '../../src/createApp.js';
@@ -33,7 +34,13 @@ export async function startTestServer(environment = {}) {
       if (line.includes('Request failed')) console.error(line);
     },
   });
-  const context = { config, logger, pool: createPool(config, logger), clock: createTestClock() };
+  const context = {
+    config,
+    logger,
+    pool: createPool(config, logger),
+    clock: createTestClock(),
+    receiptVerifier: fakeReceiptVerifier,
+  };
   const server = createApp(context, { validatesResponses: true }).listen(0, '127.0.0.1');
   await once(server, 'listening');
 

@@ -11,6 +11,11 @@ export function OutOfEnergySheet({ onClose }) {
   const navigation = useNavigation();
   const hasMistakes = useProgress(({ progress }) => progress.mistakes.length > 0);
 
+  function openPaywall() {
+    onClose();
+    navigation.navigate('Paywall');
+  }
+
   function openMistakes() {
     onClose();
     navigation.popTo('Tabs', { screen: 'Mistakes' });
@@ -19,6 +24,13 @@ export function OutOfEnergySheet({ onClose }) {
   return (
     <Sheet title="You’re out of energy" onClose={onClose}>
       <AppText color="textMuted">{`You get ${MAX_ENERGY} more at midnight. Homework never costs energy.`}</AppText>
+      <ListCard
+        icon="infinite"
+        tone="energy"
+        title="Get unlimited energy"
+        subtitle="See the Secantly Pro plans"
+        onPress={openPaywall}
+      />
       {hasMistakes && (
         <ListCard
           icon="book"

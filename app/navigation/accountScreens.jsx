@@ -1,0 +1,13 @@
+import { ManagePlanScreen } from '../account/ManagePlanScreen';
+import { PaywallScreen } from '../account/PaywallScreen';
+import { Stack, TASK_OPTIONS } from './navigators';
+
+/** The screens that Profile leads to, for every role's stack. */
+export function renderAccountScreens() {
+  return (
+    <>
+      <Stack.Screen name="ManagePlan" component={ManagePlanScreen} />
+      <Stack.Screen name="Paywall" component={PaywallScreen} options={TASK_OPTIONS} />
+    </>
+  );
+}
