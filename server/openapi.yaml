@@ -14,9 +14,12 @@ paths:
 
   /auth/signup: { $ref: './openapi/auth.yaml#/paths/signup' }
   /auth/login: { $ref: './openapi/auth.yaml#/paths/login' }
+  /auth/codes: { $ref: './openapi/auth.yaml#/paths/codes' }
+  /auth/codes/redeem: { $ref: './openapi/auth.yaml#/paths/redeemCode' }
   /auth/logout: { $ref: './openapi/auth.yaml#/paths/logout' }
 
   /me: { $ref: './openapi/users.yaml#/paths/me' }
+  /me/password: { $ref: './openapi/users.yaml#/paths/password' }
 
   /receipts: { $ref: './openapi/plans.yaml#/paths/receipts' }
 

@@ -39,7 +39,50 @@ paths:
               required: [email, password]
               properties:
                 email: { type: string, maxLength: 254 }
-                password: { type: string, maxLength: 200 }
+                password: { $ref: '#/schemas/Password' }
+      responses:
+        '200': { $ref: '#/responses/Session' }
+        default: { $ref: './common.yaml#/responses/Error' }
+  codes:
+    post:
+      operationId: requestSignInCode
+      summary: Mails a single-use, 15-minute sign-in code, if the address has an account
+      description: 'Errors: 409 `codes_unavailable`, 429 `too_many_requests`.'
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [email]
+              properties:
+                email: { $ref: './common.yaml#/schemas/Email' }
+      responses:
+        '204': { description: The same for every address. }
+        default: { $ref: './common.yaml#/responses/Error' }
+  redeemCode:
+    post:
+      operationId: redeemSignInCode
+      summary: Creates a session from a sign-in code, and optionally sets a new password
+      description: >-
+        `newPassword` ends the other sessions. The first code that verifies an address also revokes
+        the previous password, sessions and provider identities.
+        Errors: 400 `invalid_sign_in_code`, 429 `too_many_requests`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [email, signInCode]
+              properties:
+                email: { $ref: './common.yaml#/schemas/Email' }
+                signInCode: { $ref: '#/schemas/SignInCode' }
+                newPassword: { $ref: './common.yaml#/schemas/NewPassword' }
       responses:
         '200': { $ref: '#/responses/Session' }
         default: { $ref: './common.yaml#/responses/Error' }
@@ -62,3 +105,6 @@ responses:
           properties:
             token: { type: string }
             user: { $ref: './users.yaml#/schemas/User' }
+schemas:
+  Password: { type: string, maxLength: 200 }
+  SignInCode: { type: string, maxLength: 40, description: 'Ignores case, spaces and hyphens.' }

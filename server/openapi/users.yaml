@@ -27,6 +27,46 @@ paths:
       responses:
         '200': { $ref: '#/responses/CurrentUser' }
         default: { $ref: './common.yaml#/responses/Error' }
+    delete:
+      operationId: deleteCurrentUser
+      summary: Deletes the caller and everything of theirs
+      description: 'Errors: 401 `invalid_credentials`, 400 `invalid_sign_in_code`.'
+      security: [{ bearerAuth: [student, teacher, parent] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              description: One of these proves that the caller owns the account.
+              additionalProperties: false
+              properties:
+                password: { $ref: './auth.yaml#/schemas/Password' }
+                signInCode: { $ref: './auth.yaml#/schemas/SignInCode' }
+      responses:
+        '204': { description: The account no longer exists. }
+        default: { $ref: './common.yaml#/responses/Error' }
+  password:
+    put:
+      operationId: changePassword
+      summary: Sets the caller's password and ends their other sessions
+      description: 'Needs the same proof as `DELETE /me`, and has the same errors.'
+      security: [{ bearerAuth: [student, teacher, parent] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [newPassword]
+              properties:
+                newPassword: { $ref: './common.yaml#/schemas/NewPassword' }
+                password: { $ref: './auth.yaml#/schemas/Password' }
+                signInCode: { $ref: './auth.yaml#/schemas/SignInCode' }
+      responses:
+        '200': { $ref: '#/responses/CurrentUser' }
+        default: { $ref: './common.yaml#/responses/Error' }
 responses:
   CurrentUser:
     description: The caller.
@@ -42,6 +82,7 @@ schemas:
         id,
         role,
         email,
+        hasPassword,
         displayName,
         schoolId,
         schoolName,
@@ -56,6 +97,7 @@ schemas:
       id: { $ref: './common.yaml#/schemas/Uuid' }
       role: { $ref: './common.yaml#/schemas/Role' }
       email: { type: string }
+      hasPassword: { type: boolean }
       displayName: { type: string }
       schoolId: { type: [string, 'null'] }
       schoolName: { type: [string, 'null'] }

@@ -1,5 +1,5 @@
 import dotenv from 'dotenv';
-import { cleanEnv, host, makeValidator, num, port, str, url } from 'envalid';
+import { bool, cleanEnv, host, makeValidator, num, port, str, url } from 'envalid';
 
 const list = makeValidator((text) => text.split(/[\s,]+/).filter(Boolean));
 
@@ -19,6 +19,9 @@ export function parseConfig(environment) {
     LOG_LEVEL: str({ choices: ['silent', 'error', 'warn', 'info', 'debug'], default: 'info' }),
     TRUSTED_PROXY_COUNT: num({ default: 0 }),
     CORS_ORIGINS: list({ default: [] }),
+    SMTP_URL: url({ default: undefined, example: 'smtps://user:password@mail.example.org' }),
+    SMTP_REQUIRE_TLS: bool({ default: true }),
+    MAIL_FROM: str({ default: undefined, example: 'Secantly <no-reply@example.org>' }),
   });
   return {
     databaseUrl: settings.DATABASE_URL,
@@ -28,5 +31,8 @@ export function parseConfig(environment) {
     logLevel: settings.LOG_LEVEL,
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     corsOrigins: settings.CORS_ORIGINS,
+    smtpUrl: settings.SMTP_URL,
+    isSmtpTlsRequired: settings.SMTP_REQUIRE_TLS,
+    mailFrom: settings.MAIL_FROM,
   };
 }

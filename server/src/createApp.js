@@ -39,6 +39,7 @@ const ROUTER_FACTORIES = [
  * @property {{ getNow: () => Date }} clock
  * @property {import('pino').Logger} logger
  * @property {import('./plans/refusingReceiptVerifier.js').ReceiptVerifier} receiptVerifier
+ * @property {import('./mail/createMailer.js').Mailer | null} mailer
  */
 
 /** @param {Context} context */

@@ -3,6 +3,9 @@ import { hash } from 'node:crypto';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
 import { ApiError } from './ApiError.js';
+import { queryRows } from './database/query.js';
+
+const hashKey = (key) => hash('sha256', key, 'base64url');
 
 /** Allows `limit` uses per key in `windowSeconds`. Counts are in PostgreSQL, under hashed keys. */
 export function createRateLimiter(pool, { name, limit, windowSeconds }) {
@@ -16,7 +19,6 @@ export function createRateLimiter(pool, { name, limit, windowSeconds }) {
     points: limit,
     duration: windowSeconds,
   });
-  const hashKey = (key) => hash('sha256', key, 'base64url');
 
   return {
     /** Counts one use of `key`, and throws a 429 past the limit. */
@@ -32,4 +34,11 @@ export function createRateLimiter(pool, { name, limit, windowSeconds }) {
     },
     reset: (key) => limiter.delete(hashKey(key)),
   };
+}
+
+/** Deletes every limiter's count for `keys`. The library stores a key as `name:hash`. */
+export function deleteRateLimits(database, keys) {
+  return queryRows(database, `DELETE FROM rate_limits WHERE split_part(key, ':', 2) = ANY($1)`, [
+    keys.map(hashKey),
+  ]);
 }

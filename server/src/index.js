@@ -1,6 +1,7 @@
 import { parseConfig, readEnvironment } from './config.js';
 import { createLogger } from './createLogger.js';
 import { openDatabase } from './database/openDatabase.js';
+import { createMailer } from './mail/createMailer.js';
 import { refusingReceiptVerifier } from './plans/refusingReceiptVerifier.js';
 import { runCommand } from './runCommand.js';
 import { startServer } from './startServer.js';
@@ -9,11 +10,13 @@ import { systemClock } from './time/systemClock.js';
 await runCommand(async () => {
   const config = parseConfig(readEnvironment());
   const logger = createLogger(config.logLevel);
+  const mailer = createMailer(config);
   const pool = await openDatabase(config, logger);
   await startServer({
     config,
     logger,
     pool,
+    mailer,
     clock: systemClock,
     receiptVerifier: refusingReceiptVerifier,
   });

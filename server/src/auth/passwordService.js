@@ -13,7 +13,7 @@ export function hashPassword(password) {
 }
 
 /** Without a stored hash it still hashes, so the response time does not reveal an account. */
-async function isPasswordCorrect(passwordHash, password) {
+export async function isPasswordCorrect(passwordHash, password) {
   if (passwordHash) return verify(passwordHash, password.normalize('NFKC'));
   await hashPassword(password);
   return false;

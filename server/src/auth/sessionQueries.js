@@ -1,13 +1,16 @@
 import { queryRow, queryRows } from '../database/query.js';
 import { USER_COLUMNS } from '../users/userQueries.js';
 
-/** Also deletes the user's expired sessions. */
-export function insertSession(database, { tokenHash, userId, now, expiresAt }) {
+/** Also deletes the user's expired and invalidated sessions. */
+export function insertSession(database, { tokenHash, userId, credentialVersion, now, expiresAt }) {
   return queryRows(
     database,
-    `WITH expired AS (DELETE FROM sessions WHERE user_id = $2 AND expires_at <= $3)
-     INSERT INTO sessions (token_hash, user_id, expires_at) VALUES ($1, $2, $4)`,
-    [tokenHash, userId, now, expiresAt],
+    `WITH expired AS (
+       DELETE FROM sessions WHERE user_id = $2 AND (expires_at <= $3 OR credential_version < $5)
+     )
+     INSERT INTO sessions (token_hash, user_id, expires_at, credential_version)
+     VALUES ($1, $2, $4, $5)`,
+    [tokenHash, userId, now, expiresAt, credentialVersion],
   );
 }
 
@@ -15,9 +18,17 @@ export function selectSessionUser(database, { tokenHash, now }) {
   return queryRow(
     database,
     `SELECT ${USER_COLUMNS} FROM sessions JOIN users ON users.id = sessions.user_id
-     WHERE token_hash = $1 AND expires_at > $2`,
+     WHERE token_hash = $1 AND expires_at > $2
+       AND sessions.credential_version = users.credential_version`,
     [tokenHash, now],
   );
+}
+
+export function updateSessionVersion(database, tokenHash, credentialVersion) {
+  return queryRows(database, 'UPDATE sessions SET credential_version = $2 WHERE token_hash = $1', [
+    tokenHash,
+    credentialVersion,
+  ]);
 }
 
 export function deleteSession(database, tokenHash) {

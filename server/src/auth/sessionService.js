@@ -17,6 +17,7 @@ export async function startSession(context, user) {
   await insertSession(context.pool, {
     tokenHash: hashToken(token),
     userId: user.id,
+    credentialVersion: user.credentialVersion,
     now,
     expiresAt: addDays(now, SESSION_LIFETIME_DAYS),
   });

@@ -1,8 +1,9 @@
-import { queryRow } from '../database/query.js';
+import { queryRow, queryRows } from '../database/query.js';
 
 export const USER_COLUMNS = `users.id, users.role, users.email, users.display_name, users.school_id,
   users.curriculum, users.time_zone, users.tier, users.tier_started_at, users.tier_expires_at,
-  users.is_reviewer, users.is_on_leaderboards, users.created_at,
+  users.is_reviewer, users.is_on_leaderboards, users.created_at, users.is_email_verified,
+  users.credential_version, users.password_hash IS NOT NULL AS has_password,
   (SELECT name FROM schools WHERE schools.id = users.school_id) AS school_name`;
 
 export function insertUser(database, user) {
@@ -49,4 +50,12 @@ export function updateUserProfile(database, userId, profile) {
       profile.isOnLeaderboards,
     ],
   );
+}
+
+export function deleteEnergyLedger(database, userId) {
+  return queryRows(database, 'DELETE FROM energy_ledgers WHERE user_id = $1', [userId]);
+}
+
+export function deleteUser(database, userId) {
+  return queryRows(database, 'DELETE FROM users WHERE id = $1', [userId]);
 }

@@ -1,8 +1,13 @@
 import { Router } from 'express';
 
+import { createOwnerVerifier } from '../auth/createOwnerVerifier.js';
+import { changePassword } from '../auth/credentialService.js';
+import { deleteAccount } from './deleteAccount.js';
 import { serializeUser, updateProfile } from './userService.js';
 
 export function createUserRouter(context) {
+  const verifyOwner = createOwnerVerifier(context);
+
   return Router()
     .get('/me', (request, response) => {
       response.json(serializeUser(context, request.user));
@@ -10,5 +15,17 @@ export function createUserRouter(context) {
     .patch('/me', async (request, response) => {
       const user = await updateProfile(context, request.user, request.body);
       response.json(serializeUser(context, user));
+    })
+    .delete('/me', async (request, response) => {
+      await verifyOwner(request.user, request.body);
+      await deleteAccount(context, request.user);
+      response.status(204).end();
+    })
+    .put('/me/password', async ({ user, token, body }, response) => {
+      const { newPassword, ...proof } = body;
+      await verifyOwner(user, proof);
+      const isEmailVerified = proof.signInCode !== undefined;
+      const change = { user, token, newPassword, isEmailVerified };
+      response.json(serializeUser(context, await changePassword(context, change)));
     });
 }

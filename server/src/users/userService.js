@@ -27,6 +27,7 @@ export function serializeUser({ clock }, user) {
     id: user.id,
     role: user.role,
     email: user.email,
+    hasPassword: user.hasPassword,
     displayName: user.displayName,
     schoolId: user.schoolId,
     schoolName: user.schoolName,

@@ -1,11 +1,13 @@
 // The app's tests fork this file and control the server by message: { id, command, parameters }.
 import { queryRows } from '../../src/database/query.js';
+import { findSignInCode } from './createFakeMailer.js';
 import { startTestServer } from './startTestServer.js';
 
 const server = await startTestServer();
 
 const COMMANDS = {
   setNow: (instant) => server.context.clock.setNow(instant),
+  findSignInCode: (email) => findSignInCode(server.context.mailer.messages, email),
   queryRows: (text, values) => queryRows(server.context.pool, text, values),
 };
 

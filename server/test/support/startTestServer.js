@@ -7,6 +7,8 @@ import { parseConfig } from '../../src/config.js';
 import { createApp } from '../../src/createApp.js';
 import { createLogger } from '../../src/createLogger.js';
 import { createPool } from '../../src/database/createPool.js';
+import { createMailer } from '../../src/mail/createMailer.js';
+import { createFakeMailer } from './createFakeMailer.js';
 import { createTestDatabase } from './testDatabases.js';
 
 /** A running clock that a test can move. */
@@ -34,12 +36,14 @@ export async function startTestServer(environment = {}) {
       if (line.includes('Request failed')) console.error(line);
     },
   });
+  const mailer = createMailer(config) ?? createFakeMailer();
   const context = {
     config,
     logger,
     pool: createPool(config, logger),
     clock: createTestClock(),
     receiptVerifier: fakeReceiptVerifier,
+    mailer,
   };
   const server = createApp(context, { validatesResponses: true }).listen(0, '127.0.0.1');
   await once(server, 'listening');

@@ -1,0 +1,13 @@
+import { deleteRateLimits } from '../createRateLimiter.js';
+import { runTransaction } from '../database/query.js';
+import { deleteEnergyLedger, deleteUser } from './userQueries.js';
+
+/** Deletes `user` and, through the foreign keys, everything of theirs. The caller verifies them. */
+export function deleteAccount({ pool }, user) {
+  return runTransaction(pool, async (client) => {
+    // Recording attempts locks the ledger before the user. The same order avoids a deadlock.
+    await deleteEnergyLedger(client, user.id);
+    await deleteUser(client, user.id);
+    await deleteRateLimits(client, [user.id, user.email]);
+  });
+}
