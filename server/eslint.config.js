@@ -11,6 +11,7 @@ export default [
       'prefer-const': 'error',
     },
   },
+  { files: ['src/pages/assets/**'], languageOptions: { globals: globals.browser } },
   {
     files: ['src/**', 'content/**', 'scripts/**'],
     rules: {

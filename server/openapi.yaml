@@ -25,6 +25,7 @@ paths:
 
   /concepts: { $ref: './openapi/content.yaml#/paths/concepts' }
   /questions: { $ref: './openapi/content.yaml#/paths/questions' }
+  /question-reports: { $ref: './openapi/reports.yaml#/paths/questionReports' }
 
   /attempts: { $ref: './openapi/attempts.yaml#/paths/attempts' }
 

@@ -5,6 +5,7 @@ import helmet from 'helmet';
 
 import { createAttemptRouter } from './attempts/attemptRoutes.js';
 import { createAuthRouter } from './auth/authRoutes.js';
+import { createBackofficeRouter } from './backoffice/backofficeRoutes.js';
 import { createContentRouter } from './content/contentRoutes.js';
 import { createHealthRouter } from './health/healthRoutes.js';
 import { authenticate } from './middleware/authenticate.js';
@@ -13,7 +14,10 @@ import { logRequests } from './middleware/logRequests.js';
 import { rejectUnstorableInput } from './middleware/rejectUnstorableInput.js';
 import { validateContract } from './middleware/validateContract.js';
 import { createPlanRouter } from './plans/planRoutes.js';
+import { createAssetRouter } from './pages/assetRoutes.js';
+import { configureTemplates } from './pages/configureTemplates.js';
 import { createProgressRouter } from './progress/progressRoutes.js';
+import { createReportRouter } from './reports/reportRoutes.js';
 import { createSchoolRouter } from './schools/schoolRoutes.js';
 import { createUserRouter } from './users/userRoutes.js';
 
@@ -27,6 +31,7 @@ const ROUTER_FACTORIES = [
   createHealthRouter,
   createPlanRouter,
   createProgressRouter,
+  createReportRouter,
   createSchoolRouter,
   createUserRouter,
 ];
@@ -52,6 +57,11 @@ export function createApp(context, { validatesResponses = false } = {}) {
   app.use(helmet());
   app.use(cors({ origin: config.corsOrigins, exposedHeaders: ['ETag'], maxAge: 600 }));
   app.use(compression({ threshold: MIN_COMPRESSED_SIZE }));
+
+  // HTML pages are outside the API's contract.
+  configureTemplates(app);
+  app.use('/assets', createAssetRouter());
+  app.use('/backoffice', createBackofficeRouter(context));
 
   app.use(express.json({ limit: MAX_BODY_SIZE }));
   app.use(rejectUnstorableInput);

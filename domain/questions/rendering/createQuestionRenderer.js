@@ -45,5 +45,6 @@ export function createQuestionRenderer(libraries) {
     return `${explanationHtml}<section class="solution"><p class="caption">Worked solution</p><div class="prose">${text.renderBlock(solution)}</div></section>`;
   }
 
-  return { renderStem, renderOptions, renderExplanation, renderInline: text.renderInline };
+  const { renderBlock, renderInline } = text;
+  return { renderStem, renderOptions, renderExplanation, renderBlock, renderInline };
 }

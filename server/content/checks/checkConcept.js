@@ -1,6 +1,6 @@
 import { listMisconceptionIds } from '@secantly/domain/questions/gradeAnswer.js';
 import { speakText } from '@secantly/domain/questions/rendering/speakText.js';
-import { checkLatex } from '@secantly/domain/questions/validation/checkLatex.js';
+import { validateMisconception } from '@secantly/domain/questions/validation/validateMisconception.js';
 import { validateQuestionText } from '@secantly/domain/questions/validation/validateQuestion.js';
 import katex from 'katex';
 import renderA11yString from 'katex/contrib/render-a11y-string';
@@ -10,7 +10,6 @@ import { checkCorrectAnswer } from './checkCorrectAnswer.js';
 import { checkOptionValues } from './checkOptionValues.js';
 
 const MIN_MISCONCEPTION_COUNT = 3;
-const MAX_LABEL_LENGTH = 48;
 
 function checkSpokenOptions({ options }) {
   const labels = options.map(({ text }) => speakText(text, renderA11yString));
@@ -38,13 +37,10 @@ export function checkVariantsAreDistinct(questions) {
     .map(({ templateId, stem }) => `${templateId}: repeats the variant "${stem}"`);
 }
 
-function checkMisconception({ id, label, explanation }) {
-  const messages = checkLatex(explanation, katex);
-  if (/[\\$^]/.test(label) || label.length > MAX_LABEL_LENGTH) {
-    messages.push(`label must be plain text of at most ${MAX_LABEL_LENGTH} characters`);
-  }
-  if (/\boption [A-D]\b/i.test(explanation)) messages.push('explanation names an option letter');
-  return messages.map((message) => `${id}: ${message}`);
+function checkMisconception(misconception) {
+  return validateMisconception(misconception, { katex }).map(
+    ({ field, message }) => `${misconception.id}: ${field} ${message}`,
+  );
 }
 
 function checkMisconceptionUse(concept, questions, bank) {

@@ -11,7 +11,7 @@ const TOKEN_BYTE_COUNT = 32;
 /** Only the hash is stored, so a copy of the database cannot be used to sign in. */
 export const hashToken = (token) => hash('sha256', token, 'buffer');
 
-export async function startSession(context, user) {
+export async function startSession(context, user, lifetimeDays = SESSION_LIFETIME_DAYS) {
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
   const now = context.clock.getNow();
   await insertSession(context.pool, {
@@ -19,7 +19,7 @@ export async function startSession(context, user) {
     userId: user.id,
     credentialVersion: user.credentialVersion,
     now,
-    expiresAt: addDays(now, SESSION_LIFETIME_DAYS),
+    expiresAt: addDays(now, lifetimeDays),
   });
   return { token, user: serializeUser(context, user) };
 }

@@ -19,3 +19,14 @@ export function upsertSchool(database, { name, country, searchName }) {
     [name, country, searchName],
   );
 }
+
+/** Returns the rows that were added. */
+export function insertSchools(database, schools) {
+  return queryRows(
+    database,
+    `INSERT INTO schools (name, country, search_name)
+     SELECT * FROM json_to_recordset($1) AS school (name text, country text, "searchName" text)
+     ON CONFLICT (search_name, country) DO NOTHING RETURNING id`,
+    [JSON.stringify(schools)],
+  );
+}

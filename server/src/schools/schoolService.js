@@ -22,10 +22,14 @@ export function searchSchools({ pool }, query) {
   return selectSchools(pool, { likePatterns, limit: MAX_RESULT_COUNT });
 }
 
-export function addSchool({ pool }, school) {
+export function normalizeSchool(school) {
   const country = school.country.toUpperCase();
   const searchName = getSearchName(school.name);
   if (searchName === '') throw createFieldError('name', 'must contain a letter or a digit');
   if (!REGION_NAMES.of(country)) throw createFieldError('country', 'must be an ISO 3166-1 code');
-  return upsertSchool(pool, { name: normalizeName(school.name), country, searchName });
+  return { name: normalizeName(school.name), country, searchName };
+}
+
+export function addSchool({ pool }, school) {
+  return upsertSchool(pool, normalizeSchool(school));
 }

@@ -1,0 +1,63 @@
+import { createNotFoundError } from '../../ApiError.js';
+import { listConcepts } from '../../content/contentService.js';
+import { loadCoverage } from '../coverage/coverageService.js';
+import { loadQuestionViews, searchQuestions } from '../questions/questionPages.js';
+import { selectSeedQuestionDetails } from '../questions/questionQueries.js';
+import { selectReportedQuestionCount } from './reviewQueries.js';
+
+const MAX_LISTED_CONCEPT_COUNT = 8;
+
+export async function loadQueuePage(context, user) {
+  const [pendingQuestions, drafts, coverage, { reportedCount }] = await Promise.all([
+    searchQuestions(context, user, { status: 'review', source: 'teachers' }),
+    searchQuestions(context, user, { status: 'draft', source: 'mine' }),
+    loadCoverage(context, {}),
+    selectReportedQuestionCount(context.pool),
+  ]);
+  const pendingConcepts = coverage.chapters
+    .flatMap(({ concepts }) => concepts)
+    .filter(({ seedReviewCount }) => seedReviewCount > 0);
+  return {
+    pendingQuestions,
+    drafts,
+    reportedCount,
+    gapCount: coverage.gapCount,
+    pendingConceptCount: pendingConcepts.length,
+    pendingConcepts: pendingConcepts.slice(0, MAX_LISTED_CONCEPT_COUNT),
+  };
+}
+
+const listApprovable = (views) =>
+  views.filter(({ status, isOwn }) => status === 'review' && !isOwn);
+
+function groupByTemplate(views) {
+  return [...new Set(views.map(({ templateId }) => templateId))].map((id) => {
+    const variants = views.filter(({ templateId }) => templateId === id);
+    const published = variants.filter(({ status }) => status === 'published');
+    return {
+      name: id.split('/')[1],
+      variants,
+      approvable: listApprovable(variants),
+      publishedCount: published.length,
+      draftCount: variants.filter(({ status }) => status === 'draft').length,
+      reviewerNames: [...new Set(published.map(({ reviewerName }) => reviewerName))].filter(
+        Boolean,
+      ),
+    };
+  });
+}
+
+/** Returns a concept's seed questions, template by template. */
+export async function loadConceptPage(context, user, conceptId) {
+  const concepts = await listConcepts(context);
+  const index = concepts.findIndex(({ id }) => id === conceptId);
+  if (index === -1) throw createNotFoundError('That concept');
+  const questions = await selectSeedQuestionDetails(context.pool, conceptId);
+  const views = await loadQuestionViews(context, user, questions);
+  return {
+    concept: concepts[index],
+    nextConcept: concepts[index + 1],
+    templates: groupByTemplate(views),
+    approvable: listApprovable(views),
+  };
+}
