@@ -10,6 +10,14 @@ import { bundleCss } from './lib/bundleCss.mjs';
 const SOURCE_DIRECTORY = 'src/webview';
 const OUTPUT_DIRECTORY = `${SOURCE_DIRECTORY}/generated`;
 
+/** esbuild leaves regular expressions unescaped, and Hermes stores a non-ASCII string at twice the size. */
+function escapeNonAscii(script) {
+  return script.replace(
+    /[\u0080-\uffff]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 async function bundleScript(path) {
   const { outputFiles } = await build({
     entryPoints: [path],
@@ -18,7 +26,7 @@ async function bundleScript(path) {
     write: false,
     target: ['safari15', 'chrome100'],
   });
-  return outputFiles[0].text;
+  return escapeNonAscii(outputFiles[0].text);
 }
 
 async function buildPage(name) {
