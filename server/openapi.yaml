@@ -12,11 +12,17 @@ paths:
 
   /schools: { $ref: './openapi/schools.yaml#/paths/schools' }
 
+  /auth/options: { $ref: './openapi/auth.yaml#/paths/options' }
   /auth/signup: { $ref: './openapi/auth.yaml#/paths/signup' }
   /auth/login: { $ref: './openapi/auth.yaml#/paths/login' }
   /auth/codes: { $ref: './openapi/auth.yaml#/paths/codes' }
   /auth/codes/redeem: { $ref: './openapi/auth.yaml#/paths/redeemCode' }
   /auth/logout: { $ref: './openapi/auth.yaml#/paths/logout' }
+  /auth/provider/start: { $ref: './openapi/provider.yaml#/paths/start' }
+  /auth/provider/callback: { $ref: './openapi/provider.yaml#/paths/callback' }
+  /auth/provider/login: { $ref: './openapi/provider.yaml#/paths/login' }
+  /auth/provider/signup: { $ref: './openapi/provider.yaml#/paths/signup' }
+  /auth/provider/link: { $ref: './openapi/provider.yaml#/paths/link' }
 
   /me: { $ref: './openapi/users.yaml#/paths/me' }
   /me/password: { $ref: './openapi/users.yaml#/paths/password' }

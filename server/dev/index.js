@@ -1,3 +1,4 @@
+import { createIdentityProvider } from '../src/auth/provider/createIdentityProvider.js';
 import { parseConfig } from '../src/config.js';
 import { createLogger } from '../src/createLogger.js';
 import { openDatabase } from '../src/database/openDatabase.js';
@@ -24,6 +25,7 @@ await runCommand(async () => {
   };
   const logger = createLogger(config.logLevel);
   const mailer = createMailer(config);
+  const identityProvider = createIdentityProvider(config);
   await createDatabaseIfMissing(config.databaseUrl);
   const context = {
     config,
@@ -32,6 +34,7 @@ await runCommand(async () => {
     clock: systemClock,
     receiptVerifier: fakeReceiptVerifier,
     mailer,
+    identityProvider,
   };
   await seedDemoData(context);
   const server = await startServer(context);

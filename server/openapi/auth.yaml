@@ -1,4 +1,21 @@
 paths:
+  options:
+    get:
+      operationId: getSignInOptions
+      summary: Says which ways to sign in the operator has configured
+      security: []
+      responses:
+        '200':
+          description: A password always works.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [areCodesAvailable, providerName]
+                properties:
+                  areCodesAvailable: { type: boolean }
+                  providerName: { type: [string, 'null'] }
+        default: { $ref: './common.yaml#/responses/Error' }
   signup:
     post:
       operationId: signUp
@@ -99,12 +116,13 @@ responses:
     description: A bearer token and its user.
     content:
       application/json:
-        schema:
-          type: object
-          required: [token, user]
-          properties:
-            token: { type: string }
-            user: { $ref: './users.yaml#/schemas/User' }
+        schema: { $ref: '#/schemas/Session' }
 schemas:
+  Session:
+    type: object
+    required: [token, user]
+    properties:
+      token: { type: string }
+      user: { $ref: './users.yaml#/schemas/User' }
   Password: { type: string, maxLength: 200 }
   SignInCode: { type: string, maxLength: 40, description: 'Ignores case, spaces and hyphens.' }

@@ -30,7 +30,7 @@ paths:
     delete:
       operationId: deleteCurrentUser
       summary: Deletes the caller and everything of theirs
-      description: 'Errors: 401 `invalid_credentials`, 400 `invalid_sign_in_code`.'
+      description: 'Errors: 403 `wrong_password`, 400 `invalid_sign_in_code`, 403 `provider_mismatch`.'
       security: [{ bearerAuth: [student, teacher, parent] }]
       requestBody:
         required: true
@@ -43,6 +43,7 @@ paths:
               properties:
                 password: { $ref: './auth.yaml#/schemas/Password' }
                 signInCode: { $ref: './auth.yaml#/schemas/SignInCode' }
+                providerProof: { $ref: './provider.yaml#/schemas/ProviderProof' }
       responses:
         '204': { description: The account no longer exists. }
         default: { $ref: './common.yaml#/responses/Error' }
@@ -64,6 +65,7 @@ paths:
                 newPassword: { $ref: './common.yaml#/schemas/NewPassword' }
                 password: { $ref: './auth.yaml#/schemas/Password' }
                 signInCode: { $ref: './auth.yaml#/schemas/SignInCode' }
+                providerProof: { $ref: './provider.yaml#/schemas/ProviderProof' }
       responses:
         '200': { $ref: '#/responses/CurrentUser' }
         default: { $ref: './common.yaml#/responses/Error' }

@@ -22,6 +22,12 @@ export function parseConfig(environment) {
     SMTP_URL: url({ default: undefined, example: 'smtps://user:password@mail.example.org' }),
     SMTP_REQUIRE_TLS: bool({ default: true }),
     MAIL_FROM: str({ default: undefined, example: 'Secantly <no-reply@example.org>' }),
+    PUBLIC_URL: url({ default: undefined, example: 'https://api.example.org' }),
+    OIDC_ISSUER: url({ default: undefined, example: 'https://login.example.org' }),
+    OIDC_CLIENT_ID: str({ default: undefined }),
+    OIDC_CLIENT_SECRET: str({ default: undefined }),
+    OIDC_NAME: str({ default: 'your school account' }),
+    OIDC_APP_RETURN_URL: url({ default: 'secantly://provider-sign-in' }),
   });
   return {
     databaseUrl: settings.DATABASE_URL,
@@ -34,5 +40,13 @@ export function parseConfig(environment) {
     smtpUrl: settings.SMTP_URL,
     isSmtpTlsRequired: settings.SMTP_REQUIRE_TLS,
     mailFrom: settings.MAIL_FROM,
+    publicUrl: settings.PUBLIC_URL,
+    oidc: {
+      issuer: settings.OIDC_ISSUER,
+      clientId: settings.OIDC_CLIENT_ID,
+      clientSecret: settings.OIDC_CLIENT_SECRET,
+      name: settings.OIDC_NAME,
+      appReturnUrl: settings.OIDC_APP_RETURN_URL,
+    },
   };
 }

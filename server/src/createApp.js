@@ -5,6 +5,7 @@ import helmet from 'helmet';
 
 import { createAttemptRouter } from './attempts/attemptRoutes.js';
 import { createAuthRouter } from './auth/authRoutes.js';
+import { createProviderRouter } from './auth/provider/providerRoutes.js';
 import { createBackofficeRouter } from './backoffice/backofficeRoutes.js';
 import { createContentRouter } from './content/contentRoutes.js';
 import { createHealthRouter } from './health/healthRoutes.js';
@@ -31,6 +32,7 @@ const ROUTER_FACTORIES = [
   createHealthRouter,
   createPlanRouter,
   createProgressRouter,
+  createProviderRouter,
   createReportRouter,
   createSchoolRouter,
   createUserRouter,
@@ -45,6 +47,7 @@ const ROUTER_FACTORIES = [
  * @property {import('pino').Logger} logger
  * @property {import('./plans/refusingReceiptVerifier.js').ReceiptVerifier} receiptVerifier
  * @property {import('./mail/createMailer.js').Mailer | null} mailer
+ * @property {ReturnType<import('./auth/provider/createIdentityProvider.js').createIdentityProvider>} identityProvider
  */
 
 /** @param {Context} context */

@@ -1,3 +1,4 @@
+import { createIdentityProvider } from './auth/provider/createIdentityProvider.js';
 import { parseConfig, readEnvironment } from './config.js';
 import { createLogger } from './createLogger.js';
 import { openDatabase } from './database/openDatabase.js';
@@ -11,12 +12,14 @@ await runCommand(async () => {
   const config = parseConfig(readEnvironment());
   const logger = createLogger(config.logLevel);
   const mailer = createMailer(config);
+  const identityProvider = createIdentityProvider(config);
   const pool = await openDatabase(config, logger);
   await startServer({
     config,
     logger,
     pool,
     mailer,
+    identityProvider,
     clock: systemClock,
     receiptVerifier: refusingReceiptVerifier,
   });

@@ -35,10 +35,10 @@ describe('PUT /me/password', () => {
     expect((await signIn(student.user, NEW_PASSWORD)).status).toBe(200);
   });
 
-  it('answers invalid_credentials to a wrong password', async () => {
+  it('answers wrong_password to a wrong password', async () => {
     const student = await signUpUser(server);
     const { body } = await student.put('/me/password', { ...change, password: 'wrong' });
-    expect(body.error.code).toBe('invalid_credentials');
+    expect(body.error.code).toBe('wrong_password');
   });
 });
 
@@ -63,7 +63,7 @@ describe('DELETE /me', () => {
   });
 
   it.each([
-    [{ password: 'wrong' }, 'invalid_credentials'],
+    [{ password: 'wrong' }, 'wrong_password'],
     [{ signInCode: 'WRONG' }, 'invalid_sign_in_code'],
     [{}, 'invalid_request'],
   ])('keeps the account and answers %j with %s', async (proof, expectedCode) => {

@@ -17,6 +17,13 @@ export function createAuthRouter(context) {
   const verifySignInCode = createSignInCodeVerifier(context);
 
   return Router()
+    .get('/auth/options', (request, response) => {
+      const { mailer, identityProvider } = context;
+      response.json({
+        areCodesAvailable: Boolean(mailer),
+        providerName: identityProvider?.name ?? null,
+      });
+    })
     .post('/auth/signup', async (request, response) => {
       await ipLimiter.consume(request.ip);
       const { password, ...account } = request.body;

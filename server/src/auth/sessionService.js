@@ -8,11 +8,13 @@ import { deleteSession, insertSession, selectSessionUser } from './sessionQuerie
 const SESSION_LIFETIME_DAYS = 365;
 const TOKEN_BYTE_COUNT = 32;
 
+export const createToken = () => randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+
 /** Only the hash is stored, so a copy of the database cannot be used to sign in. */
 export const hashToken = (token) => hash('sha256', token, 'buffer');
 
 export async function startSession(context, user, lifetimeDays = SESSION_LIFETIME_DAYS) {
-  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  const token = createToken();
   const now = context.clock.getNow();
   await insertSession(context.pool, {
     tokenHash: hashToken(token),

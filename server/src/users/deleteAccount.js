@@ -1,3 +1,4 @@
+import { deleteUserFlows } from '../auth/provider/providerQueries.js';
 import { deleteRateLimits } from '../createRateLimiter.js';
 import { runTransaction } from '../database/query.js';
 import { deleteEnergyLedger, deleteUser } from './userQueries.js';
@@ -7,6 +8,7 @@ export function deleteAccount({ pool }, user) {
   return runTransaction(pool, async (client) => {
     // Recording attempts locks the ledger before the user. The same order avoids a deadlock.
     await deleteEnergyLedger(client, user.id);
+    await deleteUserFlows(client, user);
     await deleteUser(client, user.id);
     await deleteRateLimits(client, [user.id, user.email]);
   });

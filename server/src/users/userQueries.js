@@ -10,8 +10,8 @@ export function insertUser(database, user) {
   return queryRow(
     database,
     `INSERT INTO users (role, email, password_hash, display_name, school_id, curriculum, time_zone,
-       is_on_leaderboards, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) RETURNING ${USER_COLUMNS}`,
+       is_on_leaderboards, created_at, is_email_verified)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10) RETURNING ${USER_COLUMNS}`,
     [
       user.role,
       user.email,
@@ -22,6 +22,7 @@ export function insertUser(database, user) {
       user.timeZone,
       user.isOnLeaderboards,
       user.createdAt,
+      user.isEmailVerified ?? false,
     ],
   );
 }

@@ -40,7 +40,8 @@ export function serializeUser({ clock }, user) {
   };
 }
 
-export function createUser({ pool, clock }, account) {
+/** `afterInsert(client, user)` runs in the same transaction. */
+export function createUser({ pool, clock }, account, afterInsert) {
   const createdAt = clock.getNow();
   return runTransaction(pool, async (client) => {
     const user = await insertUser(client, {
@@ -54,6 +55,7 @@ export function createUser({ pool, clock }, account) {
       const lastRefillDate = getLocalDate(createdAt, user.timeZone);
       await insertEnergyLedger(client, user.id, { balance: MAX_ENERGY, lastRefillDate });
     }
+    await afterInsert?.(client, user);
     return user;
   }).catch(rethrowConstraintError);
 }

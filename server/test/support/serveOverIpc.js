@@ -5,7 +5,18 @@ import { startTestServer } from './startTestServer.js';
 
 const server = await startTestServer();
 
+let oidcProvider;
+
 const COMMANDS = {
+  async setProviderClaims(claims) {
+    // Imported on demand, because oidc-provider is slow to load and warns about Node 20.
+    const { startOidcProvider } = await import('./startOidcProvider.js');
+    oidcProvider ??= await startOidcProvider(server);
+    oidcProvider.claims = claims;
+  },
+  disableMailer() {
+    server.context.mailer = null;
+  },
   setNow: (instant) => server.context.clock.setNow(instant),
   findSignInCode: (email) => findSignInCode(server.context.mailer.messages, email),
   queryRows: (text, values) => queryRows(server.context.pool, text, values),

@@ -44,6 +44,7 @@ export async function startTestServer(environment = {}) {
     clock: createTestClock(),
     receiptVerifier: fakeReceiptVerifier,
     mailer,
+    identityProvider: null,
   };
   const server = createApp(context, { validatesResponses: true }).listen(0, '127.0.0.1');
   await once(server, 'listening');
