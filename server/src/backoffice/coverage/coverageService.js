@@ -1,0 +1,50 @@
+import { MAX_QUESTION_LEVEL } from '@secantly/domain/rules/levels.js';
+
+import { listConcepts } from '../../content/contentService.js';
+import { selectLevelCounts } from './coverageQueries.js';
+
+const LEVELS = Array.from({ length: MAX_QUESTION_LEVEL }, (_, index) => index + 1);
+const ZERO_COUNTS = { practiceCount: 0, examCount: 0, seedReviewCount: 0 };
+
+function groupByChapter(concepts) {
+  const chaptersById = new Map();
+  for (const concept of concepts) {
+    const { chapterId: id, chapter: title, topic } = concept;
+    if (!chaptersById.has(id)) chaptersById.set(id, { id, title, topic, concepts: [] });
+    chaptersById.get(id).concepts.push(concept);
+  }
+  return [...chaptersById.values()];
+}
+
+export async function listChapters(context) {
+  return groupByChapter(await listConcepts(context));
+}
+
+function addLevelCounts(concept, countsByKey) {
+  const levels = LEVELS.map(
+    (level) => countsByKey.get(`${concept.id}/${level}`) ?? { level, ...ZERO_COUNTS },
+  );
+  return {
+    ...concept,
+    levels,
+    gapCount: levels.filter(({ practiceCount }) => practiceCount === 0).length,
+    seedReviewCount: levels.reduce((sum, { seedReviewCount }) => sum + seedReviewCount, 0),
+  };
+}
+
+/** A gap is a concept's level without a published practice question, where students would stop. */
+export async function loadCoverage(context, { curriculum, showsGapsOnly }) {
+  const [allConcepts, rows] = await Promise.all([
+    listConcepts(context),
+    selectLevelCounts(context.pool),
+  ]);
+  const countsByKey = new Map(rows.map((row) => [`${row.conceptId}/${row.level}`, row]));
+  const concepts = allConcepts
+    .filter((concept) => !curriculum || concept.curriculum === curriculum)
+    .map((concept) => addLevelCounts(concept, countsByKey));
+  return {
+    chapters: groupByChapter(concepts.filter(({ gapCount }) => !showsGapsOnly || gapCount > 0)),
+    levelCount: concepts.length * LEVELS.length,
+    gapCount: concepts.reduce((sum, { gapCount }) => sum + gapCount, 0),
+  };
+}
