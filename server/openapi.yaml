@@ -67,6 +67,8 @@ paths:
 
   /progress: { $ref: './openapi/progress.yaml#/paths/progress' }
   /mistakes: { $ref: './openapi/progress.yaml#/paths/mistakes' }
+
+  /leaderboard: { $ref: './openapi/leaderboards.yaml#/paths/leaderboard' }
 components:
   securitySchemes:
     bearerAuth:

@@ -4,6 +4,7 @@ import { Screen } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
 import { FirstChapterCard } from '@/Components/Home/FirstChapterCard';
 import { KeepGoingCard } from '@/Components/Home/KeepGoingCard';
+import { RankingCard } from '@/Components/Home/RankingCard';
 import { useStartPractice } from '@/Components/Practice/useStartPractice';
 import { EnergyMeter } from '@/Components/Progress/EnergyMeter';
 import { SyncNotice } from '@/Components/Progress/SyncNotice';
@@ -46,6 +47,7 @@ export function HomeScreen({ navigation }) {
     >
       <SyncNotice />
       <QueryState query={conceptsQuery}>{renderChapterCard}</QueryState>
+      <RankingCard onPress={() => navigation.navigate('Leaderboard', { scope: 'school' })} />
       {energySheet}
     </Screen>
   );

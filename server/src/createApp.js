@@ -9,6 +9,7 @@ import { createProviderRouter } from './auth/provider/providerRoutes.js';
 import { createBackofficeRouter } from './backoffice/backofficeRoutes.js';
 import { createContentRouter } from './content/contentRoutes.js';
 import { createHealthRouter } from './health/healthRoutes.js';
+import { createLeaderboardRouter } from './leaderboards/leaderboardRoutes.js';
 import { authenticate } from './middleware/authenticate.js';
 import { handleError } from './middleware/handleError.js';
 import { logRequests } from './middleware/logRequests.js';
@@ -30,6 +31,7 @@ const ROUTER_FACTORIES = [
   createAuthRouter,
   createContentRouter,
   createHealthRouter,
+  createLeaderboardRouter,
   createPlanRouter,
   createProgressRouter,
   createProviderRouter,

@@ -5,6 +5,7 @@ import { importBank } from '../../src/content/importBank.js';
 import { queryRow } from '../../src/database/query.js';
 import { addSchool } from '../../src/schools/schoolService.js';
 import { createDemoUser, DEMO_LOGINS } from './demoAccounts.js';
+import { seedLeaderboards } from './seedLeaderboards.js';
 import { freezeClock, simulatePractice } from './simulatePractice.js';
 
 const DEMO_SCHOOLS = [
@@ -62,4 +63,5 @@ export async function seedDemoData(context) {
   await createDemoUser(signUpContext, DEMO_LOGINS.parent);
 
   await seedStudentHistory(context, student);
+  await seedLeaderboards(context, schools);
 }

@@ -25,3 +25,10 @@ export function getLocalDate(instant, timeZone) {
   const offsetMs = tzOffset(timeZone, date) * MS_PER_MINUTE;
   return new Date(date.getTime() + offsetMs).toISOString().slice(0, 10);
 }
+
+/** Returns the `YYYY-MM-DD` date that is `dayCount` days after `localDate`. */
+export function shiftLocalDate(localDate, dayCount) {
+  const date = new Date(localDate);
+  date.setUTCDate(date.getUTCDate() + dayCount);
+  return date.toISOString().slice(0, 10);
+}

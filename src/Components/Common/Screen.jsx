@@ -47,12 +47,16 @@ export function Screen({ header, footer, onRefresh, children }) {
   );
 }
 
-/** A `ScreenFrame` around a virtualised list. The other props are `FlatList`'s. */
-export function ListScreen({ header, footer, onRefresh, ...listProps }) {
+/**
+ * A `ScreenFrame` around a virtualised list, which returns to the top when `listKey` changes.
+ * The other props are `FlatList`'s.
+ */
+export function ListScreen({ header, footer, onRefresh, listKey, ...listProps }) {
   const refreshControl = usePullToRefresh(onRefresh);
   return (
     <ScreenFrame header={header} footer={footer}>
       <FlatList
+        key={listKey}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
