@@ -3,13 +3,16 @@ import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 
+import { createAssignmentRouter } from './assignments/assignmentRoutes.js';
 import { createAttemptRouter } from './attempts/attemptRoutes.js';
 import { createAuthRouter } from './auth/authRoutes.js';
 import { createProviderRouter } from './auth/provider/providerRoutes.js';
 import { createBackofficeRouter } from './backoffice/backofficeRoutes.js';
+import { createClassRouter } from './classes/classRoutes.js';
 import { createContentRouter } from './content/contentRoutes.js';
 import { createHealthRouter } from './health/healthRoutes.js';
 import { createLeaderboardRouter } from './leaderboards/leaderboardRoutes.js';
+import { createInsightRouter } from './insights/insightRoutes.js';
 import { authenticate } from './middleware/authenticate.js';
 import { handleError } from './middleware/handleError.js';
 import { logRequests } from './middleware/logRequests.js';
@@ -21,22 +24,27 @@ import { configureTemplates } from './pages/configureTemplates.js';
 import { createProgressRouter } from './progress/progressRoutes.js';
 import { createReportRouter } from './reports/reportRoutes.js';
 import { createSchoolRouter } from './schools/schoolRoutes.js';
+import { createSubmissionRouter } from './submissions/submissionRoutes.js';
 import { createUserRouter } from './users/userRoutes.js';
 
 const MAX_BODY_SIZE = '256kb';
 const MIN_COMPRESSED_SIZE = '8kb';
 
 const ROUTER_FACTORIES = [
+  createAssignmentRouter,
   createAttemptRouter,
   createAuthRouter,
+  createClassRouter,
   createContentRouter,
   createHealthRouter,
   createLeaderboardRouter,
   createPlanRouter,
+  createInsightRouter,
   createProgressRouter,
   createProviderRouter,
   createReportRouter,
   createSchoolRouter,
+  createSubmissionRouter,
   createUserRouter,
 ];
 

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 
 import { createApp } from './createApp.js';
+import { startExamReleaseTimer } from './progress/examRelease.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
@@ -13,6 +14,7 @@ export async function startServer(context) {
   const server = createApp(context).listen(config.port, config.host);
   await once(server, 'listening');
   logger.info({ port: server.address().port }, 'Server is listening');
+  server.once('close', startExamReleaseTimer(context));
 
   function stopServer(signal) {
     if (!server.listening) return;

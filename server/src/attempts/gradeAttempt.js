@@ -3,14 +3,21 @@ import { hasUnlimitedEnergy } from '@secantly/domain/rules/plans.js';
 
 import { getLocalDate, isTimeZone } from '../time/localDates.js';
 
-/** Returns why `attempt` cannot be recorded, or null. It never depends on the answer's outcome. */
-export function findRejectionReason(attempt, question, progress) {
-  if (!question) return 'question_not_found';
-  if (attempt.source === 'assignment' || attempt.assignmentId) return 'question_not_assigned';
+function findSourceProblem(attempt, question, progress, submissionUpdate) {
+  if (attempt.source === 'assignment' || attempt.assignmentId) {
+    return submissionUpdate.findRejectionReason(attempt);
+  }
   const isRetryOfOpenEntry =
     attempt.source === 'mistake' &&
     progress.mistakes.some(({ questionId }) => questionId === question.id);
-  if (question.questionPool === 'exam' && !isRetryOfOpenEntry) return 'question_not_found';
+  return question.questionPool === 'exam' && !isRetryOfOpenEntry ? 'question_not_found' : null;
+}
+
+/** Returns why `attempt` cannot be recorded, or null. It never depends on the answer's outcome. */
+export function findRejectionReason(attempt, question, progress, submissionUpdate) {
+  if (!question) return 'question_not_found';
+  const sourceProblem = findSourceProblem(attempt, question, progress, submissionUpdate);
+  if (sourceProblem) return sourceProblem;
   if (!isValidAnswer(question, attempt.answer)) return 'invalid_answer';
   return null;
 }

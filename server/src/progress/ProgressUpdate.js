@@ -32,9 +32,14 @@ export class ProgressUpdate {
         : { state: 'open' };
       this.#mistakes.set(mistake.questionId, { ...mistake, ...state });
     }
-    const weekStart = getWeekStart(attempt.at);
-    this.#pointsByWeekStart.set(weekStart, (this.#pointsByWeekStart.get(weekStart) ?? 0) + points);
+    this.addPoints(attempt.at, points);
     return effects;
+  }
+
+  /** Even 0 points mark the student as active in the week of `instant`. */
+  addPoints(instant, points) {
+    const weekStart = getWeekStart(instant);
+    this.#pointsByWeekStart.set(weekStart, (this.#pointsByWeekStart.get(weekStart) ?? 0) + points);
   }
 
   setEnergy(energy) {

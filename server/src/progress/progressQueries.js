@@ -16,7 +16,10 @@ export function lockStudent(client, userId) {
   return queryRows(client, 'SELECT FROM energy_ledgers WHERE user_id = $1 FOR UPDATE', [userId]);
 }
 
-/** One statement, so that its parts are consistent without a transaction. */
+/**
+ * One statement, so that its parts are consistent without a transaction. It includes the mistakes
+ * that an open exam hides: to show progress to a student or a parent, call `loadProgress`.
+ */
 export function selectProgress(database, userId) {
   return queryRow(
     database,

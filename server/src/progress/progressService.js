@@ -4,6 +4,7 @@ import { getActiveTier } from '@secantly/domain/rules/plans.js';
 import { selectQuestionsByIds } from '../content/contentQueries.js';
 import { listQuestionMisconceptions } from '../content/contentService.js';
 import { getLocalDate } from '../time/localDates.js';
+import { hideSecretMistakes, releaseStudentExams } from './examRelease.js';
 import { selectProgress } from './progressQueries.js';
 
 /** Returns the API's snapshot. It reports a refill that is due without storing it. */
@@ -17,12 +18,19 @@ export function serializeProgress(user, progress, now) {
   };
 }
 
-export async function getProgress({ pool, clock }, user) {
-  return serializeProgress(user, await selectProgress(pool, user.id), clock.getNow());
+/** Returns the progress that the student or a parent may see, with closed exams' mistakes. */
+export async function loadProgress(context, studentId) {
+  const secretQuestionIds = await releaseStudentExams(context, studentId);
+  return hideSecretMistakes(await selectProgress(context.pool, studentId), secretQuestionIds);
 }
 
-export async function listMistakes({ pool }, user) {
-  const { mistakes } = await selectProgress(pool, user.id);
+export async function getProgress(context, user) {
+  return serializeProgress(user, await loadProgress(context, user.id), context.clock.getNow());
+}
+
+export async function listMistakes(context, user) {
+  const { pool } = context;
+  const { mistakes } = await loadProgress(context, user.id);
   const questions = await selectQuestionsByIds(
     pool,
     mistakes.map(({ questionId }) => questionId),

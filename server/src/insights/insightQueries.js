@@ -1,0 +1,37 @@
+import { queryRows } from '../database/query.js';
+
+/** One row per outcome of a question: a full class is about 160 rows instead of 12,000. */
+export function selectAnswerGroups(database, assignmentId) {
+  return queryRows(
+    database,
+    `SELECT question_id, is_late, correct, misconception_id, json_agg(student_id) AS student_ids
+     FROM submission_answers WHERE assignment_id = $1
+     GROUP BY question_id, is_late, correct, misconception_id`,
+    [assignmentId],
+  );
+}
+
+/** A null `misconceptionId` selects the generic widget misses. */
+export function selectCellAnswers(database, assignmentId, { conceptId, misconceptionId }) {
+  return queryRows(
+    database,
+    `SELECT student_id, roster_name AS name, question_id, number AS question_number, answer
+     FROM submission_answers
+     JOIN scored_questions USING (assignment_id, question_id)
+     JOIN assignment_students USING (assignment_id, student_id)
+     WHERE assignment_id = $1 AND concept_id = $2 AND NOT correct AND NOT is_late
+       AND misconception_id IS NOT DISTINCT FROM $3
+     ORDER BY number`,
+    [assignmentId, conceptId, misconceptionId],
+  );
+}
+
+/** Returns how many of the students have attempted each question that any of them has. */
+export function selectSeenCounts(database, { studentIds, questionIds }) {
+  return queryRows(
+    database,
+    `SELECT question_id AS id, count(DISTINCT user_id) AS student_count FROM attempts
+     WHERE user_id = ANY ($1) AND question_id = ANY ($2) GROUP BY question_id`,
+    [studentIds, questionIds],
+  );
+}
