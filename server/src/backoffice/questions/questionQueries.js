@@ -77,7 +77,7 @@ export function selectQuestionPage(database, filters, { limit, offset }) {
   );
 }
 
-/** Counts the answers among each question's latest `sampleSize` attempts, leaving out retries. */
+/** Counts the answers among each question's latest `sampleSize` attempts, except retries and open exams. */
 export function selectAnswerCounts(database, questionIds, sampleSize) {
   return queryRows(
     database,
@@ -86,7 +86,7 @@ export function selectAnswerCounts(database, questionIds, sampleSize) {
        LATERAL (SELECT answer, correct, source FROM attempts
                 WHERE attempts.question_id = question.question_id
                 ORDER BY record_number DESC LIMIT $2) AS sample
-     WHERE source <> 'mistake' GROUP BY question_id, answer, correct`,
+     WHERE source <> 'mistake' AND correct IS NOT NULL GROUP BY question_id, answer, correct`,
     [questionIds, sampleSize],
   );
 }
