@@ -40,6 +40,7 @@ await runCommand(async () => {
   const server = await startServer(context);
 
   console.log(`API: http://localhost:${server.address().port}`);
+  console.log(`Back office: http://localhost:${server.address().port}/backoffice`);
   console.log(`Test logins, with the password ${DEMO_PASSWORD}:`);
   for (const [name, { email }] of Object.entries(DEMO_LOGINS)) console.log(`  ${name}: ${email}`);
 });

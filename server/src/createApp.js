@@ -18,9 +18,10 @@ import { handleError } from './middleware/handleError.js';
 import { logRequests } from './middleware/logRequests.js';
 import { rejectUnstorableInput } from './middleware/rejectUnstorableInput.js';
 import { validateContract } from './middleware/validateContract.js';
-import { createPlanRouter } from './plans/planRoutes.js';
 import { createAssetRouter } from './pages/assetRoutes.js';
 import { configureTemplates } from './pages/configureTemplates.js';
+import { createPublicPageRouter } from './pages/publicPageRoutes.js';
+import { createPlanRouter } from './plans/planRoutes.js';
 import { createProgressRouter } from './progress/progressRoutes.js';
 import { createReportRouter } from './reports/reportRoutes.js';
 import { createSchoolRouter } from './schools/schoolRoutes.js';
@@ -75,6 +76,7 @@ export function createApp(context, { validatesResponses = false } = {}) {
   configureTemplates(app);
   app.use('/assets', createAssetRouter());
   app.use('/backoffice', createBackofficeRouter(context));
+  app.use(createPublicPageRouter(context));
 
   app.use(express.json({ limit: MAX_BODY_SIZE }));
   app.use(rejectUnstorableInput);

@@ -38,6 +38,15 @@ export function createQuestionRenderer(libraries) {
     return `<div class="options">${buttons.join('')}</div>`;
   }
 
+  /** Draws options for a reviewer: nothing can be pressed, and the correct one is marked. */
+  function renderReviewOptions(options) {
+    const items = options.map(
+      (option, index) =>
+        `<div class="option ${option.isCorrect ? 'correct' : ''}"><span class="option-letter">${OPTION_LETTERS[index]}</span><span class="option-text">${text.renderInline(option.text)}</span><span class="option-mark"></span></div>`,
+    );
+    return `<div class="options">${items.join('')}</div>`;
+  }
+
   function renderExplanation({ explanation, solution }) {
     const explanationHtml = explanation
       ? `<div class="explanation prose">${text.renderBlock(explanation)}</div>`
@@ -46,5 +55,12 @@ export function createQuestionRenderer(libraries) {
   }
 
   const { renderBlock, renderInline } = text;
-  return { renderStem, renderOptions, renderExplanation, renderBlock, renderInline };
+  return {
+    renderStem,
+    renderOptions,
+    renderReviewOptions,
+    renderExplanation,
+    renderBlock,
+    renderInline,
+  };
 }

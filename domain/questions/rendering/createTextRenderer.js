@@ -7,7 +7,13 @@ const FORMULA_AT_POSITION = new RegExp(
   `(?:${MATH_PATTERN.source})((?:-[a-z]+|th)?[).,;:?]*)`,
   'sy',
 );
-const KATEX_OPTIONS = { trust: false, throwOnError: false, output: 'html', maxSize: 20 };
+const KATEX_OPTIONS = {
+  trust: false,
+  throwOnError: false,
+  output: 'html',
+  maxSize: 20,
+  errorColor: 'currentColor',
+};
 const MAX_UNBREAKABLE_LATEX_LENGTH = 30;
 
 function parseFormula(state, isSilent) {

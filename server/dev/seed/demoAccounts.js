@@ -13,6 +13,8 @@ export const DEMO_LOGINS = {
   },
   teacher: { email: 'teacher@example.org', role: 'teacher', displayName: 'Ms Okafor' },
   parent: { email: 'parent@example.org', role: 'parent', displayName: 'Sam' },
+  reviewer: { email: 'reviewer@example.org', role: 'teacher', displayName: 'Demo reviewer' },
+  author: { email: 'author@example.org', role: 'teacher', displayName: 'Demo author' },
 };
 
 export async function createDemoUser(context, account) {

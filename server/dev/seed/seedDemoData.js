@@ -6,6 +6,7 @@ import { queryRow } from '../../src/database/query.js';
 import { addSchool } from '../../src/schools/schoolService.js';
 import { createDemoUser, DEMO_LOGINS } from './demoAccounts.js';
 import { seedLeaderboards } from './seedLeaderboards.js';
+import { seedBackoffice } from './seedBackoffice.js';
 import { freezeClock, simulatePractice } from './simulatePractice.js';
 
 const DEMO_SCHOOLS = [
@@ -64,4 +65,5 @@ export async function seedDemoData(context) {
 
   await seedStudentHistory(context, student);
   await seedLeaderboards(context, schools);
+  await seedBackoffice(context, student);
 }

@@ -5,10 +5,12 @@ import { createQuestionRenderer } from '@secantly/domain/questions/rendering/cre
 import { renderFigure } from '@secantly/domain/questions/rendering/renderFigure.js';
 import katex from 'katex';
 import renderA11yString from 'katex/contrib/render-a11y-string';
+import { LRUCache } from 'lru-cache';
 import MarkdownIt from 'markdown-it';
 import nunjucks from 'nunjucks';
 
 const TEMPLATE_DIRECTORY = fileURLToPath(new URL('./templates', import.meta.url));
+const MAX_CACHED_LINE_COUNT = 200;
 
 /** Returns Markdown on one line, without its tables, for a list. */
 function flattenText(text) {
@@ -20,18 +22,19 @@ function flattenText(text) {
 /** These are the only filters whose output is not escaped again: the renderer has escaped it. */
 function createHtmlFilters() {
   const renderer = createQuestionRenderer({ MarkdownIt, katex, renderA11yString });
+  // A concept's page shows the same few explanations under each of its 60 questions.
+  const lineCache = new LRUCache({
+    max: MAX_CACHED_LINE_COUNT,
+    memoMethod: (text) => renderer.renderInline(flattenText(text)),
+  });
   return {
     renderFigure,
     renderStem: renderer.renderStem,
     renderBlock: renderer.renderBlock,
     renderInline: renderer.renderInline,
     renderExplanation: renderer.renderExplanation,
-    renderLine: (text) => renderer.renderInline(flattenText(text)),
-    renderOptions: (options) =>
-      renderer.renderOptions(
-        options.map((option) => ({ ...option, state: option.isCorrect ? 'correct' : undefined })),
-        { isDisabled: true },
-      ),
+    renderLine: (text) => lineCache.memo(text),
+    renderOptions: renderer.renderReviewOptions,
   };
 }
 

@@ -13,6 +13,8 @@ import { MathView } from '@/Components/Question/MathView';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { CONTENT_COLUMN, MIN_TARGET_SIZE, SCREEN_PADDING, SPACING } from '@/theme/tokens';
 
+import { ReportButton } from './ReportButton';
+
 const MAX_TEXT_HEIGHT_SHARE = 0.42;
 
 function SheetHeading({ misconception }) {
@@ -88,6 +90,7 @@ export function ExplanationSheet({ content, onDismiss, onContinue }) {
               <AppText variant="secondary" color="textMuted" style={styles.noteText}>
                 {misconception && 'Saved to your mistake book'}
               </AppText>
+              <ReportButton key={question?.id} questionId={question?.id} isDisabled={!isOpen} />
             </Row>
             <Button label="Continue" disabled={!isOpen} onPress={onContinue} />
           </Column>

@@ -38,6 +38,7 @@ function groupByTemplate(views) {
       name: id.split('/')[1],
       variants,
       approvable: listApprovable(variants),
+      hasDoubtfulVariant: variants.some(({ statistics }) => statistics?.isCorrectAnswerDoubtful),
       publishedCount: published.length,
       draftCount: variants.filter(({ status }) => status === 'draft').length,
       reviewerNames: [...new Set(published.map(({ reviewerName }) => reviewerName))].filter(

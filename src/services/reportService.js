@@ -1,0 +1,4 @@
+/** @param {import('./apiTypes').components['schemas']['QuestionReport']} report */
+export function postQuestionReport(apiClient, report) {
+  return apiClient.post('/question-reports', report);
+}
