@@ -1,4 +1,5 @@
 import './ignoreSvgWarning';
+import './supportSheetTextInput';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';

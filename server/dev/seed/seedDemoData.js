@@ -5,8 +5,8 @@ import { importBank } from '../../src/content/importBank.js';
 import { queryRow } from '../../src/database/query.js';
 import { addSchool } from '../../src/schools/schoolService.js';
 import { createDemoUser, DEMO_LOGINS } from './demoAccounts.js';
-import { seedLeaderboards } from './seedLeaderboards.js';
 import { seedBackoffice } from './seedBackoffice.js';
+import { seedLeaderboards } from './seedLeaderboards.js';
 import { freezeClock, simulatePractice } from './simulatePractice.js';
 
 const DEMO_SCHOOLS = [

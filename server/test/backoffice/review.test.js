@@ -158,6 +158,11 @@ describe('browsing questions', () => {
     expect((await author.get(`/questions?${query}`)).html).toContain(questionId);
   });
 
+  it('offers an empty choice in each filter', async () => {
+    const { html } = await author.get('/questions');
+    expect(html.match(/<option value="">(All|Anyone)</g)).toHaveLength(7);
+  });
+
   it.each([
     'curriculum=BC',
     'chapterId=straight-lines',
