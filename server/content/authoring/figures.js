@@ -80,3 +80,10 @@ export function createDiagram({ points, elements, ...rest }) {
     ...rest,
   };
 }
+
+/** Returns the range of `values` and 0, extended at each end by `share` of its length. */
+export function padRange(values, share) {
+  const [minimum, maximum] = [Math.min(0, ...values), Math.max(0, ...values)];
+  const margin = (maximum - minimum) * share;
+  return [minimum - margin, maximum + margin];
+}

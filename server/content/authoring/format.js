@@ -133,3 +133,8 @@ export function formatTable(rows) {
   const [header, ...body] = rows.map((row) => `| ${row.map(formatCell).join(' | ')} |`);
   return `\n\n${[header, `|${'---|'.repeat(rows[0].length)}`, ...body].join('\n')}\n\n`;
 }
+
+export const formatInline = (value) => math`${value}`;
+
+/** `formatRadians(150)` gives `\frac{5\pi}{6}`. */
+export const formatRadians = (degrees) => formatPiMultiple(degrees, 180);

@@ -96,3 +96,15 @@ export function listIntegers(from, to) {
 export function sumValues(values) {
   return values.reduce((sum, value) => sum + value, 0);
 }
+
+export function sortAscending(values) {
+  return values.toSorted((first, second) => first - second);
+}
+
+export function sumProducts(values, weights) {
+  return sumValues(values.map((value, index) => value * weights[index]));
+}
+
+export const toRadians = (degrees) => (degrees * Math.PI) / 180;
+
+export const toDegrees = (radians) => (radians * 180) / Math.PI;

@@ -1,7 +1,6 @@
 // Questions that show a student's working, in which at most one line introduces an error.
+import { formatIntegral } from '#authoring/apNotation.js';
 import { createFraction, formatPolynomial, formatSum, tex } from '#authoring/format.js';
-
-import { formatIntegral } from './apNotation.js';
 
 const NO_ERROR_TEXT = 'Every line is right';
 const EVALUATION_BRACKET_PATTERN = /\\left\[(.*)\\right\]_\{(-?\d+)\}\^\{(-?\d+)\}/;

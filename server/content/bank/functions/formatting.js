@@ -1,28 +1,16 @@
 import {
+  formatInline,
   formatPolynomial,
-  formatSignificant,
   formatSum,
   formatTerm,
   math,
   tex,
 } from '#authoring/format.js';
-
-const formatMath = (value) => math`${value}`;
-
-/** Returns `answer` and `distractors` with `formatOption` applied. A null distractor stays null. */
-export function createChoices(answer, distractors, formatOption = formatMath) {
-  const entries = Object.entries(distractors).map(([name, value]) => [
-    name,
-    value === null ? null : formatOption(value),
-  ]);
-  return { answer: formatOption(answer), distractors: Object.fromEntries(entries) };
-}
+import { sortAscending } from '#authoring/numerics.js';
 
 export const formatPoint = ([x, y]) => tex`\left(${x}, ${y}\right)`;
 
-export const formatPointOption = (point) => formatMath(formatPoint(point));
-
-export const formatRoundedOption = (value) => formatMath(formatSignificant(value));
+export const formatPointOption = (point) => formatInline(formatPoint(point));
 
 export const formatLinear = (gradient, intercept, variable = 'x') =>
   formatPolynomial([gradient, intercept], variable);
@@ -39,9 +27,6 @@ export const formatVertexForm = (a, h, k) => formatSum([a, `${formatFactor(h)}^{
 /** Formats the quotient of two polynomials, each given by its coefficients. */
 export const formatQuotient = (numerator, denominator) =>
   tex`\dfrac{${formatPolynomial(numerator)}}{${formatPolynomial(denominator)}}`;
-
-export const sortAscending = (values) =>
-  values.toSorted((first, second) => first.valueOf() - second.valueOf());
 
 export const formatSolutions = (values, variable = 'x') =>
   sortAscending(values)

@@ -1,3 +1,4 @@
+import { listCurves } from '#authoring/drawnCurves.js';
 import {
   differentiate,
   findRoots,
@@ -17,21 +18,6 @@ export const readValues = (option) => option.formulas.map((formula) => formula.v
 
 export const readMarkedPoints = (figure) =>
   figure.elements.filter(({ type }) => type === 'point').map(({ at }) => at);
-
-const listCurves = (figure) =>
-  figure.elements.filter(({ type, isDashed }) => type === 'curve' && !isDashed);
-
-/** Interpolates linearly between `points`. The result is NaN outside their x-range. */
-function interpolatePoints(points) {
-  return (x) => {
-    const index = points.findIndex(([end], endIndex) => endIndex > 0 && x <= end);
-    if (index < 0 || x < points[0][0]) return NaN;
-    const [[x1, y1], [x2, y2]] = [points[index - 1], points[index]];
-    return y1 + ((y2 - y1) * (x - x1)) / (x2 - x1);
-  };
-}
-
-export const readCurve = (figure, index = 0) => interpolatePoints(listCurves(figure)[index].points);
 
 /** Whether `f` passes through the plotted points. Branch ends are clipped, so they are skipped. */
 export const isGraphOf = (figure, f) =>

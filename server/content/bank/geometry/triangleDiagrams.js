@@ -1,7 +1,8 @@
 import { createDiagram } from '#authoring/figures.js';
+import { toDegrees } from '#authoring/numerics.js';
 
 import { getPolarPoint, ORIGIN } from './coordinates.js';
-import { normalizeDegrees, toDegrees } from './trigonometry.js';
+import { normalizeDegrees } from './trigonometry.js';
 
 const LABEL_POSITIONS = [
   'right',

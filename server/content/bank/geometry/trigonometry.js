@@ -1,8 +1,6 @@
-import { listIntegers } from '#authoring/numerics.js';
+import { listIntegers, toDegrees, toRadians } from '#authoring/numerics.js';
 
 // Angles are in degrees unless a name says otherwise.
-export const toRadians = (degrees) => (degrees * Math.PI) / 180;
-export const toDegrees = (radians) => (radians * 180) / Math.PI;
 export const normalizeDegrees = (degrees) => ((degrees % 360) + 360) % 360;
 
 export const getSine = (degrees) => Math.sin(toRadians(degrees));

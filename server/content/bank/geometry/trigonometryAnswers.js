@@ -2,7 +2,7 @@ import { getCircularDistance } from '@secantly/domain/questions/gradeAnswer.js';
 
 import {
   createFraction,
-  formatPiMultiple,
+  formatRadians,
   formatSignificant,
   formatSurd,
   formatValue,
@@ -10,6 +10,7 @@ import {
   tex,
 } from '#authoring/format.js';
 import { findRoots, isClose } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
 import { normalizeDegrees } from './trigonometry.js';
 
@@ -28,9 +29,6 @@ export function formatExact(value) {
   }
   throw new RangeError(`The square of value ${value} is not a simple fraction`);
 }
-
-/** `formatRadians(150)` gives `\frac{5\pi}{6}`. */
-export const formatRadians = (degrees) => formatPiMultiple(degrees, 180);
 
 /** `formatRatio('sin', 30)` gives `\sin\left(\frac{\pi}{6}\right)`. */
 export const formatRatio = (name, degrees) => `\\${name}\\left(${formatRadians(degrees)}\\right)`;
@@ -52,32 +50,17 @@ export const formatExactOption = (value) => math`${formatExact(value)}`;
 export const formatRadianOption = (degrees) => math`${formatRadians(degrees)}`;
 export const formatDegreeOption = (degrees) => math`${formatSignificant(degrees)}^\circ`;
 
-/** Formats the answer and each distractor. A distractor that is `null` or not finite is left out. */
-export function createOptions(formatOption, { answer, ...distractors }) {
-  const isMissing = (value) =>
-    value === null || (typeof value === 'number' && !Number.isFinite(value));
-  return {
-    answer: formatOption(answer),
-    distractors: Object.fromEntries(
-      Object.entries(distractors).map(([name, value]) => [
-        name,
-        isMissing(value) ? null : formatOption(value),
-      ]),
-    ),
-  };
-}
-
 /**
  * Like `createOptions` for positive measurements in `unit`, to 3 significant figures. A distractor
- * that early rounding could confuse with the answer is left out.
+ * that is not finite, or that early rounding could confuse with the answer, is left out.
  */
-export function createMeasureOptions(unit, values) {
+export function createMeasureOptions(unit, { answer, ...distractors }) {
   const formatOption = (value) => {
-    const isNearAnswer = value !== values.answer && isClose(value, values.answer, MIN_RELATIVE_GAP);
-    if (value <= 0 || isNearAnswer) return null;
+    const isNearAnswer = value !== answer && isClose(value, answer, MIN_RELATIVE_GAP);
+    if (!Number.isFinite(value) || value <= 0 || isNearAnswer) return null;
     return unit === '°' ? formatDegreeOption(value) : tex`$${formatSignificant(value)}$ ${unit}`;
   };
-  return createOptions(formatOption, values);
+  return createOptions(answer, distractors, formatOption);
 }
 
 /**
@@ -109,8 +92,6 @@ export function isRoundedOption(option, expected) {
 /** Whether a unit-circle `option` is the point at `radians`, within the rounding of stored angles. */
 export const isAtAngle = (option, radians) =>
   Math.abs(Math.sin((option.angleRadians - radians) / 2)) < 1e-3;
-
-export const isEqualToStem = (stem, option) => option.formula.isEqualTo(stem.formula.value);
 
 /** Returns the values of `name` that satisfy the displayed `equation` and `interval`, ascending. */
 export function solveInInterval(equation, interval, name = 'x') {

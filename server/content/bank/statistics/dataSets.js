@@ -1,18 +1,10 @@
 import jStat from 'jstat';
 
 import { math, tex } from '#authoring/format.js';
-import { sumValues } from '#authoring/numerics.js';
+import { sortAscending, sumProducts, sumValues } from '#authoring/numerics.js';
 
 export function drawIntegers(random, count, minimum, maximum) {
   return Array.from({ length: count }, () => random.drawInteger(minimum, maximum));
-}
-
-export function sortAscending(values) {
-  return values.toSorted((first, second) => first - second);
-}
-
-export function sumProducts(values, weights) {
-  return sumValues(values.map((value, index) => value * weights[index]));
 }
 
 export function getWeightedMean(values, weights) {

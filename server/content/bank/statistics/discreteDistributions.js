@@ -1,9 +1,9 @@
 import jStat from 'jstat';
 
 import { formatTable } from '#authoring/format.js';
-import { listIntegers, sumValues } from '#authoring/numerics.js';
+import { listIntegers, sortAscending, sumValues } from '#authoring/numerics.js';
 
-import { expandFrequencies, sortAscending } from './dataSets.js';
+import { expandFrequencies } from './dataSets.js';
 
 /** Draws four values from `minimum` to `maximum`, with probabilities in multiples of 0.05. */
 export function drawDistribution(random, minimum = 0, maximum = 8) {

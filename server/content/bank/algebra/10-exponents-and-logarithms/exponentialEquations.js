@@ -8,10 +8,9 @@ import {
   tex,
 } from '#authoring/format.js';
 import { findRoots, isSameSet } from '#authoring/numerics.js';
+import { formatRoundedOption } from '#authoring/options.js';
 
 import { createSolutionVerifier } from '../stemVerifiers.js';
-
-const formatRounded = (value) => math`${formatSignificant(value)}`;
 
 export default {
   id: 'unknown-exponents',
@@ -111,14 +110,14 @@ export default {
         const time = Math.log(multiple) / Math.log(base);
         return {
           stem: tex`After $t$ hours, the number of bacteria in a dish is $$N = ${initial} \times ${base}^{t}$$ Find $t$ when $N = ${initial * multiple}$.`,
-          answer: formatRounded(time),
+          answer: formatRoundedOption(time),
           distractors: {
-            coefficientMerged: formatRounded(
+            coefficientMerged: formatRoundedOption(
               Math.log(initial * multiple) / Math.log(initial * base),
             ),
-            dividedByBase: formatRounded(multiple / base),
-            quotientMovedInside: formatRounded(Math.log(multiple / base)),
-            logarithmsInverted: formatRounded(1 / time),
+            dividedByBase: formatRoundedOption(multiple / base),
+            quotientMovedInside: formatRoundedOption(Math.log(multiple / base)),
+            logarithmsInverted: formatRoundedOption(1 / time),
           },
           solution: [
             tex`Divide by $${initial}$: $${base}^{t} = ${multiple}$.`,
@@ -142,11 +141,11 @@ export default {
         const x = (p * Math.log(a)) / logRatio;
         return {
           stem: tex`Solve, to 3 significant figures, $$${a}^{${exponent}} = ${b}^{x}$$`,
-          answer: formatRounded(x),
+          answer: formatRoundedOption(x),
           distractors: {
-            bracketsOmitted: formatRounded(p / logRatio),
-            dividedByBase: formatRounded((p * a) / (b - a)),
-            logarithmsInverted: formatRounded((-p * Math.log(b)) / logRatio),
+            bracketsOmitted: formatRoundedOption(p / logRatio),
+            dividedByBase: formatRoundedOption((p * a) / (b - a)),
+            logarithmsInverted: formatRoundedOption((-p * Math.log(b)) / logRatio),
           },
           solution: [
             tex`Take logarithms: $(${exponent})\ln(${a}) = x\ln(${b})$.`,

@@ -1,4 +1,11 @@
 import {
+  computeBinomial,
+  computeFactorial,
+  computeFallingProduct,
+  formatBinomial,
+  listSelections,
+} from '#authoring/combinatorics.js';
+import {
   createFraction,
   formatMonomial,
   formatPolynomial,
@@ -8,13 +15,6 @@ import {
 } from '#authoring/format.js';
 import { findRoots, isClose, listIntegers, sumValues } from '#authoring/numerics.js';
 
-import {
-  computeBinomial,
-  computeFactorial,
-  computeFallingProduct,
-  formatBinomial,
-  listSelections,
-} from '../combinatorics.js';
 import {
   createExpressionVerifier,
   extractCoefficient,

@@ -1,3 +1,4 @@
+import { computeBinomial, formatBinomial, listSelections } from '#authoring/combinatorics.js';
 import {
   createFraction,
   formatOperand,
@@ -8,7 +9,6 @@ import {
 } from '#authoring/format.js';
 import { isClose } from '#authoring/numerics.js';
 
-import { computeBinomial, formatBinomial, listSelections } from '../combinatorics.js';
 import { extractCoefficient } from '../stemVerifiers.js';
 
 /** Expects the requested power of x as the first formula of the stem. */

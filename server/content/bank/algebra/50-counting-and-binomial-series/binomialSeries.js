@@ -1,7 +1,7 @@
+import { computeBinomial } from '#authoring/combinatorics.js';
 import { createFraction, formatSum, math, tex } from '#authoring/format.js';
 import { findRoots } from '#authoring/numerics.js';
 
-import { computeBinomial } from '../combinatorics.js';
 import { extractCoefficient, hasFirstThreeTerms } from '../stemVerifiers.js';
 
 /** Returns n(n - 1)/2 for a Fraction `n`. */

@@ -1,12 +1,11 @@
-import { math, tex } from '#authoring/format.js';
-import { listIntegers, sumValues } from '#authoring/numerics.js';
-
 import {
   computeBinomial,
   computeFallingProduct,
   formatBinomial,
   listSelections,
-} from '../combinatorics.js';
+} from '#authoring/combinatorics.js';
+import { math, tex } from '#authoring/format.js';
+import { listIntegers, sumValues } from '#authoring/numerics.js';
 
 const countSelections = (itemCount, size, isAllowed) =>
   listSelections(itemCount, size).filter(isAllowed).length;

@@ -1,13 +1,12 @@
-import { math, tex } from '#authoring/format.js';
-import { listIntegers, sumValues } from '#authoring/numerics.js';
-
 import {
   computeBinomial,
   computeFactorial,
   computeFallingProduct,
   listArrangements,
   listSelections,
-} from '../combinatorics.js';
+} from '#authoring/combinatorics.js';
+import { math, tex } from '#authoring/format.js';
+import { listIntegers, sumValues } from '#authoring/numerics.js';
 
 const ROW_ITEMS = ['books', 'photographs', 'trophies', 'plants'];
 

@@ -1,19 +1,14 @@
 import {
   createFraction,
   formatOperand,
+  formatRadians,
   formatSignificant,
   formatSurd,
   math,
   tex,
 } from '#authoring/format.js';
 
-import {
-  createArgandDiagram,
-  formatCartesian,
-  formatComplex,
-  formatRadians,
-  I,
-} from './complexNumbers.js';
+import { createArgandDiagram, formatCartesian, formatComplex, I } from './complexNumbers.js';
 
 const PYTHAGOREAN_PAIRS = [
   [4, 3],

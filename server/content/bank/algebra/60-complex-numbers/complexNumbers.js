@@ -1,16 +1,15 @@
 import { createGraph } from '#authoring/figures.js';
 import {
   createFraction,
-  formatPiMultiple,
+  formatRadians,
   formatSum,
   formatSurd,
   formatTerm,
   tex,
 } from '#authoring/format.js';
+import { toRadians } from '#authoring/numerics.js';
 
 export const I = tex`\mathrm{i}`;
-
-export const toRadians = (degrees) => (degrees * Math.PI) / 180;
 
 /** Reduces an angle to the interval (-180, 180]. */
 export const toPrincipalDegrees = (degrees) => degrees - 360 * Math.ceil((degrees - 180) / 360);
@@ -19,9 +18,6 @@ export const formatComplex = (real, imaginary) => formatSum(real, [imaginary, I]
 
 export const formatQuotient = (real, imaginary, divisor) =>
   formatComplex(createFraction(real, divisor), createFraction(imaginary, divisor));
-
-/** Formats an integer number of `degrees` as a multiple of pi. */
-export const formatRadians = (degrees) => formatPiMultiple(degrees, 180);
 
 export const formatCis = (modulus, argumentLatex) =>
   formatTerm(modulus, tex`\operatorname{cis}\left(${argumentLatex}\right)`);

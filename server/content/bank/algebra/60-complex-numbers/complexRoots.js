@@ -2,6 +2,7 @@ import { createGraph } from '#authoring/figures.js';
 import {
   createFraction,
   formatPiMultiple,
+  formatRadians,
   formatSignificant,
   formatSum,
   math,
@@ -9,13 +10,7 @@ import {
 } from '#authoring/format.js';
 import { listIntegers, sumValues } from '#authoring/numerics.js';
 
-import {
-  formatCartesian,
-  formatCis,
-  formatComplex,
-  formatRadians,
-  toPrincipalDegrees,
-} from './complexNumbers.js';
+import { formatCartesian, formatCis, formatComplex, toPrincipalDegrees } from './complexNumbers.js';
 
 /** Returns every solution of the displayed equation z^n = w, in anticlockwise order. */
 function listRoots(equation) {

@@ -1,16 +1,14 @@
-import { formatSurd, formatTerm, math, tex } from '#authoring/format.js';
-import { isClose } from '#authoring/numerics.js';
+import { formatRadians, formatSurd, formatTerm, math, tex } from '#authoring/format.js';
+import { isClose, toRadians } from '#authoring/numerics.js';
 
 import {
   formatCartesian,
   formatCis,
   formatEuler,
-  formatRadians,
   I,
   isArgumentOf,
   isEqualToStem,
   toPrincipalDegrees,
-  toRadians,
 } from './complexNumbers.js';
 
 const MIN_SEPARATION_DEGREES = 10;

@@ -1,3 +1,9 @@
+import { formatDecimal, formatIntegral } from '#authoring/apNotation.js';
+import {
+  createRegionGraph,
+  integrateMagnitude,
+  measureEnclosedArea,
+} from '#authoring/enclosedRegions.js';
 import {
   createFraction,
   formatMonomial,
@@ -7,28 +13,22 @@ import {
   tex,
 } from '#authoring/format.js';
 import { findRoots, integrate, isClose } from '#authoring/numerics.js';
-
-import {
-  createRegionGraph,
-  integrateMagnitude,
-  measureEnclosedArea,
-} from '../../calculus/enclosedRegions.js';
 import {
   createPolynomialTerms,
   createTermsFunction,
   formatTerms,
   integrateTermsBetween,
-} from '../../calculus/powerTerms.js';
-import { createGapFunction, formatDecimalDigits } from './integralQuestions.js';
-import { formatDecimal, formatIntegral } from '../../bc-integration/apNotation.js';
-import { isDecimalOf } from '../../bc-integration/integralChecks.js';
+} from '#authoring/powerTerms.js';
+import { isDecimalOf } from '#authoring/verifiers.js';
+
 import {
   createFaultyStepVariant,
-  isFirstErrorCorrected,
   evaluateLine,
   EVALUATION_MISCONCEPTIONS,
+  isFirstErrorCorrected,
   listEvaluationLines,
 } from '../../bc-integration/faultySteps.js';
+import { createGapFunction, formatDecimalDigits } from './integralQuestions.js';
 
 export default {
   id: 'bc-area-in-x',

@@ -1,3 +1,5 @@
+import { formatDecimal, formatIntegral } from '#authoring/apNotation.js';
+import { createRegionGraph, measureEnclosedArea } from '#authoring/enclosedRegions.js';
 import {
   createFraction,
   formatMonomial,
@@ -8,18 +10,16 @@ import {
   tex,
 } from '#authoring/format.js';
 import { findRoots, integrate } from '#authoring/numerics.js';
-
-import { createRegionGraph, measureEnclosedArea } from '../../calculus/enclosedRegions.js';
 import {
   createPolynomialTerms,
   createTermsFunction,
   formatTerms,
   integrateTerms,
   integrateTermsBetween,
-} from '../../calculus/powerTerms.js';
+} from '#authoring/powerTerms.js';
+import { isDecimalOf } from '#authoring/verifiers.js';
+
 import { formatDecimalDigits } from './integralQuestions.js';
-import { formatDecimal, formatIntegral } from '../../bc-integration/apNotation.js';
-import { isDecimalOf } from '../../bc-integration/integralChecks.js';
 
 const formatIntegralInY = (integrand, from, to) => formatIntegral(integrand, [from, to], 'y');
 

@@ -1,3 +1,9 @@
+import { formatDecimal, formatIntegral } from '#authoring/apNotation.js';
+import {
+  createRegionGraph,
+  integrateMagnitude,
+  measureEnclosedArea,
+} from '#authoring/enclosedRegions.js';
 import {
   formatMonomial,
   formatOperand,
@@ -7,21 +13,15 @@ import {
   tex,
 } from '#authoring/format.js';
 import { findRoots, integrate, sumValues } from '#authoring/numerics.js';
-
-import {
-  createRegionGraph,
-  integrateMagnitude,
-  measureEnclosedArea,
-} from '../../calculus/enclosedRegions.js';
 import {
   createPolynomialTerms,
   createTermsFunction,
   formatTerms,
   integrateTermsBetween,
-} from '../../calculus/powerTerms.js';
+} from '#authoring/powerTerms.js';
+import { isDecimalOf } from '#authoring/verifiers.js';
+
 import { createGapFunction, formatDecimalDigits } from './integralQuestions.js';
-import { formatDecimal, formatIntegral } from '../../bc-integration/apNotation.js';
-import { isDecimalOf } from '../../bc-integration/integralChecks.js';
 
 export default {
   id: 'bc-area-with-crossings',

@@ -1,13 +1,13 @@
+import { formatDecimal, formatIntegral } from '#authoring/apNotation.js';
 import { createFraction, formatPolynomial, math, tex } from '#authoring/format.js';
 import { integrate } from '#authoring/numerics.js';
+import { isDecimalOf } from '#authoring/verifiers.js';
 
 import {
   createSegmentGraph,
   formatDecimalDigits,
   integrateSegmentGraph,
 } from './integralQuestions.js';
-import { formatDecimal, formatIntegral } from '../../bc-integration/apNotation.js';
-import { isDecimalOf } from '../../bc-integration/integralChecks.js';
 
 const measureAverage = (f, from, to) => integrate(f, from, to) / (to - from);
 

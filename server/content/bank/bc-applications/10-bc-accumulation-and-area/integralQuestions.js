@@ -1,9 +1,8 @@
+import { AP_DECIMAL_COUNT } from '#authoring/apNotation.js';
+import { formatPoints, readCurve } from '#authoring/drawnCurves.js';
 import { createGraph } from '#authoring/figures.js';
 import { formatFixed } from '#authoring/format.js';
 import { integrate } from '#authoring/numerics.js';
-
-import { formatPoints, readCurve } from '../../calculus/drawnCurves.js';
-import { AP_DECIMAL_COUNT } from '../../bc-integration/apNotation.js';
 
 /** Formats `value` to AP precision, for use inside a formula. */
 export const formatDecimalDigits = (value) => formatFixed(value, AP_DECIMAL_COUNT);

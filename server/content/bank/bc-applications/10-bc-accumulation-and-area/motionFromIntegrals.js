@@ -1,3 +1,5 @@
+import { formatDecimal, formatIntegral } from '#authoring/apNotation.js';
+import { integrateMagnitude } from '#authoring/enclosedRegions.js';
 import { formatPolynomial, formatSum, math, tex } from '#authoring/format.js';
 import {
   integrate,
@@ -5,22 +7,20 @@ import {
   listIntegers,
   solveDifferentialEquation,
 } from '#authoring/numerics.js';
+import { isDecimalOf } from '#authoring/verifiers.js';
 
-import { integrateMagnitude } from '../../calculus/enclosedRegions.js';
+import {
+  createFaultyStepVariant,
+  evaluateLine,
+  EVALUATION_MISCONCEPTIONS,
+  isFirstErrorCorrected,
+  listEvaluationLines,
+} from '../../bc-integration/faultySteps.js';
 import {
   createSegmentGraph,
   formatDecimalDigits,
   integrateSegmentGraph,
 } from './integralQuestions.js';
-import { formatDecimal, formatIntegral } from '../../bc-integration/apNotation.js';
-import { isDecimalOf } from '../../bc-integration/integralChecks.js';
-import {
-  createFaultyStepVariant,
-  isFirstErrorCorrected,
-  evaluateLine,
-  EVALUATION_MISCONCEPTIONS,
-  listEvaluationLines,
-} from '../../bc-integration/faultySteps.js';
 
 export default {
   id: 'bc-motion-from-integrals',

@@ -1,5 +1,6 @@
 import { listSamples } from '@secantly/domain/questions/curves.js';
 
+import { formatDecimal, formatDisplayStyle, formatIntegral } from '#authoring/apNotation.js';
 import {
   createFraction,
   formatMonomial,
@@ -10,15 +11,9 @@ import {
   tex,
 } from '#authoring/format.js';
 import { findRoots, integrate, isClose, sumValues } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
+import { isDecimalOf, readIntegrand } from '#authoring/verifiers.js';
 
-import {
-  formatDecimal,
-  formatDisplayStyle,
-  formatIntegral,
-  formatInline,
-  formatOptions,
-} from '../../bc-integration/apNotation.js';
-import { isDecimalOf, readIntegrand } from '../../bc-integration/integralChecks.js';
 import { createRegionFigure } from './regions.js';
 
 const CHORD_COUNT = 2000;
@@ -88,12 +83,16 @@ export default {
         const formatLength = (term) => formatIntegral(tex`\sqrt{1 + ${term}}`, range);
         return {
           stem: tex`Which integral gives the length of $y = ${formatMonomial(a, n)}$ from $x = ${range[0]}$ to $x = ${range[1]}$?`,
-          ...formatOptions(formatDisplayStyle, formatLength(squaredSlope), {
-            derivativeNotSquared: formatLength(slope),
-            functionUsed: formatLength(formatMonomial(a ** 2, 2 * n)),
-            rootOmitted: formatIntegral(`(1 + ${squaredSlope})`, range),
-            rootSplit: formatIntegral(`(1 + ${slope})`, range),
-          }),
+          ...createOptions(
+            formatLength(squaredSlope),
+            {
+              derivativeNotSquared: formatLength(slope),
+              functionUsed: formatLength(formatMonomial(a ** 2, 2 * n)),
+              rootOmitted: formatIntegral(`(1 + ${squaredSlope})`, range),
+              rootSplit: formatIntegral(`(1 + ${slope})`, range),
+            },
+            formatDisplayStyle,
+          ),
           solution: [
             tex`$y' = ${slope}$, so $(y')^{2} = ${squaredSlope}$.`,
             tex`Integrate $\sqrt{1 + (y')^{2}}$: $$L = ${formatLength(squaredSlope)}$$`,
@@ -112,12 +111,16 @@ export default {
         const length = integrateLength((x) => a / x, range);
         return {
           stem: tex`A hiker follows the path $y = ${a}\ln(x)$ from $x = 1$ to $x = ${end}$, with distances in kilometres. How many kilometres does the hiker walk?`,
-          ...formatOptions(formatDecimal, length, {
-            derivativeNotSquared: integrate((x) => Math.sqrt(1 + a / x), ...range),
-            functionUsed: integrateLength((x) => a * Math.log(x), range),
-            rootOmitted: integrate((x) => 1 + (a / x) ** 2, ...range),
-            chordUsed: Math.hypot(end - 1, a * Math.log(end)),
-          }),
+          ...createOptions(
+            length,
+            {
+              derivativeNotSquared: integrate((x) => Math.sqrt(1 + a / x), ...range),
+              functionUsed: integrateLength((x) => a * Math.log(x), range),
+              rootOmitted: integrate((x) => 1 + (a / x) ** 2, ...range),
+              chordUsed: Math.hypot(end - 1, a * Math.log(end)),
+            },
+            formatDecimal,
+          ),
           solution: [
             tex`$y' = \frac{${a}}{x}$, so the distance is $$${formatIntegral(tex`\sqrt{1 + \frac{${a ** 2}}{x^{2}}}`, range)}$$`,
             tex`A calculator gives ${formatDecimal(length)} km.`,
@@ -139,7 +142,7 @@ export default {
         const rise = formatSurd(squaredSlope, createFraction(2 * squaredSlope, 3));
         return {
           stem: tex`Find the length of $y = \frac{2}{3}(x + ${c})^{3/2}$ from $x = ${range[0]}$ to $x = ${range[1]}$.`,
-          ...formatOptions(formatInline, length, {
+          ...createOptions(length, {
             rootOmitted: createFraction(root ** 4 - 1, 2),
             rootSplit: `${squaredSlope} + ${rise}`,
             chordUsed: formatSurd(9 + 4 * squaredSlope, createFraction(squaredSlope, 3)),
@@ -168,7 +171,7 @@ export default {
         const squaredSlope = formatMonomial(slopeCoefficient ** 2, 2 * n);
         return {
           stem: tex`The function $f$ is increasing and $f(1) = ${y}$. For every $b > 1$, the length of its graph from $x = 1$ to $x = b$ is $$${formatIntegral(tex`\sqrt{1 + ${squaredSlope}}`, [1, 'b'])}$$ Find $f(${end})$.`,
-          ...formatOptions(formatInline, endValue, {
+          ...createOptions(endValue, {
             derivativeNotSquared: computeEndValue(
               createFraction(slopeCoefficient ** 2, 2 * n + 1),
               2 * n + 1,
@@ -214,12 +217,16 @@ export default {
             lower,
             range,
           }),
-          ...formatOptions(formatDecimal, arc + side, {
-            straightSideOmitted: arc,
-            chordUsed: 2 * side,
-            functionUsed: integrateLength(lower, range) + integrateLength(upper, range),
-            rootOmitted: integrate((x) => 2 + (2 * a * x) ** 2 + (a * m) ** 2, ...range),
-          }),
+          ...createOptions(
+            arc + side,
+            {
+              straightSideOmitted: arc,
+              chordUsed: 2 * side,
+              functionUsed: integrateLength(lower, range) + integrateLength(upper, range),
+              rootOmitted: integrate((x) => 2 + (2 * a * x) ** 2 + (a * m) ** 2, ...range),
+            },
+            formatDecimal,
+          ),
           solution: [
             tex`The graphs meet at $(${left}, ${lower(left)})$ and $(${range[1]}, ${lower(range[1])})$, so the straight side is about ${formatDecimal(side)}.`,
             tex`The arc is $$${formatIntegral(tex`\sqrt{1 + ${4 * a ** 2}x^{2}}`, range)}$$ which is about ${formatDecimal(arc)}.`,

@@ -1,14 +1,14 @@
-import { formatPolynomial, math, tex } from '#authoring/format.js';
-import { differentiate, findRoots, integrate } from '#authoring/numerics.js';
-
 import {
   formatDecimal,
   formatDisplayStyle,
   formatIntegral,
-  formatOptions,
   formatPiValue,
-} from '../../bc-integration/apNotation.js';
-import { isDecimalOf } from '../../bc-integration/integralChecks.js';
+} from '#authoring/apNotation.js';
+import { formatPolynomial, math, tex } from '#authoring/format.js';
+import { differentiate, findRoots, integrate } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
+import { isDecimalOf } from '#authoring/verifiers.js';
+
 import {
   createExponential,
   createPower,
@@ -81,11 +81,15 @@ export default {
         return {
           stem: tex`${describeSolid(solid, [`y = ${formatCurve(outerCurve)}`, 'y = 0', 'x = 0', `x = ${x + 1}`])} Find the area of the circular cross section at $x = ${x}$.`,
           solid,
-          ...formatOptions(formatPiValue, radius ** 2, {
-            radiusNotSquared: radius,
-            circumferenceUsed: 2 * radius,
-            positionAsRadius: x ** 2,
-          }),
+          ...createOptions(
+            radius ** 2,
+            {
+              radiusNotSquared: radius,
+              circumferenceUsed: 2 * radius,
+              positionAsRadius: x ** 2,
+            },
+            formatPiValue,
+          ),
           solution: [
             tex`The radius is the height of the curve at $x = ${x}$, so $r = ${radius}$.`,
             math`A = \pi r^{2} = ${radius ** 2}\pi`,
@@ -112,11 +116,15 @@ export default {
         return {
           stem: tex`${describeSolid(solid, [`y = ${formatCurve(outerCurve)}`, 'y = 0', ...range.map((x) => `x = ${x}`)])} ${SET_UP_PROMPT}`,
           solid,
-          ...formatOptions(formatDisplayStyle, volume, {
-            radiusNotSquared: tex`\pi${areaIntegral}`,
-            circumferenceUsed: tex`2\pi${areaIntegral}`,
-            integralSquared: tex`\pi\left(${areaIntegral}\right)^{2}`,
-          }),
+          ...createOptions(
+            volume,
+            {
+              radiusNotSquared: tex`\pi${areaIntegral}`,
+              circumferenceUsed: tex`2\pi${areaIntegral}`,
+              integralSquared: tex`\pi\left(${areaIntegral}\right)^{2}`,
+            },
+            formatDisplayStyle,
+          ),
           solution: [
             tex`The slice at $x$ is a disc of radius $r = ${formatCurve(outerCurve)}$.`,
             tex`Integrate its area $\pi r^{2}$: $$V = ${volume}$$`,
@@ -140,12 +148,16 @@ export default {
         return {
           stem: tex`${describeSolid(solid, [`y = ${formatCurve(curve)}`, `y = ${range[1]}`, 'x = 0'], 'The first-quadrant region')} ${SET_UP_PROMPT}`,
           solid,
-          ...formatOptions(formatDisplayStyle, volume, {
-            curveNotInverted: formatDiscIntegral(curve, range, 'y'),
-            verticalSlicesUsed: formatDiscIntegral(curve, [0, width]),
-            radiusNotSquared: formatPiIntegral(tex`\sqrt{${squaredRadius}}`, range, 'y'),
-            boundsFromOtherAxis: formatPiIntegral(`(${squaredRadius})`, [0, width], 'y'),
-          }),
+          ...createOptions(
+            volume,
+            {
+              curveNotInverted: formatDiscIntegral(curve, range, 'y'),
+              verticalSlicesUsed: formatDiscIntegral(curve, [0, width]),
+              radiusNotSquared: formatPiIntegral(tex`\sqrt{${squaredRadius}}`, range, 'y'),
+              boundsFromOtherAxis: formatPiIntegral(`(${squaredRadius})`, [0, width], 'y'),
+            },
+            formatDisplayStyle,
+          ),
           solution: [
             tex`The slices are horizontal, with radius $x = \sqrt{${squaredRadius}}$, so $r^{2} = ${squaredRadius}$.`,
             tex`They run from the vertex at $y = ${c}$ up to $y = ${range[1]}$: $$V = ${volume}$$`,
@@ -173,12 +185,16 @@ export default {
         return {
           stem: tex`${describeSolid(solid, [`${output} = ${formatCurve(outerCurve, axis)}`, `${output} = 0`])} Find the volume of the solid.`,
           solid,
-          ...formatOptions(formatPiValue, volume, {
-            radiusNotSquared: area,
-            integralSquared: area.mul(area),
-            circumferenceUsed: area.mul(2),
-            termsSquaredSeparately: integrateCurve(termwiseSquare, range),
-          }),
+          ...createOptions(
+            volume,
+            {
+              radiusNotSquared: area,
+              integralSquared: area.mul(area),
+              circumferenceUsed: area.mul(2),
+              termsSquaredSeparately: integrateCurve(termwiseSquare, range),
+            },
+            formatPiValue,
+          ),
           solution: [
             tex`The curve meets the axis at $${axis} = 0$ and $${axis} = ${root}$, so $$V = ${formatDiscIntegral(outerCurve, range, axis)}$$`,
             tex`The integrand expands to $${formatCurve(squaredRadius, axis)}$.`,
@@ -212,12 +228,16 @@ export default {
         return {
           stem: tex`A bowl is formed by revolving $y = \dfrac{x^{2}}{${a}}$ about the $y$-axis, with lengths in centimetres. Water flows in at $${inflow}$ cm³ per second. How fast is the water level rising, in cm per second, when the bowl holds $${volumeOverPi}\pi$ cm³?`,
           solid: { axis: 'y', axisOffset: 0, range: [0, 10], outerCurve },
-          ...formatOptions(formatDecimal, riseRate, {
-            radiusNotSquared: computeRiseRate((y) => Math.sqrt(a * y)),
-            circumferenceUsed: computeRiseRate((y) => 2 * Math.sqrt(a * y)),
-            curveNotInverted: computeRiseRate((y) => (y ** 2 / a) ** 2),
-            positionAsRadius: computeRiseRate((y) => y ** 2),
-          }),
+          ...createOptions(
+            riseRate,
+            {
+              radiusNotSquared: computeRiseRate((y) => Math.sqrt(a * y)),
+              circumferenceUsed: computeRiseRate((y) => 2 * Math.sqrt(a * y)),
+              curveNotInverted: computeRiseRate((y) => (y ** 2 / a) ** 2),
+              positionAsRadius: computeRiseRate((y) => y ** 2),
+            },
+            formatDecimal,
+          ),
           solution: [
             tex`At height $y$, $r^{2} = ${a}y$. Water of depth $h$ has volume $$V = ${formatPiIntegral(`${a}y`, [0, 'h'], 'y')}$$`,
             tex`This equals $${volumeOverPi}\pi$ when $h = ${depth}$.`,

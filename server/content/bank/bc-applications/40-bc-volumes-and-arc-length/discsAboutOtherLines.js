@@ -1,13 +1,8 @@
+import { formatDecimal, formatDisplayStyle, formatPiValue } from '#authoring/apNotation.js';
 import { math, tex } from '#authoring/format.js';
 import { findRoots, integrate, isClose } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
-import {
-  formatDecimal,
-  formatDisplayStyle,
-  formatInline,
-  formatOptions,
-  formatPiValue,
-} from '../../bc-integration/apNotation.js';
 import {
   createConstant,
   createExponential,
@@ -71,7 +66,7 @@ export default {
         return {
           stem: tex`${describeSolid(solid, [`y = ${formatCurve(outerCurve)}`, `y = ${k}`, 'x = 0', 'x = 3'])} Find the radius of the disc at $x = ${x}$.`,
           solid,
-          ...formatOptions(formatInline, y - k, {
+          ...createOptions(y - k, {
             axisShiftIgnored: y,
             shiftSignReversed: y + k,
             offsetAsRadius: Math.abs(k),
@@ -103,11 +98,15 @@ export default {
         return {
           stem: tex`${describeSolid(solid, [`y = ${formatCurve(outerCurve)}`, `y = ${k}`, ...range.map((x) => `x = ${x}`)])} ${SET_UP_PROMPT}`,
           solid,
-          ...formatOptions(formatDisplayStyle, volume, {
-            axisShiftIgnored: formatDiscIntegral(outerCurve, range),
-            shiftSignReversed: formatDiscIntegral(shiftCurve(outerCurve, k), range),
-            squaresSubtracted: formatWasherIntegral(outerCurve, createConstant(-k), range),
-          }),
+          ...createOptions(
+            volume,
+            {
+              axisShiftIgnored: formatDiscIntegral(outerCurve, range),
+              shiftSignReversed: formatDiscIntegral(shiftCurve(outerCurve, k), range),
+              squaresSubtracted: formatWasherIntegral(outerCurve, createConstant(-k), range),
+            },
+            formatDisplayStyle,
+          ),
           solution: [
             tex`The radius runs from the line up to the curve: $r = ${formatCurve(outerCurve)} - (${k})$.`,
             tex`Integrate $\pi r^{2}$: $$V = ${volume}$$`,
@@ -133,12 +132,16 @@ export default {
         return {
           stem: tex`${describeSolid(solid, [tex`y = \sqrt{x - ${c}}`, 'y = 0', `x = ${k}`])} ${SET_UP_PROMPT}`,
           solid,
-          ...formatOptions(formatDisplayStyle, volume, {
-            axisShiftIgnored: formatDiscIntegral(outerCurve, range, 'y'),
-            shiftSignReversed: formatDiscIntegral(shiftCurve(outerCurve, k), range, 'y'),
-            squaresSubtracted: formatWasherIntegral(createConstant(k), outerCurve, range, 'y'),
-            'bc-disc-method.boundsFromOtherAxis': formatDiscIntegral(radius, [c, k], 'y'),
-          }),
+          ...createOptions(
+            volume,
+            {
+              axisShiftIgnored: formatDiscIntegral(outerCurve, range, 'y'),
+              shiftSignReversed: formatDiscIntegral(shiftCurve(outerCurve, k), range, 'y'),
+              squaresSubtracted: formatWasherIntegral(createConstant(k), outerCurve, range, 'y'),
+              'bc-disc-method.boundsFromOtherAxis': formatDiscIntegral(radius, [c, k], 'y'),
+            },
+            formatDisplayStyle,
+          ),
           solution: [
             tex`The axis is vertical, so solve for $x$: $x = ${formatCurve(outerCurve, 'y')}$, for $0 \le y \le ${height}$.`,
             math`r = ${k} - ${formatGroup(outerCurve, 'y')} = ${formatCurve(radius, 'y')}`,
@@ -167,12 +170,18 @@ export default {
         return {
           stem: tex`${describeSolid(solid, [`y = ${formatCurve(outerCurve)}`, `y = ${k}`])} Find the volume of the solid.`,
           solid,
-          ...formatOptions(formatPiValue, volume, {
-            axisShiftIgnored: integrateSquare(outerCurve),
-            shiftSignReversed: integrateSquare(shiftCurve(outerCurve, k)),
-            squaresSubtracted: integrateSquare(outerCurve).sub(integrateSquare(createConstant(k))),
-            halfRegionUsed: volume.div(2),
-          }),
+          ...createOptions(
+            volume,
+            {
+              axisShiftIgnored: integrateSquare(outerCurve),
+              shiftSignReversed: integrateSquare(shiftCurve(outerCurve, k)),
+              squaresSubtracted: integrateSquare(outerCurve).sub(
+                integrateSquare(createConstant(k)),
+              ),
+              halfRegionUsed: volume.div(2),
+            },
+            formatPiValue,
+          ),
           solution: [
             tex`The curve meets the line at $x = \pm ${root}$, and the radius is $${formatCurve(radius)}$.`,
             tex`$$V = ${formatDiscIntegral(radius, range)}$$`,
@@ -205,12 +214,16 @@ export default {
             range: [-halfWidth, halfWidth],
             lineY: k,
           }),
-          ...formatOptions(formatDecimal, k, {
-            axisShiftIgnored: solveForLine((y) => y ** 2),
-            squaresSubtracted: solveForLine((y, line) => line ** 2 - y ** 2),
-            shiftSignReversed: solveForLine((y, line) => (line + y) ** 2),
-            halfRegionUsed: solveForLine((y, line) => (line - y) ** 2 / 2),
-          }),
+          ...createOptions(
+            k,
+            {
+              axisShiftIgnored: solveForLine((y) => y ** 2),
+              squaresSubtracted: solveForLine((y, line) => line ** 2 - y ** 2),
+              shiftSignReversed: solveForLine((y, line) => (line + y) ** 2),
+              halfRegionUsed: solveForLine((y, line) => (line - y) ** 2 / 2),
+            },
+            formatDecimal,
+          ),
           solution: [
             tex`Let $b^{2} = k - ${c}$. The curves meet at $x = \pm b$, and the radius is $b^{2} - x^{2}$.`,
             tex`$$V = ${formatPiIntegral('(b^{2} - x^{2})^{2}', ['-b', 'b'])}$$`,

@@ -1,4 +1,4 @@
-import { createGraph, plotFunction, shadeRegion } from '#authoring/figures.js';
+import { createGraph, padRange, plotFunction, shadeRegion } from '#authoring/figures.js';
 
 const X_MARGIN_SHARE = 0.15;
 const Y_MARGIN_SHARE = 0.2;
@@ -7,12 +7,6 @@ const Y_MARGIN_SHARE = 0.2;
 export function formatBoundaries(equations) {
   const formulas = equations.map((equation) => `$${equation}$`);
   return `${formulas.slice(0, -1).join(', ')} and ${formulas.at(-1)}`;
-}
-
-function padRange(values, share) {
-  const [minimum, maximum] = [Math.min(0, ...values), Math.max(0, ...values)];
-  const margin = (maximum - minimum) * share;
-  return [minimum - margin, maximum + margin];
 }
 
 /**

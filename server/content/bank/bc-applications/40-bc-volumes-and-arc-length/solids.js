@@ -1,9 +1,9 @@
 import { evaluateCurve } from '@secantly/domain/questions/curves.js';
 
+import { formatIntegral } from '#authoring/apNotation.js';
 import { tex } from '#authoring/format.js';
 import { integrate, isClose } from '#authoring/numerics.js';
 
-import { formatIntegral } from '../../bc-integration/apNotation.js';
 import { formatSquare } from './curveAlgebra.js';
 import { formatBoundaries } from './regions.js';
 

@@ -1,15 +1,14 @@
-import { createFraction, formatTerm, math, tex } from '#authoring/format.js';
-import { findRoots, integrate } from '#authoring/numerics.js';
-
 import {
   formatDecimal,
   formatDisplayStyle,
   formatIntegral,
-  formatInline,
-  formatOptions,
   formatPiValue,
-} from '../../bc-integration/apNotation.js';
-import { isDecimalOf } from '../../bc-integration/integralChecks.js';
+} from '#authoring/apNotation.js';
+import { createFraction, formatInline, formatTerm, math, tex } from '#authoring/format.js';
+import { findRoots, integrate } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
+import { isDecimalOf } from '#authoring/verifiers.js';
+
 import {
   createBaseFigure,
   createParabolicBaseFigure,
@@ -92,7 +91,7 @@ export default {
         return {
           stem: tex`${describeBase(base)} ${SQUARES_SENTENCE} Find the area of the cross section at $x = ${x}$.`,
           figure: createBaseFigure(base, x),
-          ...formatOptions(formatInline, side ** 2, {
+          ...createOptions(side ** 2, {
             widthAsArea: side,
             squaresSubtracted: top ** 2 - bottom ** 2,
             lowerCurveIgnored: top ** 2,
@@ -122,15 +121,19 @@ export default {
         return {
           stem: tex`${describeBase({ upper, lower, range })} ${SQUARES_SENTENCE} ${SET_UP_PROMPT}`,
           figure: createBaseFigure({ upper, lower, range }),
-          ...formatOptions(formatDisplayStyle, volume, {
-            widthAsArea: formatIntegral(formatGroup(side), range),
-            squaresSubtracted: formatIntegral(
-              `[${formatSquare(upper)} - ${formatSquare(lower)}]`,
-              range,
-            ),
-            lowerCurveIgnored: formatIntegral(formatSquare(upper), range),
-            piIncluded: tex`\pi${volume}`,
-          }),
+          ...createOptions(
+            volume,
+            {
+              widthAsArea: formatIntegral(formatGroup(side), range),
+              squaresSubtracted: formatIntegral(
+                `[${formatSquare(upper)} - ${formatSquare(lower)}]`,
+                range,
+              ),
+              lowerCurveIgnored: formatIntegral(formatSquare(upper), range),
+              piIncluded: tex`\pi${volume}`,
+            },
+            formatDisplayStyle,
+          ),
           solution: [
             tex`The side of each square is top minus bottom: $${formatCurve(side)}$.`,
             tex`Integrate its area: $$V = ${volume}$$`,
@@ -192,7 +195,7 @@ export default {
         return {
           stem: tex`The base of a solid is the region bounded by $y = ${formatTerm(a, 'x^{2}')}$ and $y = ${top}$. Cross sections perpendicular to the $y$-axis are rectangles whose height is $${ratio}$ times their width in the base. Find the volume of the solid.`,
           figure: createParabolicBaseFigure(a, top),
-          ...formatOptions(formatInline, volume, {
+          ...createOptions(volume, {
             halfWidthUsed: volume.div(4),
             rectangleAsSquare: squareVolume,
             heightRatioSquared: volume.mul(ratio),
@@ -235,12 +238,16 @@ export default {
         return {
           stem: tex`${describeBase(base)} ${SQUARES_SENTENCE} The part of the solid with $x \le k$ holds $${createFraction(1, partCount)}$ of its volume. Find $k$.`,
           figure: createBaseFigure(base),
-          ...formatOptions(formatDecimal, k, {
-            widthAsArea: solveForPlane((x) => f(x) - c),
-            squaresSubtracted: solveForPlane((x) => f(x) ** 2 - c ** 2),
-            lowerCurveIgnored: solveForPlane((x) => f(x) ** 2),
-            intervalDivided: end / partCount,
-          }),
+          ...createOptions(
+            k,
+            {
+              widthAsArea: solveForPlane((x) => f(x) - c),
+              squaresSubtracted: solveForPlane((x) => f(x) ** 2 - c ** 2),
+              lowerCurveIgnored: solveForPlane((x) => f(x) ** 2),
+              intervalDivided: end / partCount,
+            },
+            formatDecimal,
+          ),
           solution: [
             tex`The side is $${formatCurve(createPower(a, 0.5))}$, so each square has area $${area}$.`,
             tex`$$${formatIntegral(area, [0, 'k'])} = \frac{1}{${partCount}}${formatIntegral(area, base.range)}$$`,

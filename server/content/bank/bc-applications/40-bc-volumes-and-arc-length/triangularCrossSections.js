@@ -1,3 +1,4 @@
+import { formatDecimal, formatIntegral, formatPiValue } from '#authoring/apNotation.js';
 import {
   createFraction,
   formatMultiple,
@@ -7,14 +8,8 @@ import {
   tex,
 } from '#authoring/format.js';
 import { integrate, isClose } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
-import {
-  formatDecimal,
-  formatIntegral,
-  formatInline,
-  formatOptions,
-  formatPiValue,
-} from '../../bc-integration/apNotation.js';
 import {
   createBaseFigure,
   createParabolicBaseFigure,
@@ -81,11 +76,15 @@ export default {
         const area = radius.mul(radius).div(2);
         return {
           stem: tex`A solid has semicircular cross sections, each with its diameter across the base. Find the area of the cross section where the base is $${width}$ units wide.`,
-          ...formatOptions(formatPiValue, area, {
-            diameterAsRadius: area.mul(4),
-            fullCircleUsed: area.mul(2),
-            radiusNotSquared: radius.div(2),
-          }),
+          ...createOptions(
+            area,
+            {
+              diameterAsRadius: area.mul(4),
+              fullCircleUsed: area.mul(2),
+              radiusNotSquared: radius.div(2),
+            },
+            formatPiValue,
+          ),
           solution: [
             tex`The diameter is $${width}$, so $r = ${radius}$.`,
             math`A = \frac{1}{2}\pi r^{2} = ${formatMultiple(area, '\\pi')}`,
@@ -105,7 +104,7 @@ export default {
         return {
           stem: tex`${describeBase(base)} Cross sections perpendicular to the $x$-axis are isosceles right triangles with one leg in the base. Find the volume of the solid.`,
           figure: createBaseFigure(base),
-          ...formatOptions(formatInline, volume, {
+          ...createOptions(volume, {
             triangleHalfOmitted: volume.mul(2),
             legAsHypotenuse: volume.div(2),
             'bc-square-cross-sections.widthAsArea': integrateCurve(base.upper, base.range),
@@ -139,14 +138,18 @@ export default {
         return {
           stem: tex`${describeBase(base)} Cross sections perpendicular to the $x$-axis are semicircles with their diameters in the base. Find the volume of the solid.`,
           figure: createBaseFigure(base),
-          ...formatOptions(formatPiValue, volume, {
-            diameterAsRadius: volume.mul(4),
-            fullCircleUsed: volume.mul(2),
-            radiusNotSquared: integrateCurve(width, base.range).div(4),
-            'bc-square-cross-sections.lowerCurveIgnored': integrateSemicircles(
-              squareCurve(base.upper),
-            ),
-          }),
+          ...createOptions(
+            volume,
+            {
+              diameterAsRadius: volume.mul(4),
+              fullCircleUsed: volume.mul(2),
+              radiusNotSquared: integrateCurve(width, base.range).div(4),
+              'bc-square-cross-sections.lowerCurveIgnored': integrateSemicircles(
+                squareCurve(base.upper),
+              ),
+            },
+            formatPiValue,
+          ),
           solution: [
             tex`The graphs meet at $x = 0$ and $x = ${root}$. The diameter is $w = ${formatCurve(width)}$, and a semicircle has area $\frac{\pi}{8}w^{2}$.`,
             tex`$$V = \frac{\pi}{8}${formatIntegral(formatSquare(width), base.range)}$$`,
@@ -180,7 +183,7 @@ export default {
             slice: { from: [a / 2, -upper(a / 2)], to: [a / 2, upper(a / 2)] },
             hasEqualScale: true,
           }),
-          ...formatOptions(formatInline, formatSurd(3, volumeOverRoot), {
+          ...createOptions(formatSurd(3, volumeOverRoot), {
             triangleHalfOmitted: formatSurd(3, volumeOverRoot.mul(2)),
             heightEqualsBase: volumeOverRoot.mul(2),
             'bc-square-cross-sections.halfWidthUsed': formatSurd(3, volumeOverRoot.div(4)),
@@ -213,11 +216,15 @@ export default {
         return {
           stem: tex`The base of a solid is the region bounded by $y = ${formatTerm(a, 'x^{2}')}$ and $y = k$. Cross sections perpendicular to the $y$-axis are isosceles right triangles with the hypotenuse in the base. The volume is $${volume}$. Find $k$.`,
           figure: createParabolicBaseFigure(a, k),
-          ...formatOptions(formatDecimal, k, {
-            heightEqualsBase: solveForBoundary(1 / 2),
-            'bc-square-cross-sections.halfWidthUsed': solveForBoundary(1 / 16),
-            'bc-square-cross-sections.widthAsArea': (0.75 * volume * Math.sqrt(a)) ** (2 / 3),
-          }),
+          ...createOptions(
+            k,
+            {
+              heightEqualsBase: solveForBoundary(1 / 2),
+              'bc-square-cross-sections.halfWidthUsed': solveForBoundary(1 / 16),
+              'bc-square-cross-sections.widthAsArea': (0.75 * volume * Math.sqrt(a)) ** (2 / 3),
+            },
+            formatDecimal,
+          ),
           solution: [
             tex`At height $y$ the hypotenuse is $2x$ and the triangle's height is $x$, so its area is $x^{2} = ${area}$.`,
             tex`$$${formatIntegral(area, [0, 'k'], 'y')} = \frac{k^{2}}{${2 * a}} = ${volume}$$`,

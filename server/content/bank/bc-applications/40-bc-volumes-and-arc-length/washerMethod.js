@@ -1,14 +1,10 @@
+import { formatDecimal, formatDisplayStyle, formatPiValue } from '#authoring/apNotation.js';
 import { createDiagram, plotParametric, shadeRegion } from '#authoring/figures.js';
 import { formatSurd, math, tex } from '#authoring/format.js';
 import { integrate } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
+import { isDecimalOf } from '#authoring/verifiers.js';
 
-import {
-  formatDecimal,
-  formatDisplayStyle,
-  formatOptions,
-  formatPiValue,
-} from '../../bc-integration/apNotation.js';
-import { isDecimalOf } from '../../bc-integration/integralChecks.js';
 import {
   createConstant,
   createExponential,
@@ -111,11 +107,15 @@ export default {
         return {
           stem: tex`${describeSolid(solid, [`y = x + ${c}`, `y = ${innerRadius}`, 'x = 0', 'x = 4'])} Find the area of the cross section at $x = ${x}$.`,
           solid,
-          ...formatOptions(formatPiValue, area, {
-            differenceSquared: (outerRadius - innerRadius) ** 2,
-            holeIgnored: outerRadius ** 2,
-            radiiNotSquared: outerRadius - innerRadius,
-          }),
+          ...createOptions(
+            area,
+            {
+              differenceSquared: (outerRadius - innerRadius) ** 2,
+              holeIgnored: outerRadius ** 2,
+              radiiNotSquared: outerRadius - innerRadius,
+            },
+            formatPiValue,
+          ),
           solution: [
             tex`At $x = ${x}$ the outer radius is $${outerRadius}$ and the inner radius is $${innerRadius}$.`,
             math`A = \pi(${outerRadius}^{2} - ${innerRadius}^{2}) = ${area}\pi`,
@@ -140,11 +140,15 @@ export default {
         return {
           stem: tex`${describeSolid(solid, [...curveEquations, ...range.map((x) => `x = ${x}`)])} ${SET_UP_PROMPT}`,
           solid,
-          ...formatOptions(formatDisplayStyle, volume, {
-            differenceSquared: formatDiscIntegral(gap, range),
-            holeIgnored: formatDiscIntegral(outerCurve, range),
-            radiiNotSquared: formatPiIntegral(formatGroup(gap), range),
-          }),
+          ...createOptions(
+            volume,
+            {
+              differenceSquared: formatDiscIntegral(gap, range),
+              holeIgnored: formatDiscIntegral(outerCurve, range),
+              radiiNotSquared: formatPiIntegral(formatGroup(gap), range),
+            },
+            formatDisplayStyle,
+          ),
           solution: [
             tex`The outer radius is $R = ${formatCurve(outerCurve)}$ and the inner radius is $r = ${formatCurve(innerCurve)}$.`,
             tex`Integrate $\pi(R^{2} - r^{2})$: $$${volume}$$`,
@@ -172,24 +176,28 @@ export default {
         return {
           stem: tex`${describeSolid(solid, [`y = ${root}`, `y = ${line}`], 'The first-quadrant region')} ${SET_UP_PROMPT}`,
           solid,
-          ...formatOptions(formatDisplayStyle, volume, {
-            differenceSquared: formatDiscIntegral(
-              subtractCurves(outerCurve, innerCurve),
-              range,
-              'y',
-            ),
-            radiiSwapped: formatWasherIntegral(innerCurve, outerCurve, range, 'y'),
-            wrongAxisUsed: formatPiIntegral(
-              tex`\left[(${root})^{2} - \left(${line}\right)^{2}\right]`,
-              xRange,
-            ),
-            'bc-disc-method.boundsFromOtherAxis': formatWasherIntegral(
-              outerCurve,
-              innerCurve,
-              xRange,
-              'y',
-            ),
-          }),
+          ...createOptions(
+            volume,
+            {
+              differenceSquared: formatDiscIntegral(
+                subtractCurves(outerCurve, innerCurve),
+                range,
+                'y',
+              ),
+              radiiSwapped: formatWasherIntegral(innerCurve, outerCurve, range, 'y'),
+              wrongAxisUsed: formatPiIntegral(
+                tex`\left[(${root})^{2} - \left(${line}\right)^{2}\right]`,
+                xRange,
+              ),
+              'bc-disc-method.boundsFromOtherAxis': formatWasherIntegral(
+                outerCurve,
+                innerCurve,
+                xRange,
+                'y',
+              ),
+            },
+            formatDisplayStyle,
+          ),
           solution: [
             tex`Solve for $x$: the curve is $x = y^{${exponent}}$ and the line is $x = ${slope}y$. They meet at $y = 0$ and $y = ${m}$.`,
             tex`The line is farther from the $y$-axis, so it gives the outer radius: $$${volume}$$`,
@@ -221,12 +229,16 @@ export default {
             [innerCurve, outerCurve].map((curve) => `y = ${formatCurve(curve)}`),
           )} Find the volume of the solid.`,
           solid,
-          ...formatOptions(formatPiValue, volume, {
-            differenceSquared: integrateCurve(squareCurve(gap), range),
-            holeIgnored: integrateCurve(squareCurve(outerCurve), range),
-            radiiNotSquared: integrateCurve(gap, range),
-            'bc-discs-about-other-lines.halfRegionUsed': volume.div(2),
-          }),
+          ...createOptions(
+            volume,
+            {
+              differenceSquared: integrateCurve(squareCurve(gap), range),
+              holeIgnored: integrateCurve(squareCurve(outerCurve), range),
+              radiiNotSquared: integrateCurve(gap, range),
+              'bc-discs-about-other-lines.halfRegionUsed': volume.div(2),
+            },
+            formatPiValue,
+          ),
           solution: [
             tex`The graphs meet at $x = \pm ${root}$, and the line is farther from the axis: $$${formatWasherIntegral(outerCurve, innerCurve, range)}$$`,
             tex`The integrand simplifies to $${formatCurve(integrand)}$, which gives ${formatPiValue(volume)}.`,
@@ -257,11 +269,15 @@ export default {
         return {
           stem: tex`A bead is made by drilling a hole of radius $${holeRadius}$ mm through the centre of a sphere of radius $${sphereRadius}$ mm. Find the volume of the bead in mm³.`,
           figure: createBeadFigure(sphereRadius, holeRadius),
-          ...formatOptions(formatDecimal, volume, {
-            differenceSquared: integrateSlices((radius) => (radius - holeRadius) ** 2),
-            radiiNotSquared: integrateSlices((radius) => radius - holeRadius),
-            cylinderSubtracted: Math.PI * remainderOverPi,
-          }),
+          ...createOptions(
+            volume,
+            {
+              differenceSquared: integrateSlices((radius) => (radius - holeRadius) ** 2),
+              radiiNotSquared: integrateSlices((radius) => radius - holeRadius),
+              cylinderSubtracted: Math.PI * remainderOverPi,
+            },
+            formatDecimal,
+          ),
           solution: [
             tex`Revolve the region between $y = \sqrt{${sphereRadius ** 2} - x^{2}}$ and $y = ${holeRadius}$ about the $x$-axis. They meet at $x = \pm ${bound}$.`,
             tex`$R^{2} - r^{2} = ${squaredHalfLength} - x^{2}$, so $$V = ${formatPiIntegral(`(${squaredHalfLength} - x^{2})`, [`-${bound}`, bound])}$$`,

@@ -1,7 +1,8 @@
+import { formatDecimal } from '#authoring/apNotation.js';
 import { createFraction, formatTerm, math, tex } from '#authoring/format.js';
 import { findRoots, integrate, isClose } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
-import { formatDecimal, formatInline, formatOptions } from '../../bc-integration/apNotation.js';
 import {
   createConstant,
   createPower,
@@ -65,12 +66,16 @@ export default {
         return {
           stem: tex`${describeSolid(solid, formatEquations([outerCurve, innerCurve]))} Find the outer radius $R$ and inner radius $r$ of the washer at $x = ${x}$.`,
           solid,
-          ...formatOptions(formatRadii, [top - k, bottom - k], {
-            axisShiftIgnored: [top, bottom],
-            shiftSignReversed: [top + k, bottom + k],
-            onlyOuterRadiusShifted: [top - k, bottom],
-            gapAsOuterRadius: top - bottom > bottom - k ? [top - bottom, bottom - k] : null,
-          }),
+          ...createOptions(
+            [top - k, bottom - k],
+            {
+              axisShiftIgnored: [top, bottom],
+              shiftSignReversed: [top + k, bottom + k],
+              onlyOuterRadiusShifted: [top - k, bottom],
+              gapAsOuterRadius: top - bottom > bottom - k ? [top - bottom, bottom - k] : null,
+            },
+            formatRadii,
+          ),
           solution: [
             tex`At $x = ${x}$ the region runs from $y = ${bottom}$ to $y = ${top}$.`,
             tex`From the line, $R = ${top} - (${k}) = ${top - k}$ and $r = ${bottom} - (${k}) = ${bottom - k}$.`,
@@ -99,7 +104,7 @@ export default {
         return {
           stem: tex`${describeSolid(solid, formatEquations([innerCurve, outerCurve]))} ${SET_UP_PROMPT}`,
           solid,
-          ...formatOptions(formatInline, volume, {
+          ...createOptions(volume, {
             axisShiftIgnored: formatWasherIntegral(outerCurve, innerCurve, range),
             shiftSignReversed: formatWasherIntegral(
               shiftCurve(outerCurve, k),
@@ -137,7 +142,7 @@ export default {
         return {
           stem: tex`${describeSolid(solid, formatEquations([upper, lower]))} ${SET_UP_PROMPT}`,
           solid,
-          ...formatOptions(formatInline, volume, {
+          ...createOptions(volume, {
             axisShiftIgnored: formatWasherIntegral(upper, lower, range),
             nearerCurveAsOuter: formatWasherIntegral(innerRadius, outerRadius, range),
             shiftSignReversed: formatWasherIntegral(
@@ -177,7 +182,7 @@ export default {
         return {
           stem: tex`${describeSolid(solid, [tex`y = \sqrt{x}`, tex`y = \frac{x}{${m}}`])} ${SET_UP_PROMPT}`,
           solid,
-          ...formatOptions(formatInline, volume, {
+          ...createOptions(volume, {
             axisShiftIgnored: formatWasherIntegral(right, left, range, 'y'),
             shiftSignReversed: formatWasherIntegral(
               shiftCurve(right, k),
@@ -232,11 +237,17 @@ export default {
             range: [0, m],
             lineY: -(m ** 2) / 2,
           }),
-          ...formatOptions(formatDecimal, k, {
-            shiftSignReversed: -k,
-            onlyOuterRadiusShifted: solveForLine((top, bottom, y) => (top - y) ** 2 - bottom ** 2),
-            'bc-washer-method.holeIgnored': solveForLine((top, bottom, y) => (top - y) ** 2),
-          }),
+          ...createOptions(
+            k,
+            {
+              shiftSignReversed: -k,
+              onlyOuterRadiusShifted: solveForLine(
+                (top, bottom, y) => (top - y) ** 2 - bottom ** 2,
+              ),
+              'bc-washer-method.holeIgnored': solveForLine((top, bottom, y) => (top - y) ** 2),
+            },
+            formatDecimal,
+          ),
           solution: [
             tex`The graphs meet at $x = 0$ and $x = ${m}$: $$${formatPiIntegral(`[(${line} - k)^{2} - (x^{2} - k)^{2}]`, [0, m])}$$`,
             tex`The $k^{2}$ terms cancel, leaving ${math`\pi\left(${baseVolume} - ${formatTerm(doubleArea, 'k')}\right) = ${volume}`}.`,

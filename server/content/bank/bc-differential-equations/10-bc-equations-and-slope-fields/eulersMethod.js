@@ -1,6 +1,7 @@
+import { AP_NOTATION } from '#authoring/apNotation.js';
 import { formatOperand, formatSum, formatTable, math, tex } from '#authoring/format.js';
 import { isClose, solveDifferentialEquation, sumValues } from '#authoring/numerics.js';
-
+import { createOptions } from '#authoring/options.js';
 import {
   computeEulerEstimates,
   createKnownSlopeTemplate,
@@ -10,14 +11,10 @@ import {
   followTangents,
   formatEulerProblem,
   readEulerEstimate,
-} from '../../calculus/80-differential-equations-and-maclaurin-series/eulerTemplates.js';
+} from '#authoring/sharedTemplates/eulerTemplates.js';
+import { estimateHigherDerivative, readSlopeFunction } from '#authoring/verifiers.js';
+
 import { createFaultyStepVariant, isFirstCorrection } from '../../calculus/faultySteps.js';
-import {
-  estimateHigherDerivative,
-  readSlopeFunction,
-} from '../../calculus/furtherCalculusChecks.js';
-import { formatOptions } from '../../calculus/furtherCalculusFormat.js';
-import { AP_NOTATION } from '../apNotation.js';
 
 export default {
   id: 'bc-eulers-method',
@@ -55,7 +52,7 @@ export default {
         ]);
         return {
           stem: tex`Given $f(${x}) = ${y}$, use Euler's method with two equal steps to estimate $f(${x + 2 * step})$.${table}`,
-          ...formatOptions(correct, { ...estimates, oldYReused: null }),
+          ...createOptions(correct, { ...estimates, oldYReused: null }),
           solution: [
             math`f(${x + step}) \approx ${y} + ${step} \times ${formatOperand(slopes[0])} = ${y + step * slopes[0]}`,
             math`f(${x + 2 * step}) \approx ${y + step * slopes[0]} + ${step} \times ${formatOperand(slopes[1])} = ${correct}`,

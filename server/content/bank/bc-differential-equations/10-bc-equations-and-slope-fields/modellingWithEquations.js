@@ -1,7 +1,6 @@
 import { createFraction, formatSum, formatTerm, math, tex } from '#authoring/format.js';
 import { isClose } from '#authoring/numerics.js';
-
-import { formatOptions } from '../../calculus/furtherCalculusFormat.js';
+import { createOptions } from '#authoring/options.js';
 
 const formatRateEquation = (variable, latex) => tex`\dfrac{d${variable}}{dt} = ${latex}`;
 
@@ -68,7 +67,7 @@ export default {
         const equation = formatRateEquation(variable, formatProportion(variable));
         return {
           stem: tex`The rate of change of $${variable}$ with respect to $t$ is ${isInverse ? 'inversely ' : ''}proportional to the ${words} of $${variable}$. Which equation says this?`,
-          ...formatOptions(equation, {
+          ...createOptions(equation, {
             amountInsteadOfRate: `${variable} = ${formatProportion(variable)}`,
             timeInsteadOfAmount: formatRateEquation(variable, formatProportion('t')),
             proportionInverted: formatRateEquation(
@@ -92,7 +91,7 @@ export default {
         const k = createFraction(-speed, root);
         return {
           stem: tex`A tank drains so that the rate of change of its depth $h$ is $k$ times the square root of $h$. When the depth is $${root ** 2}$ cm, it is falling at $${speed}$ cm per hour. Find $k$.`,
-          ...formatOptions(k, {
+          ...createOptions(k, {
             directionWrong: k.neg(),
             rateUsedAsConstant: -speed,
             amountAlone: k.div(root),
@@ -116,7 +115,7 @@ export default {
         const [k, difference] = [createFraction(-speed, gap), `(T - ${room})`];
         return {
           stem: tex`Tea cools at a rate proportional to the difference between its temperature $T$ and the room's $${room}$ °C. At $${room + gap}$ °C it is cooling at $${speed}$ °C per minute. Which is $\frac{dT}{dt}$?`,
-          ...formatOptions(formatTerm(k, difference), {
+          ...createOptions(formatTerm(k, difference), {
             rateUsedAsConstant: formatTerm(-speed, difference),
             amountAlone: formatTerm(createFraction(-speed, room + gap), 'T'),
             proportionInverted: tex`-\dfrac{${speed * gap}}{T - ${room}}`,
@@ -144,7 +143,7 @@ export default {
         const laterRate = k.mul(later * (total - later));
         return {
           stem: tex`In a school of $${total}$ students, news spreads at a rate jointly proportional to the number who have heard it and the number who have not. When $${first}$ have heard, it spreads at $${rate}$ students per hour. Find the rate when $${later}$ have heard.`,
-          ...formatOptions(laterRate, {
+          ...createOptions(laterRate, {
             amountAlone: createFraction(rate * later, first),
             productTakenAsSum: rate,
             rateUsedAsConstant: rate * later * (total - later),
@@ -173,7 +172,7 @@ export default {
         const currentVolume = formatSum(volume, [inflow - outflow, 't']);
         return {
           stem: tex`A tank starts with $${volume}$ litres of brine. Brine with $${concentration}$ grams of salt per litre enters at $${inflow}$ litres per minute, and the stirred mixture leaves at $${outflow}$ litres per minute. After $${time}$ minutes it holds $S = ${salt}$ grams of salt. Find $\frac{dS}{dt}$ at that time.`,
-          ...formatOptions(saltIn - saltOut, {
+          ...createOptions(saltIn - saltOut, {
             volumeAssumedConstant: saltIn - (outflow * salt) / volume,
             concentrationOmitted: saltIn - outflow * salt,
             flowsTakenAsSalt: inflow - saltOut,

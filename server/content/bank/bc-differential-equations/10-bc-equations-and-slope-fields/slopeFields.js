@@ -1,5 +1,6 @@
 import { listSamples } from '@secantly/domain/questions/curves.js';
 
+import { formatExponential } from '#authoring/calculusNotation.js';
 import {
   createFraction,
   formatPolynomial,
@@ -10,8 +11,8 @@ import {
   tex,
 } from '#authoring/format.js';
 import { differentiate, isClose } from '#authoring/numerics.js';
+import { createLatexOptions, createOptions } from '#authoring/options.js';
 
-import { formatExponential, formatOptions } from '../../calculus/furtherCalculusFormat.js';
 import { createSlopeField, describeSlopes } from './slopeFieldFigures.js';
 
 const isEquationOfField = ({ figure }, option) =>
@@ -89,7 +90,7 @@ export default {
         const slope = a * x + y ** 2;
         return {
           stem: tex`In the slope field for $\frac{dy}{dx} = ${formatSum('y^{2}', [a, 'x'])}$, what is the slope of the segment at $(${x}, ${y})$?`,
-          ...formatOptions(slope, {
+          ...createOptions(slope, {
             variablesSwapped: a * y + x ** 2,
             heightTakenAsSlope: y,
             slopeFromOrigin: createFraction(y, x),
@@ -122,7 +123,7 @@ export default {
               [0, level + 1],
             ])}`,
           ),
-          ...formatOptions(
+          ...createLatexOptions(
             formatSlope(k, level),
             {
               variablesSwapped: formatSlope(k, level, 'x'),
@@ -157,7 +158,7 @@ export default {
               [1, 1],
             ]),
           ),
-          ...formatOptions(
+          ...createLatexOptions(
             formatSlope(a, b),
             {
               variablesSwapped: formatSlope(b, a),
@@ -192,7 +193,7 @@ export default {
             ])}`,
             [0, start],
           ),
-          ...formatOptions(
+          ...createLatexOptions(
             parabola,
             {
               slopeFormulaAsCurve: formatPolynomial([k, start]),
@@ -230,7 +231,7 @@ export default {
             `Segments are horizontal along y = ${Math.min(stable, unstable)} and y = ${Math.max(stable, unstable)}. Slopes are ${direction > 0 ? 'positive between these lines and negative' : 'negative between these lines and positive'} outside them.`,
             [0, start],
           ),
-          ...formatOptions(stable, {
+          ...createOptions(stable, {
             nearestEquilibrium: unstable,
             startTakenAsLimit: start,
             firstSegmentExtended: direction > 0 ? '\\infty' : '-\\infty',

@@ -1,8 +1,8 @@
+import { formatExponential } from '#authoring/calculusNotation.js';
 import { createFraction, formatPolynomial, formatSum, math, tex } from '#authoring/format.js';
 import { differentiate, isSameSet, listIntegers } from '#authoring/numerics.js';
-
-import { rewriteFormula } from '../../calculus/furtherCalculusChecks.js';
-import { formatExponential, formatOptions } from '../../calculus/furtherCalculusFormat.js';
+import { createOptions } from '#authoring/options.js';
+import { rewriteFormula } from '#authoring/verifiers.js';
 
 /** Whether `f` satisfies a displayed equation written with y, y' and y''. */
 function isSatisfiedByFunction(equation, f, variables = {}) {
@@ -69,7 +69,7 @@ export default {
         const exponential = formatExponential(k, 'x', 'e');
         return {
           stem: tex`Which differential equation does $y = ${a}${exponential}$ satisfy?`,
-          ...formatOptions(`y' = ${k}y`, {
+          ...createOptions(`y' = ${k}y`, {
             innerDerivativeOmitted: "y' = y",
             coefficientCountedTwice: `y' = ${a * k}y`,
             checkedAtOnePoint: `y' = ${a * k}`,
@@ -90,7 +90,7 @@ export default {
         const wave = tex`${random.drawItem(['\\sin', '\\cos'])}(${k}x)`;
         return {
           stem: tex`For which constant $c$ is $y = ${a}${wave}$ a solution of $y'' + cy = 0$?`,
-          ...formatOptions(k ** 2, {
+          ...createOptions(k ** 2, {
             innerDerivativeOmitted: 1,
             chainFactorUsedOnce: k,
             coefficientCountedTwice: a * k ** 2,
@@ -117,7 +117,7 @@ export default {
         ];
         return {
           stem: tex`Which is a solution of $y' = ${slope}$ for every constant $C$?`,
-          ...formatOptions(`y = ${family}`, {
+          ...createOptions(`y = ${family}`, {
             constantAddedOn: `y = ${formatSum(exponential, b)} + C`,
             yTreatedAsX: `y = ${formatPolynomial([createFraction(k, 2), -k * b, 0])} + C`,
             checkedAtOnePoint: `y = ${formatSum([k, 'Cx'], 'C', b)}`,

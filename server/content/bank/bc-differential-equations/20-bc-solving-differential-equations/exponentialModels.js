@@ -1,8 +1,8 @@
+import { formatExponential } from '#authoring/calculusNotation.js';
 import { createFraction, formatFixed, formatSum, math, tex } from '#authoring/format.js';
 import { integrate, solveDifferentialEquation } from '#authoring/numerics.js';
-
-import { isParticularSolution, rewriteFormula } from '../../calculus/furtherCalculusChecks.js';
-import { formatExponential, formatOptions } from '../../calculus/furtherCalculusFormat.js';
+import { createLatexOptions, createOptions } from '#authoring/options.js';
+import { isParticularSolution, rewriteFormula } from '#authoring/verifiers.js';
 
 const formatDecimal = (value) => formatFixed(value, 3);
 const isRoundedToThousandths = (option, expected) =>
@@ -69,7 +69,7 @@ export default {
         const formatGrowth = (rate) => formatExponential(rate, 't', 'e');
         return {
           stem: tex`Solve $\frac{dy}{dt} = ${k}y$ with $y(0) = ${start}$.`,
-          ...formatOptions(
+          ...createLatexOptions(
             `${start}${formatGrowth(k)}`,
             {
               linearChange: formatSum(start, [k * start, 't']),
@@ -97,7 +97,7 @@ export default {
         const time = Math.log(ratio) / k;
         return {
           stem: tex`A quantity satisfies $\frac{dy}{dt} = ${k}y$, with $t$ in days. Find its ${name}, in days.`,
-          ...formatOptions(
+          ...createLatexOptions(
             time,
             {
               linearChange: (ratio - 1) / k,
@@ -129,7 +129,7 @@ export default {
         const k = Math.log(ratio) / time;
         return {
           stem: tex`A culture grows according to $\frac{dy}{dt} = ky$, with $t$ in hours. It goes from $${start}$ to $${end}$ cells in $${time}$ hours. Find $k$.`,
-          ...formatOptions(
+          ...createLatexOptions(
             k,
             {
               linearChange: (ratio - 1) / time,
@@ -159,7 +159,7 @@ export default {
         const time = -halfLife * Math.log2(remaining);
         return {
           stem: tex`A drug leaves the body at a rate proportional to the amount present, with a half-life of $${halfLife}$ hours. After how many hours has $${lostPercentage}\%$ of a dose gone?`,
-          ...formatOptions(
+          ...createLatexOptions(
             time,
             {
               linearChange: (halfLife * lostPercentage) / 50,
@@ -191,7 +191,7 @@ export default {
         const formatRate = (coefficient) => tex`${coefficient}\ln(${ratio})`;
         return {
           stem: tex`A population grows at a rate proportional to its size. It is $${first}$ at $t = ${firstTime}$ and $${first * ratio}$ at $t = ${firstTime + gap}$. How fast was it growing at $t = 0$?`,
-          ...formatOptions(formatRate(start / gap), {
+          ...createOptions(formatRate(start / gap), {
             linearChange: (first * (ratio - 1)) / gap,
             amountGivenForRate: start,
             firstReadingTakenAsInitial: formatRate(first / gap),

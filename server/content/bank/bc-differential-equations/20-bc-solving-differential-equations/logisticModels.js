@@ -1,8 +1,7 @@
 import { createFraction, math, tex } from '#authoring/format.js';
 import { differentiate, findRoots } from '#authoring/numerics.js';
-
-import { rewriteFormula } from '../../calculus/furtherCalculusChecks.js';
-import { formatOptions } from '../../calculus/furtherCalculusFormat.js';
+import { createOptions } from '#authoring/options.js';
+import { rewriteFormula } from '#authoring/verifiers.js';
 
 const MAX_POPULATION = 1e5;
 
@@ -62,7 +61,7 @@ export default {
         const [k, capacity] = [random.drawInteger(1, 8) / 10, 100 * random.drawInteger(2, 12)];
         return {
           stem: tex`A population starts at $${10 * random.drawInteger(2, 9)}$ and satisfies ${formatEquation(tex`${k}P\left(1 - \frac{P}{${capacity}}\right)`)} What value does it approach in the long run?`,
-          ...formatOptions(capacity, {
+          ...createOptions(capacity, {
             halfCapacityGiven: capacity / 2,
             growthTakenAsUnbounded: '\\infty',
             zeroEquilibriumChosen: 0,
@@ -84,7 +83,7 @@ export default {
         const start = random.drawItem([10, 30, capacity + 50]);
         return {
           stem: tex`Given $P(0) = ${start}$ and ${formatEquation(tex`${a}P - \frac{P^{2}}{${divisor}}`)} find $\displaystyle\lim_{t \to \infty} P(t)$.`,
-          ...formatOptions(capacity, {
+          ...createOptions(capacity, {
             capacityMisread: divisor,
             halfCapacityGiven: capacity / 2,
             growthTakenAsUnbounded: '\\infty',
@@ -106,7 +105,7 @@ export default {
         const [start, capacity] = [5 * random.drawInteger(2, 5), a * divisor];
         return {
           stem: tex`A population starts at $${start}$ and satisfies ${formatEquation(tex`P\left(${a} - \frac{P}{${divisor}}\right)`)} How large is it when it is growing fastest?`,
-          ...formatOptions(capacity / 2, {
+          ...createOptions(capacity / 2, {
             fastestAtCapacity: capacity,
             fastestAtStart: start,
             capacityMisread: divisor / 2,
@@ -129,7 +128,7 @@ export default {
         const half = capacity / 2;
         return {
           stem: tex`A population starts at $${start}$ and satisfies ${formatEquation(`${k}P(${capacity} - P)`)} Find its greatest rate of growth.`,
-          ...formatOptions(getRate(half), {
+          ...createOptions(getRate(half), {
             halfCapacityGiven: half,
             fastestAtStart: getRate(start),
             growthTakenAsUnbounded: '\\infty',
@@ -155,7 +154,7 @@ export default {
         const rate = k.mul(level * (2 * peakLevel - level), 2 * peakLevel);
         return {
           stem: tex`A herd grows logistically. It grows fastest when it has $${peakLevel}$ animals, and its rate is then $${peakRate}$ animals per year. Find its rate of growth when it has $${level}$ animals.`,
-          ...formatOptions(rate, {
+          ...createOptions(rate, {
             growthTakenAsUnbounded: createFraction(peakRate * level, peakLevel),
             rateAssumedConstant: peakRate,
             constantFromExponentialModel: rate.div(2),

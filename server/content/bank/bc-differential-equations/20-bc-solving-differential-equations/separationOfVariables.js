@@ -1,3 +1,5 @@
+import { AP_NOTATION } from '#authoring/apNotation.js';
+import { formatExponential } from '#authoring/calculusNotation.js';
 import {
   createFraction,
   formatMonomial,
@@ -8,20 +10,19 @@ import {
   tex,
 } from '#authoring/format.js';
 import { integrate, isClose } from '#authoring/numerics.js';
-
+import { createLatexOptions, createOptions } from '#authoring/options.js';
 import {
   createGeneralSolutionTemplate,
   createSeparationTemplate,
   SEPARATION_MISCONCEPTIONS,
-} from '../../calculus/80-differential-equations-and-maclaurin-series/separationTemplates.js';
-import { createFaultyStepVariant, isFirstCorrection } from '../../calculus/faultySteps.js';
+} from '#authoring/sharedTemplates/separationTemplates.js';
 import {
   isParticularSolution,
   isSolution,
   solveInitialValueProblem,
-} from '../../calculus/furtherCalculusChecks.js';
-import { formatExponential, formatOptions } from '../../calculus/furtherCalculusFormat.js';
-import { AP_NOTATION } from '../apNotation.js';
+} from '#authoring/verifiers.js';
+
+import { createFaultyStepVariant, isFirstCorrection } from '../../calculus/faultySteps.js';
 
 const formatSolution = (latex) => `y = ${latex}`;
 
@@ -67,7 +68,7 @@ export default {
         const radicand = formatPolynomial([a, 0, start ** 2]);
         return {
           stem: tex`Find the particular solution of $$\frac{dy}{dx} = \frac{${a}x}{y}$$ with $y(0) = ${start}$.`,
-          ...formatOptions(
+          ...createLatexOptions(
             tex`-\sqrt{${radicand}}`,
             {
               wrongBranch: tex`\sqrt{${radicand}}`,
@@ -168,7 +169,7 @@ export default {
         if (c <= m) return null;
         return {
           stem: tex`Given that $$\frac{dy}{dx} = \frac{${3 * m}x^{2}}{e^{y}}$$ and $y(1) = \ln(${c})$, find $y(${end})$.`,
-          ...formatOptions(formatLogarithm(total), {
+          ...createOptions(formatLogarithm(total), {
             constantOmitted: formatLogarithm(m * end ** 3),
             constantAddedLast: formatLogarithm(c * end ** 3),
             xSideNotIntegrated: formatLogarithm(3 * m * (end ** 2 - 1) + c),

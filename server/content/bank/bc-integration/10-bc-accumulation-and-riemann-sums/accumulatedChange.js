@@ -1,7 +1,7 @@
-import { formatSum, tex } from '#authoring/format.js';
+import { formatInline, formatSum, tex } from '#authoring/format.js';
 import { listIntegers, sumValues } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
-import { formatInline, formatOptions } from '../apNotation.js';
 import { createPolylineFigure, drawLobes, raisePolyline, readPolyline } from '../polylines.js';
 
 const RATE_CONTEXTS = [
@@ -100,7 +100,7 @@ export default {
             [corner, startRate],
             [end, endRate],
           ]),
-          ...formatOptions(formatInline, sumValues(areas), {
+          ...createOptions(sumValues(areas), {
             rateAsAmount: endRate,
             slopeUsed: endRate - startRate,
             finalRateThroughout: endRate * end,
@@ -123,7 +123,7 @@ export default {
         return {
           stem: tex`The graph shows the rate of change $r$ of a river's depth, in centimetres per hour. Find the net change in depth, in centimetres, from $t = 0$ to $t = ${end}$ hours.`,
           figure: createRateFigure(points),
-          ...formatOptions(formatInline, change, {
+          ...createOptions(change, {
             signIgnored: sumMagnitudes(areas),
             lossesDropped: sumValues(areas.filter((area) => area > 0)),
             triangleAsRectangle: 2 * change,
@@ -146,7 +146,7 @@ export default {
         return {
           stem: tex`The graph shows the rate of change $r$ of the grain in a silo, in tonnes per day. At $t = ${end}$ days the silo holds $${finalAmount}$ tonnes. How many tonnes did it hold at $t = 0$?`,
           figure: createRateFigure(points),
-          ...formatOptions(formatInline, finalAmount - change, {
+          ...createOptions(finalAmount - change, {
             changeAddedBackwards: finalAmount + change,
             signIgnored: finalAmount - sumMagnitudes(areas),
             lossesDropped: finalAmount - areas[1],
@@ -180,7 +180,7 @@ export default {
         return {
           stem: tex`A tank holds $${initialAmount}$ litres at $t = 0$. Water enters at the rate $r$ shown, in litres per minute, and drains at a steady $${outflow}$ litres per minute. Find the greatest number of litres in the tank for $0 \le t \le ${end}$.`,
           figure: createRateFigure(raisePolyline(points, outflow)),
-          ...formatOptions(formatInline, maximum, {
+          ...createOptions(maximum, {
             lossesDropped: amounts[3] + outflow * end,
             changeAsAmount: maximum - initialAmount,
             peakRateAsPeakAmount: initialAmount + (peaks[0][0] * peaks[0][1]) / 2,

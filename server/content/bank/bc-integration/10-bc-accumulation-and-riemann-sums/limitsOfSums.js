@@ -1,13 +1,7 @@
+import { formatDisplayStyle, formatIntegral, formatLogarithm } from '#authoring/apNotation.js';
 import { createFraction, formatTerm, math, tex } from '#authoring/format.js';
 import { isClose } from '#authoring/numerics.js';
-
-import {
-  formatDisplayStyle,
-  formatInline,
-  formatIntegral,
-  formatLogarithm,
-  formatOptions,
-} from '../apNotation.js';
+import { createOptions } from '#authoring/options.js';
 
 const LIMIT = tex`\lim_{n \to \infty}`;
 const SUM = tex`\sum_{k=1}^{n}`;
@@ -78,7 +72,7 @@ export default {
         const point = a + (k * length) / n;
         return {
           stem: tex`The interval $[${a}, ${a + length}]$ is cut into $${n}$ equal subintervals. Find the right endpoint of subinterval number $${k}$.`,
-          ...formatOptions(formatInline, point, {
+          ...createOptions(point, {
             startOmitted: (k * length) / n,
             lengthAsUpperBound: a + (k * (a + length)) / n,
             unitLengthAssumed: a + k / n,
@@ -102,11 +96,15 @@ export default {
         const formatIntegrand = random.drawItem(INTEGRAND_FORMATTERS);
         return {
           stem: tex`As $n \to \infty$, which sum tends to this integral? $$${formatIntegral(formatIntegrand('x'), [a, a + length])}$$`,
-          ...formatOptions(formatDisplayStyle, formatRiemannSum(formatIntegrand, a, length), {
-            startOmitted: formatRiemannSum(formatIntegrand, 0, length),
-            lengthAsUpperBound: formatRiemannSum(formatIntegrand, a, a + length),
-            unitLengthAssumed: formatRiemannSum(formatIntegrand, a, 1),
-          }),
+          ...createOptions(
+            formatRiemannSum(formatIntegrand, a, length),
+            {
+              startOmitted: formatRiemannSum(formatIntegrand, 0, length),
+              lengthAsUpperBound: formatRiemannSum(formatIntegrand, a, a + length),
+              unitLengthAssumed: formatRiemannSum(formatIntegrand, a, 1),
+            },
+            formatDisplayStyle,
+          ),
           solution: [
             tex`The interval has length $${length}$, so $\Delta x = \frac{${length}}{n}$ and $x_{k} = ${formatSamplePoint(a, length)}$.`,
             tex`Add $f(x_{k})\,\Delta x$: $$${formatRiemannSum(formatIntegrand, a, length)}$$`,
@@ -126,11 +124,15 @@ export default {
         const [integrand, range] = [formatIntegrand('x'), [a, a + length]];
         return {
           stem: tex`Which integral equals this limit? $$${LIMIT} ${formatRiemannSum(formatIntegrand, a, length)}$$`,
-          ...formatOptions(formatDisplayStyle, formatIntegral(integrand, range), {
-            startOmitted: formatIntegral(integrand, [0, length]),
-            lengthAsUpperBound: formatIntegral(integrand, [a, length]),
-            shiftCountedTwice: formatIntegral(formatIntegrand(`${a} + x`), range),
-          }),
+          ...createOptions(
+            formatIntegral(integrand, range),
+            {
+              startOmitted: formatIntegral(integrand, [0, length]),
+              lengthAsUpperBound: formatIntegral(integrand, [a, length]),
+              shiftCountedTwice: formatIntegral(formatIntegrand(`${a} + x`), range),
+            },
+            formatDisplayStyle,
+          ),
           solution: [
             tex`$\Delta x = \frac{${length}}{n}$, and $x = ${formatSamplePoint(a, length)}$ runs from $${a}$ to $${a + length}$.`,
             tex`The limit is $$${formatIntegral(integrand, range)}$$`,
@@ -150,7 +152,7 @@ export default {
         const integral = integrateSquare(a, a + length);
         return {
           stem: tex`Evaluate $$${LIMIT} ${formatRiemannSum(INTEGRAND_FORMATTERS[2], a, length, numerator)}$$`,
-          ...formatOptions(formatInline, integral.mul(factor), {
+          ...createOptions(integral.mul(factor), {
             outerFactorAsWidth: integral,
             startOmitted: integrateSquare(0, length).mul(factor),
             lengthAsUpperBound: integrateSquare(a, length).mul(factor),
@@ -174,7 +176,7 @@ export default {
         const limit = formatLogarithm(factor, createFraction(a + length, a));
         return {
           stem: tex`Evaluate $$${LIMIT} ${SUM} \frac{1}{${formatTerm(a, 'n')} + ${length}k}$$`,
-          ...formatOptions(formatInline, limit, {
+          ...createOptions(limit, {
             outerFactorAsWidth: formatLogarithm(1, createFraction(a + length, a)),
             lengthAsUpperBound: formatLogarithm(factor, createFraction(length, a)),
             termsVanish: 0,

@@ -1,7 +1,8 @@
+import { formatIntegral } from '#authoring/apNotation.js';
 import { createFraction, formatSum, formatTable, math, tex } from '#authoring/format.js';
-import { integrate, listIntegers, sumValues } from '#authoring/numerics.js';
+import { integrate, listIntegers, sumProducts, sumValues } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
-import { formatInline, formatIntegral, formatOptions } from '../apNotation.js';
 import { createPolylineFigure, readPolyline } from '../polylines.js';
 
 const CURVE_SHAPES = [
@@ -12,8 +13,6 @@ const CURVE_SHAPES = [
 ];
 
 const drawHeights = (random, count) => random.drawSample(listIntegers(1, 12), count);
-const sumProducts = (widths, heights) =>
-  sumValues(widths.map((width, index) => width * heights[index]));
 const formatProducts = (widths, heights) =>
   widths.map((width, index) => tex`${width}(${heights[index]})`).join(' + ');
 const listAverages = (heights) =>
@@ -120,7 +119,7 @@ export default {
         return {
           stem: tex`The graph of $f$ is shown. Find the ${side} Riemann sum for $f$ on $[0, ${3 * width}]$ with three subintervals of equal width.`,
           figure: createPolylineFigure(heights.map((height, index) => [index * width, height])),
-          ...formatOptions(formatInline, sum, {
+          ...createOptions(sum, {
             wrongEndpoint: width * sumValues(opposite),
             widthOmitted: sumValues(used),
             everyPointUsed: width * sumValues(heights),
@@ -144,7 +143,7 @@ export default {
         const sum = sumProducts(widths, used);
         return {
           stem: tex`Estimate $${formatIntegral('f(x)', [0, end])}$ by a ${side} Riemann sum with the three subintervals in the table.${formatValues(inputs, heights)}`,
-          ...formatOptions(formatInline, sum, {
+          ...createOptions(sum, {
             wrongEndpoint: sumProducts(widths, opposite),
             widthOmitted: sumValues(used),
             equalWidthsAssumed: sumProducts(equalWidths, used),
@@ -167,7 +166,7 @@ export default {
         const sum = sumProducts(widths, averages);
         return {
           stem: tex`Estimate $${formatIntegral('f(x)', [0, end])}$ by a trapezoidal sum with the three subintervals in the table.${formatValues(inputs, heights)}`,
-          ...formatOptions(formatInline, sum, {
+          ...createOptions(sum, {
             trapezoidHalfOmitted: 2 * sum,
             widthOmitted: sumValues(averages),
             equalWidthsAssumed: sumProducts(equalWidths, averages),
@@ -189,7 +188,7 @@ export default {
         const midpointTotal = heights[1] + heights[3];
         return {
           stem: tex`Estimate $${formatIntegral('f(x)', [0, inputs[4]])}$ by a midpoint sum with two subintervals of equal width.${formatValues(inputs, heights)}`,
-          ...formatOptions(formatInline, 2 * spacing * midpointTotal, {
+          ...createOptions(2 * spacing * midpointTotal, {
             tableSpacingAsWidth: spacing * midpointTotal,
             widthOmitted: midpointTotal,
             midpointAsAverage: spacing * (heights[0] + 2 * heights[2] + heights[4]),
@@ -218,7 +217,7 @@ export default {
         const [middle, reversedMiddle] = isConcaveUp ? ['A < T', 'T < A'] : ['T < A', 'A < T'];
         return {
           stem: tex`Let $A$ be the integral of $f(x) = ${curve}$ over $[1, ${random.drawInteger(3, 5)}]$. Its left, right and trapezoidal sums with four equal subintervals are $L$, $R$ and $T$. Which is true?`,
-          ...formatOptions(formatInline, `${low} < ${middle} < ${high}`, {
+          ...createOptions(`${low} < ${middle} < ${high}`, {
             wrongEndpoint: `${high} < ${middle} < ${low}`,
             concavityReversed: `${low} < ${reversedMiddle} < ${high}`,
             trapezoidExact: `${low} < T = A < ${high}`,
@@ -259,7 +258,7 @@ export default {
         const rightSum = sumProducts(widths, [k, third, last]);
         return {
           stem: tex`With the three subintervals in the table, the trapezoidal sum for $${formatIntegral('f(x)', [0, end])}$ is $${sum}$. Find the right Riemann sum with the same subintervals.${formatValues(inputs, [first, '$k$', third, last])}`,
-          ...formatOptions(formatInline, rightSum, {
+          ...createOptions(rightSum, {
             wrongEndpoint: sumProducts(widths, [first, k, third]),
             equalWidthsAssumed: computeRightSum(equalWidths, sum),
             trapezoidHalfOmitted: computeRightSum(widths, sum / 2),

@@ -1,3 +1,4 @@
+import { formatIntegral } from '#authoring/apNotation.js';
 import {
   createFraction,
   formatMonomial,
@@ -8,8 +9,7 @@ import {
   tex,
 } from '#authoring/format.js';
 import { differentiate, integrate, sumValues } from '#authoring/numerics.js';
-
-import { formatInline, formatIntegral, formatOptions } from '../apNotation.js';
+import { createOptions } from '#authoring/options.js';
 
 const formatDefinition = (integrand, range) =>
   `$$g(x) = ${formatIntegral(integrand, range, 't')}$$`;
@@ -76,7 +76,7 @@ export default {
         const value = getAntiderivative(b) - getAntiderivative(a);
         return {
           stem: tex`Find $g(${b})$ when ${formatDefinition(`(${formatPolynomial([2 * m, c], 't')})`, [a, 'x'])}`,
-          ...formatOptions(formatInline, value, {
+          ...createOptions(value, {
             integralConfusedWithIntegrand: 2 * m * b + c,
             lowerBoundIgnored: getAntiderivative(b),
             lowerValueSubtracted: 2 * m * (b - a),
@@ -103,7 +103,7 @@ export default {
         const slope = 3 * m * x ** 2 + c;
         return {
           stem: tex`Find $g'(${x})$ when ${formatDefinition(`(${formatPolynomial(coefficients, 't')})`, [a, 'x'])}`,
-          ...formatOptions(formatInline, slope, {
+          ...createOptions(slope, {
             integrandDifferentiated: 6 * m * x,
             lowerValueSubtracted: 3 * m * (x ** 2 - a ** 2),
             integralConfusedWithIntegrand: m * (x ** 3 - a ** 3) + c * (x - a),
@@ -130,7 +130,7 @@ export default {
         const slope = (bound ** 2 + c) * boundSlope;
         return {
           stem: tex`Find $g'(${x})$ when ${formatDefinition(`(t^{2} + ${c})`, [0, formatMonomial(a, 2)])}`,
-          ...formatOptions(formatInline, slope, {
+          ...createOptions(slope, {
             chainFactorOmitted: bound ** 2 + c,
             boundNotSubstituted: (x ** 2 + c) * boundSlope,
             integrandDifferentiated: 2 * bound * boundSlope,
@@ -158,7 +158,7 @@ export default {
               ['$f(t)$', ...values],
             ],
           )}`,
-          ...formatOptions(formatInline, slope, {
+          ...createOptions(slope, {
             chainFactorOmitted: upperValue - lowerValue,
             lowerBoundAdded: 4 * upperValue + m * lowerValue,
             lowerBoundIgnored: 4 * upperValue,
@@ -195,7 +195,7 @@ export default {
         const value = createFraction(getSlope(x), 2 * x);
         return {
           stem: tex`The function $f$ is continuous, and for all $x \ge 0$ $$${formatIntegral('f(t)', [0, 'x^{2}'], 't')} = ${formatPolynomial([a, b, 0, 0, 0])}$$ Find $f(${x ** 2})$.`,
-          ...formatOptions(formatInline, value, {
+          ...createOptions(value, {
             chainFactorOmitted: getSlope(x),
             integralConfusedWithIntegrand: getTotal(x),
             boundNotSubstituted: createFraction(getSlope(x ** 2), 2 * x ** 2),

@@ -1,7 +1,8 @@
+import { formatIntegral } from '#authoring/apNotation.js';
 import { createFraction, math, tex } from '#authoring/format.js';
 import { differentiate, isSameSet, listIntegers, sumValues } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
-import { formatInline, formatIntegral, formatOptions } from '../apNotation.js';
 import { createPolylineFigure, drawLobes, raisePolyline, readPolyline } from '../polylines.js';
 
 const INTRODUCTION = tex`The graph of $f$ is shown, and $g(x) = ${formatIntegral('f(t)', [0, 'x'], 't')}$.`;
@@ -75,14 +76,18 @@ export default {
         return {
           stem: tex`${INTRODUCTION} On which open intervals is $g$ ${direction}?`,
           figure: createPolylineFigure(points),
-          ...formatOptions(formatIntervals, [[0, zeros[1]]], {
-            graphReadAsIntegral: [
-              [0, peaks[0][0]],
-              [peaks[1][0], end],
-            ],
-            directionReversed: [[zeros[1], end]],
-            valueSignUsed: [[0, end]],
-          }),
+          ...createOptions(
+            [[0, zeros[1]]],
+            {
+              graphReadAsIntegral: [
+                [0, peaks[0][0]],
+                [peaks[1][0], end],
+              ],
+              directionReversed: [[zeros[1], end]],
+              valueSignUsed: [[0, end]],
+            },
+            formatIntervals,
+          ),
           solution: [
             tex`$g' = f$, so $g$ is ${direction} where the graph is ${side} the axis.`,
             tex`That is the interval $(0, ${zeros[1]})$.`,
@@ -110,13 +115,17 @@ export default {
         return {
           stem: tex`${INTRODUCTION} Where in $(0, ${end})$ does $g$ have a relative ${extremum}?`,
           figure: createPolylineFigure(points),
-          ...formatOptions(formatInputs, [x], {
-            graphReadAsIntegral: peaks
-              .filter(([, y]) => y * extremumSign > 0)
-              .map(([peakX]) => peakX),
-            directionReversed: [otherX],
-            everyZeroCounted: [zeros[1], zeros[2]],
-          }),
+          ...createOptions(
+            [x],
+            {
+              graphReadAsIntegral: peaks
+                .filter(([, y]) => y * extremumSign > 0)
+                .map(([peakX]) => peakX),
+              directionReversed: [otherX],
+              everyZeroCounted: [zeros[1], zeros[2]],
+            },
+            formatInputs,
+          ),
           solution: [
             tex`$g' = f$, so $g$ has a relative ${extremum} where $f$ changes from ${change}.`,
             tex`That happens only at $x = ${x}$.`,
@@ -150,11 +159,15 @@ export default {
         return {
           stem: tex`${INTRODUCTION} On which open intervals is the graph of $g$ concave ${concavity}?`,
           figure: createPolylineFigure(points),
-          ...formatOptions(formatIntervals, intervals, {
-            graphReadAsIntegral: [],
-            directionReversed: otherIntervals,
-            concavityFromSign: [isOuter ? [0, zeros[1]] : [zeros[1], end]],
-          }),
+          ...createOptions(
+            intervals,
+            {
+              graphReadAsIntegral: [],
+              directionReversed: otherIntervals,
+              concavityFromSign: [isOuter ? [0, zeros[1]] : [zeros[1], end]],
+            },
+            formatIntervals,
+          ),
           solution: [
             tex`$g' = f$, so $g$ is concave ${concavity} where $f$ is ${direction}.`,
             tex`That is on ${formatIntervals(intervals)}.`,
@@ -181,7 +194,7 @@ export default {
         return {
           stem: tex`${INTRODUCTION} Find the absolute ${extremum} value of $g$ on $[0, ${end}]$.`,
           figure: createPolylineFigure(points),
-          ...formatOptions(formatInline, values[3], {
+          ...createOptions(values[3], {
             endpointsNotChecked: values[1],
             graphReadAsIntegral: findExtremum(
               peaks.map(([, y]) => y),
@@ -217,7 +230,7 @@ export default {
         return {
           stem: tex`The graph of $f$ is shown. For $0 < x < ${createFraction(end, m)}$, let $$h(x) = ${formatIntegral('f(t)', [0, `${m}x`], 't')} - ${m * level}x$$ At what value of $x$ does $h$ have a relative maximum?`,
           figure: createPolylineFigure(raisePolyline(points, level), { xLabel: 't' }),
-          ...formatOptions(formatInline, x, {
+          ...createOptions(x, {
             linearTermIgnored: axisCrossing.div(m),
             boundScaleIgnored: zeros[1],
             directionReversed: createFraction(zeros[2], m),

@@ -1,3 +1,4 @@
+import { formatDecimal, formatIntegral } from '#authoring/apNotation.js';
 import {
   createFraction,
   formatPolynomial,
@@ -12,9 +13,10 @@ import {
   listIntegers,
   solveDifferentialEquation,
 } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
+import { isDecimalOf, isValueOfStem } from '#authoring/verifiers.js';
 
-import { formatDecimal, formatInline, formatIntegral, formatOptions } from '../apNotation.js';
-import { fitCubic, isDecimalOf, isValueOfStem } from '../integralChecks.js';
+import { fitCubic } from '../integralChecks.js';
 
 export default {
   id: 'bc-evaluating-integrals',
@@ -63,7 +65,7 @@ export default {
         ]);
         return {
           stem: tex`$F$ is an antiderivative of the continuous function $f$. Find $$${formatIntegral('f(x)', inputs)}$$${table}`,
-          ...formatOptions(formatInline, endValue - startValue, {
+          ...createOptions(endValue - startValue, {
             lowerBoundIgnored: endValue,
             boundsSwapped: startValue - endValue,
             integrandEvaluated: endSlope - startSlope,
@@ -88,7 +90,7 @@ export default {
         const value = getAntiderivative(b) - getAntiderivative(a);
         return {
           stem: tex`Evaluate $$${formatIntegral(`(${formatPolynomial([3 * p, 2 * q, 0])})`, [a, b])}$$`,
-          ...formatOptions(formatInline, value, {
+          ...createOptions(value, {
             lowerBoundIgnored: getAntiderivative(b),
             integrandEvaluated: f(b) - f(a),
             minusNotDistributed: getAntiderivative(b) - p * a ** 3 + q * a ** 2,
@@ -118,7 +120,7 @@ export default {
         if (upperValue === lowerValue) return null;
         return {
           stem: tex`Evaluate $$${formatIntegral(integrand, [lowRoot ** 2, highRoot ** 2])}$$`,
-          ...formatOptions(formatInline, upperValue - lowerValue, {
+          ...createOptions(upperValue - lowerValue, {
             lowerBoundIgnored: upperValue,
             integrandEvaluated: createFraction(p, highRoot).sub(createFraction(p, lowRoot)),
             minusNotDistributed: upperValue - 2 * p * lowRoot + q * lowRoot ** 2,
@@ -143,12 +145,16 @@ export default {
         const slope = tex`\sqrt{x^{3} + ${c}}`;
         return {
           stem: tex`Given $f'(x) = ${slope}$ and $f(${a}) = ${knownValue}$, find $f(${b})$.`,
-          ...formatOptions(formatDecimal, knownValue + change, {
-            initialValueOmitted: change,
-            boundsSwapped: knownValue - change,
-            integrandEvaluated: knownValue + getSlope(b) - getSlope(a),
-            constantRateAssumed: knownValue + getSlope(a) * (b - a),
-          }),
+          ...createOptions(
+            knownValue + change,
+            {
+              initialValueOmitted: change,
+              boundsSwapped: knownValue - change,
+              integrandEvaluated: knownValue + getSlope(b) - getSlope(a),
+              constantRateAssumed: knownValue + getSlope(a) * (b - a),
+            },
+            formatDecimal,
+          ),
           solution: [
             tex`$$f(${b}) = ${knownValue} + ${formatIntegral(slope, [a, b])}$$`,
             tex`The integral is about ${formatDecimal(change)}, so $f(${b})$ is about ${formatDecimal(knownValue + change)}.`,
@@ -179,7 +185,7 @@ export default {
         const change = slope * length + curvedChange;
         return {
           stem: tex`A function has $f''(x) = ${6 * m}x$, $f(${a}) = ${startValue}$ and $f(${b}) = ${startValue + change}$. Find $f'(${a})$.`,
-          ...formatOptions(formatInline, slope, {
+          ...createOptions(slope, {
             constantRateAssumed: change / length,
             initialValueOmitted: slope + startValue / length,
             boundsSwapped: (-change - curvedChange) / length,

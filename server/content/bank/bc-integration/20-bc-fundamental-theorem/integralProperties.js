@@ -1,6 +1,8 @@
+import { formatDecimal, formatIntegral } from '#authoring/apNotation.js';
 import { createGraph, plotParametric } from '#authoring/figures.js';
 import {
   createFraction,
+  formatInline,
   formatPiMultiple,
   formatPolynomial,
   formatSum,
@@ -8,8 +10,8 @@ import {
   tex,
 } from '#authoring/format.js';
 import { integrate } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
-import { formatDecimal, formatInline, formatIntegral, formatOptions } from '../apNotation.js';
 import { isValueForFittedLine } from '../integralChecks.js';
 
 const formatIntegralOfF = (from, to) => formatIntegral('f(x)', [from, to]);
@@ -82,7 +84,7 @@ export default {
         const result = k * value + c * length;
         return {
           stem: tex`Given $${formatIntegralOfF(a, a + length)} = ${value}$, find $$${formatIntegral(`(${formatSum([k, 'f(x)'], c)})`, [a, a + length])}$$`,
-          ...formatOptions(formatInline, result, {
+          ...createOptions(result, {
             constantNotIntegrated: k * value + c,
             constantDropped: k * value,
             coefficientDropped: value + c * length,
@@ -105,7 +107,7 @@ export default {
         const [whole, part] = [(c - a) * random.drawSigned(1, 3), random.drawSigned(2, 12)];
         return {
           stem: tex`Given $${formatIntegralOfF(a, c)} = ${whole}$ and $${formatIntegralOfF(b, c)} = ${part}$, find $$${formatIntegralOfF(b, a)}$$`,
-          ...formatOptions(formatInline, part - whole, {
+          ...createOptions(part - whole, {
             reversalIgnored: whole - part,
             overlapAdded: -(whole + part),
             integralProportional: (-whole * (b - a)) / (c - a),
@@ -154,11 +156,15 @@ export default {
               { type: 'curve', points: corners },
             ],
           }),
-          ...formatOptions(formatDecimal, total, {
-            areaSignIgnored: Math.abs(halfDisc) * Math.PI + Math.abs(triangle),
-            halfOmitted: 2 * total,
-            diameterAsRadius: 4 * halfDisc * Math.PI + triangle,
-          }),
+          ...createOptions(
+            total,
+            {
+              areaSignIgnored: Math.abs(halfDisc) * Math.PI + Math.abs(triangle),
+              halfOmitted: 2 * total,
+              diameterAsRadius: 4 * halfDisc * Math.PI + triangle,
+            },
+            formatDecimal,
+          ),
           solution: [
             tex`The semicircle has radius $${radius}$ and signed area $${formatPiMultiple(halfDisc)}$. The triangle has signed area $${triangle}$.`,
             tex`The integral is $${formatSum(formatPiMultiple(halfDisc), triangle)}$, which is about ${formatDecimal(total)}.`,
@@ -234,7 +240,7 @@ export default {
         const result = whole + reversedPart + d * b;
         return {
           stem: tex`Given $$${formatIntegral(`(${formatSum([k, 'f(x)'], c)})`, [0, end])} = ${given}$$ and $${formatIntegralOfF(end, b)} = ${reversedPart}$, find $$${formatIntegral(`(f(x) + ${d})`, [0, b])}$$`,
-          ...formatOptions(formatInline, result, {
+          ...createOptions(result, {
             reversalIgnored: whole - reversedPart + d * b,
             constantNotIntegrated: createFraction(given - c, k).add(reversedPart + d),
             constantDropped: createFraction(given, k).add(reversedPart),

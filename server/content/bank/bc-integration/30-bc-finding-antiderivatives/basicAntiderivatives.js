@@ -1,5 +1,11 @@
 import {
+  formatAntiderivative,
+  formatIndefiniteIntegral,
+  formatLogarithm,
+} from '#authoring/apNotation.js';
+import {
   createFraction,
+  formatInline,
   formatMonomial,
   formatPolynomial,
   formatSum,
@@ -8,15 +14,8 @@ import {
   tex,
 } from '#authoring/format.js';
 import { differentiate, integrate, isSameFunction } from '#authoring/numerics.js';
-
-import {
-  formatAntiderivative,
-  formatIndefiniteIntegral,
-  formatInline,
-  formatLogarithm,
-  formatOptions,
-} from '../apNotation.js';
-import { isAntiderivativeOfStem } from '../integralChecks.js';
+import { createOptions } from '#authoring/options.js';
+import { isAntiderivativeOfStem } from '#authoring/verifiers.js';
 
 function formatQuotient(numerator, denominator) {
   return tex`${numerator < 0 ? '-' : ''}\frac{${Math.abs(numerator)}}{${denominator}}`;
@@ -77,11 +76,15 @@ export default {
         const a = multiple * (n + 1);
         return {
           stem: tex`Find $$${formatIndefiniteIntegral(formatMonomial(a, n))}$$`,
-          ...formatOptions(formatAntiderivative, formatMonomial(multiple, n + 1), {
-            differentiated: formatMonomial(a * n, n - 1),
-            notDivided: formatMonomial(a, n + 1),
-            dividedByOldExponent: formatMonomial(createFraction(a, n), n + 1),
-          }),
+          ...createOptions(
+            formatMonomial(multiple, n + 1),
+            {
+              differentiated: formatMonomial(a * n, n - 1),
+              notDivided: formatMonomial(a, n + 1),
+              dividedByOldExponent: formatMonomial(createFraction(a, n), n + 1),
+            },
+            formatAntiderivative,
+          ),
           solution: [
             tex`Raise the exponent to $${n + 1}$ and divide by it: $${a} \div ${n + 1} = ${multiple}$.`,
             formatAntiderivative(formatMonomial(multiple, n + 1)),
@@ -103,11 +106,15 @@ export default {
         const antiderivative = `${a}\\${name}(x)`;
         return {
           stem: tex`Find $$${formatIndefiniteIntegral(formatQuotient(a, denominator))}$$`,
-          ...formatOptions(formatAntiderivative, antiderivative, {
-            inverseFormsSwapped: `${a}\\${otherName}(x)`,
-            logForAnyDenominator: tex`${a}\ln(${denominator})`,
-            differentiated: derivative,
-          }),
+          ...createOptions(
+            antiderivative,
+            {
+              inverseFormsSwapped: `${a}\\${otherName}(x)`,
+              logForAnyDenominator: tex`${a}\ln(${denominator})`,
+              differentiated: derivative,
+            },
+            formatAntiderivative,
+          ),
           solution: [
             `The derivative of $\\${name}(x)$ is $${formatQuotient(1, denominator)}$.`,
             tex`Keep the constant multiple: ${formatAntiderivative(antiderivative)}.`,
@@ -125,11 +132,18 @@ export default {
         const antiderivative = formatSum(logarithm, formatQuotient(-b, 'x'));
         return {
           stem: tex`Find $$${formatIndefiniteIntegral(tex`\frac{${formatPolynomial([a, b])}}{x^{2}}`)}$$`,
-          ...formatOptions(formatAntiderivative, antiderivative, {
-            logForAnyDenominator: formatSum(logarithm, [b, tex`\ln(x^{2})`]),
-            differentiated: formatSum(formatQuotient(-a, 'x^{2}'), formatQuotient(-2 * b, 'x^{3}')),
-            quotientIntegratedSeparately: tex`\frac{${formatPolynomial([(3 * a) / 2, 3 * b, 0])}}{x^{3}}`,
-          }),
+          ...createOptions(
+            antiderivative,
+            {
+              logForAnyDenominator: formatSum(logarithm, [b, tex`\ln(x^{2})`]),
+              differentiated: formatSum(
+                formatQuotient(-a, 'x^{2}'),
+                formatQuotient(-2 * b, 'x^{3}'),
+              ),
+              quotientIntegratedSeparately: tex`\frac{${formatPolynomial([(3 * a) / 2, 3 * b, 0])}}{x^{3}}`,
+            },
+            formatAntiderivative,
+          ),
           solution: [
             tex`Divide each term by $x^{2}$ to get $${formatSum(formatQuotient(a, 'x'), [b, 'x^{-2}'])}$.`,
             tex`The first term gives a logarithm and the second follows the power rule: ${formatAntiderivative(antiderivative)}.`,
@@ -152,7 +166,7 @@ export default {
         const constant = value - b + a;
         return {
           stem: tex`Find $f(x)$, given $f(0) = ${value}$ and $$f'(x) = ${b}e^{x} + ${a}\sin(x)$$`,
-          ...formatOptions(formatInline, formatFunction(-a, constant), {
+          ...createOptions(formatFunction(-a, constant), {
             sineSignLost: formatFunction(a, value - b - a),
             constantOmitted: formatFunction(-a, 0),
             givenValueAsConstant: formatFunction(-a, value),
@@ -186,11 +200,15 @@ export default {
           formatInline(formatSum(m * x ** 3 + first * x + second, formatLogarithm(-a, x)));
         return {
           stem: tex`For $x > 0$, $$f''(x) = ${6 * m}x + \frac{${a}}{x^{2}}$$ Given $f'(1) = ${slope}$ and $f(1) = ${value}$, find $f(${x})$.`,
-          ...formatOptions(formatValueAtX, [slopeConstant, valueConstant], {
-            constantOmitted: [0, 0],
-            givenValueAsConstant: [slope, value],
-            firstConstantOmitted: [0, value - m],
-          }),
+          ...createOptions(
+            [slopeConstant, valueConstant],
+            {
+              constantOmitted: [0, 0],
+              givenValueAsConstant: [slope, value],
+              firstConstantOmitted: [0, value - m],
+            },
+            formatValueAtX,
+          ),
           solution: [
             tex`$f'(x) = ${3 * m}x^{2} - \frac{${a}}{x} + C$, and $f'(1) = ${slope}$ gives $C = ${slopeConstant}$.`,
             tex`$f(x) = ${formatSum(formatTerm(m, 'x^{3}'), [-a, tex`\ln(x)`], [slopeConstant, 'x'], 'D')}$, and $f(1) = ${value}$ gives $D = ${valueConstant}$.`,

@@ -1,4 +1,10 @@
 import {
+  formatAntiderivative,
+  formatIndefiniteIntegral,
+  formatIntegral,
+  formatLogarithm,
+} from '#authoring/apNotation.js';
+import {
   createFraction,
   formatPiMultiple,
   formatPolynomial,
@@ -8,16 +14,8 @@ import {
   tex,
 } from '#authoring/format.js';
 import { isSameFunction } from '#authoring/numerics.js';
-
-import {
-  formatAntiderivative,
-  formatIndefiniteIntegral,
-  formatInline,
-  formatIntegral,
-  formatLogarithm,
-  formatOptions,
-} from '../apNotation.js';
-import { isAntiderivativeOfStem, isValueOfStem } from '../integralChecks.js';
+import { createOptions } from '#authoring/options.js';
+import { isAntiderivativeOfStem, isValueOfStem } from '#authoring/verifiers.js';
 
 export default {
   id: 'bc-rewriting-integrands',
@@ -80,7 +78,7 @@ export default {
           tex`${a} ${remainder < 0 ? '-' : '+'} \frac{${Math.abs(remainder)}}{x + ${c}}`;
         return {
           stem: tex`To integrate this fraction, you first divide. What does it equal? $$\frac{${a}x + ${b}}{x + ${c}}$$`,
-          ...formatOptions(formatInline, formatDivision(b - a * c), {
+          ...createOptions(formatDivision(b - a * c), {
             termsDividedInPairs: formatSum(a, createFraction(b, c)),
             constantKeptAsRemainder: formatDivision(b),
             divisorSignReversed: formatDivision(b + a * c),
@@ -106,12 +104,16 @@ export default {
           formatSum('x^{2}', [slope, 'x'], [coefficient, logarithm]);
         return {
           stem: tex`Find $$${formatIndefiniteIntegral(tex`\frac{${numerator}}{x + ${c}}`)}$$`,
-          ...formatOptions(formatAntiderivative, formatResult(-2 * c, remainder), {
-            remainderDropped: formatResult(-2 * c, 0),
-            constantKeptAsRemainder: formatResult(-2 * c, b),
-            divisorSignReversed: formatResult(2 * c, remainder),
-            logOfDenominator: `(${numerator})${logarithm}`,
-          }),
+          ...createOptions(
+            formatResult(-2 * c, remainder),
+            {
+              remainderDropped: formatResult(-2 * c, 0),
+              constantKeptAsRemainder: formatResult(-2 * c, b),
+              divisorSignReversed: formatResult(2 * c, remainder),
+              logOfDenominator: `(${numerator})${logarithm}`,
+            },
+            formatAntiderivative,
+          ),
           solution: [
             tex`Division gives the quotient $2x - ${2 * c}$ and the remainder $${remainder}$.`,
             tex`Integrate the quotient, and the remainder over $x + ${c}$: ${formatAntiderivative(formatResult(-2 * c, remainder))}.`,
@@ -138,11 +140,15 @@ export default {
           );
         return {
           stem: tex`Find $$${formatIndefiniteIntegral(tex`\frac{${k}}{${denominator}}`)}$$`,
-          ...formatOptions(formatAntiderivative, formatArctan(a, a), {
-            arctanFactorOmitted: formatArctan(1, a),
-            squareNotRooted: formatArctan(a ** 2, a ** 2),
-            logOfDenominator: formatTerm(k, tex`\ln(${denominator})`),
-          }),
+          ...createOptions(
+            formatArctan(a, a),
+            {
+              arctanFactorOmitted: formatArctan(1, a),
+              squareNotRooted: formatArctan(a ** 2, a ** 2),
+              logOfDenominator: formatTerm(k, tex`\ln(${denominator})`),
+            },
+            formatAntiderivative,
+          ),
           solution: [
             math`${denominator} = (${shifted})^{2} + ${a}^{2}`,
             tex`This is the arctan form with $a = ${a}$: ${formatAntiderivative(formatArctan(a, a))}.`,
@@ -165,7 +171,7 @@ export default {
           formatTerm(coefficient, tex`${name}\left(\frac{1}{${divisor}}\right)`);
         return {
           stem: tex`Evaluate $$${formatIntegral(tex`\frac{${k}}{\sqrt{${radicand}}}`, [h, h + a / 2])}$$`,
-          ...formatOptions(formatInline, formatPiMultiple(k, 6), {
+          ...createOptions(formatPiMultiple(k, 6), {
             arcsinGivenFactor: formatPiMultiple(k, 6 * a),
             squareNotRooted: formatInverse(k, '\\arcsin', 2 * a),
             arctanForRoot: formatInverse(createFraction(k, a), '\\arctan', 2),
@@ -191,7 +197,7 @@ export default {
         const value = formatSum(...terms, formatPiMultiple(leftover, 4 * a));
         return {
           stem: tex`Evaluate $$${formatIntegral(tex`\frac{x^{2}}{${denominator}}`, [h, h + a])}$$`,
-          ...formatOptions(formatInline, value, {
+          ...createOptions(value, {
             remainderDropped: a,
             leftoverConstantDropped: formatSum(...terms),
             arctanFactorOmitted: formatSum(...terms, formatPiMultiple(leftover, 4)),

@@ -1,4 +1,10 @@
 import {
+  formatAntiderivative,
+  formatDisplayStyle,
+  formatIndefiniteIntegral,
+  formatIntegral,
+} from '#authoring/apNotation.js';
+import {
   createFraction,
   formatMonomial,
   formatPolynomial,
@@ -8,28 +14,17 @@ import {
   tex,
 } from '#authoring/format.js';
 import { differentiate, isClose, isSameFunction } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
+import { isAntiderivativeOfStem, isValueOfStem, readIntegrand } from '#authoring/verifiers.js';
 
 import {
-  formatAntiderivative,
-  formatDisplayStyle,
-  formatIndefiniteIntegral,
-  formatInline,
-  formatIntegral,
-  formatOptions,
-} from '../apNotation.js';
-import {
-  isAntiderivativeOfStem,
-  isValueForFittedLine,
-  isValueOfStem,
-  readIntegrand,
-} from '../integralChecks.js';
-import {
   createFaultyStepVariant,
-  isFirstErrorCorrected,
   evaluateLine,
   EVALUATION_MISCONCEPTIONS,
+  isFirstErrorCorrected,
   listEvaluationLines,
 } from '../faultySteps.js';
+import { isValueForFittedLine } from '../integralChecks.js';
 
 export default {
   id: 'bc-substitution',
@@ -84,11 +79,15 @@ export default {
         const composite = tex`\cos(${inner})`;
         return {
           stem: tex`Which substitution turns this into a basic integral? $$${formatIndefiniteIntegral(factor + composite)}$$`,
-          ...formatOptions((latex) => math`u = ${latex}`, inner, {
-            derivativeChosen: factor,
-            outerFunctionIncluded: composite,
-            wholeIntegrandChosen: factor + composite,
-          }),
+          ...createOptions(
+            inner,
+            {
+              derivativeChosen: factor,
+              outerFunctionIncluded: composite,
+              wholeIntegrandChosen: factor + composite,
+            },
+            (latex) => math`u = ${latex}`,
+          ),
           solution: [
             tex`The inner function is $u = ${inner}$, with $du = ${n}${factor}\,dx$.`,
             tex`The integral becomes $\frac{1}{${n}}\int \cos(u)\,du$.`,
@@ -116,11 +115,15 @@ export default {
         const coefficient = createFraction(k, a * n);
         return {
           stem: tex`Find $$${formatIndefiniteIntegral(formatMonomial(k, n - 1) + exponential)}$$`,
-          ...formatOptions(formatAntiderivative, formatTerm(coefficient, exponential), {
-            constantNotAdjusted: formatTerm(k, exponential),
-            constantMultiplied: formatTerm(k * a * n, exponential),
-            factorsIntegratedSeparately: formatMonomial(createFraction(k, n), n) + exponential,
-          }),
+          ...createOptions(
+            formatTerm(coefficient, exponential),
+            {
+              constantNotAdjusted: formatTerm(k, exponential),
+              constantMultiplied: formatTerm(k * a * n, exponential),
+              factorsIntegratedSeparately: formatMonomial(createFraction(k, n), n) + exponential,
+            },
+            formatAntiderivative,
+          ),
           solution: [
             tex`Let $u = ${formatMonomial(a, n)}$, so $du = ${formatMonomial(a * n, n - 1)}\,dx$.`,
             math`${formatTerm(coefficient, tex`\int e^{u}\,du`)} = ${formatTerm(coefficient, exponential)} + C`,
@@ -143,7 +146,7 @@ export default {
         const value = integrateInU(...range);
         return {
           stem: tex`Evaluate $$${formatIntegral(tex`\frac{${formatTerm(k, 'x')}}{(x^{2} + ${c})^{2}}`, [1, b])}$$`,
-          ...formatOptions(formatInline, value, {
+          ...createOptions(value, {
             boundsNotConverted: integrateInU(1, b),
             constantNotAdjusted: value.mul(2),
             constantMultiplied: value.mul(4),
@@ -213,11 +216,15 @@ export default {
         const integral = formatInU(m ** 2, `(u - ${c})`, uRange);
         return {
           stem: tex`Use $u = ${inner}$ to rewrite $$${formatIntegral(tex`x\sqrt{${inner}}`, xRange)}$$`,
-          ...formatOptions(formatDisplayStyle, integral, {
-            boundsNotConverted: formatInU(m ** 2, `(u - ${c})`, xRange),
-            leftoverRenamed: formatInU(m, 'u', uRange),
-            constantNotAdjusted: formatInU(m, `(u - ${c})`, uRange),
-          }),
+          ...createOptions(
+            integral,
+            {
+              boundsNotConverted: formatInU(m ** 2, `(u - ${c})`, xRange),
+              leftoverRenamed: formatInU(m, 'u', uRange),
+              constantNotAdjusted: formatInU(m, `(u - ${c})`, uRange),
+            },
+            formatDisplayStyle,
+          ),
           solution: [
             tex`$x = \frac{u - ${c}}{${m}}$ and $dx = \frac{1}{${m}}\,du$.`,
             tex`The bounds become $${uRange[0]}$ and $${uRange[1]}$: $$${integral}$$`,
@@ -237,7 +244,7 @@ export default {
         const formatIntegralOfF = (range) => formatIntegral('f(x)', range);
         return {
           stem: tex`The function $f$ is continuous, with $${formatIntegralOfF([1, b])} = ${part}$ and $${formatIntegralOfF([1, end])} = ${whole}$. Find $$${formatIntegral(tex`${formatTerm(k, 'x')}f(x^{2} + ${b - 1})`, [1, b])}$$`,
-          ...formatOptions(formatInline, value, {
+          ...createOptions(value, {
             boundsNotConverted: (k * part) / 2,
             onlyUpperBoundConverted: (k * whole) / 2,
             constantNotAdjusted: 2 * value,

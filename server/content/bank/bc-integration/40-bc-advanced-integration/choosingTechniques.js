@@ -1,14 +1,19 @@
-import { createFraction, formatPolynomial, formatSum, formatTerm, tex } from '#authoring/format.js';
-
 import {
   formatAntiderivative,
   formatDisplayStyle,
   formatIndefiniteIntegral,
-  formatInline,
   formatIntegral,
-  formatOptions,
-} from '../apNotation.js';
-import { isAntiderivativeOfStem, isValueOfStem } from '../integralChecks.js';
+} from '#authoring/apNotation.js';
+import {
+  createFraction,
+  formatInline,
+  formatPolynomial,
+  formatSum,
+  formatTerm,
+  tex,
+} from '#authoring/format.js';
+import { createOptions } from '#authoring/options.js';
+import { isAntiderivativeOfStem, isValueOfStem } from '#authoring/verifiers.js';
 
 const TECHNIQUES = {
   substitutionWithoutDerivative: 'Substitute for the denominator',
@@ -130,14 +135,14 @@ export default {
         );
         return {
           stem: 'Which of these integrals needs integration by parts?',
-          ...formatOptions(
-            (integrand) => formatDisplayStyle(formatIndefiniteIntegral(integrand)),
+          ...createOptions(
             product,
             {
               partsOverused: composite,
               expansionOverlooked: tex`(x + ${c})\sqrt{x}`,
               quotientHidesDerivative: tex`\frac{${formatTerm(c, tex`\ln(x)`)}}{x}`,
             },
+            (integrand) => formatDisplayStyle(formatIndefiniteIntegral(integrand)),
           ),
           solution: [
             tex`In $${product}$, the factor $x$ is not a constant multiple of the inner derivative $${k}$, so use parts with $u = x$.`,
@@ -161,7 +166,7 @@ export default {
         const value = outerTerms.add(createFraction(2 * a * c * (end ** 3 - 1), 3));
         return {
           stem: tex`Evaluate $$${formatIntegral(`(${formatPolynomial([a, 0, c])})^{2}`, [1, end])}$$`,
-          ...formatOptions(formatInline, value, {
+          ...createOptions(value, {
             substitutionWithoutDerivative: createFraction(innerAtEnd ** 3 - innerAtStart ** 3, 3),
             dividedByVariableDerivative: createFraction(
               innerAtEnd ** 3 - end * innerAtStart ** 3,
@@ -187,11 +192,15 @@ export default {
         const antiderivative = formatSum([m, logarithm], [b, arctan]);
         return {
           stem: tex`Find $$${formatIndefiniteIntegral(tex`\frac{${numerator}}{x^{2} + 1}`)}$$`,
-          ...formatOptions(formatAntiderivative, antiderivative, {
-            numeratorHeldConstant: `(${numerator})${arctan}`,
-            constantTermIgnored: formatTerm(m, logarithm),
-            'bc-partial-fractions.logOfDenominator': `(${numerator})${logarithm}`,
-          }),
+          ...createOptions(
+            antiderivative,
+            {
+              numeratorHeldConstant: `(${numerator})${arctan}`,
+              constantTermIgnored: formatTerm(m, logarithm),
+              'bc-partial-fractions.logOfDenominator': `(${numerator})${logarithm}`,
+            },
+            formatAntiderivative,
+          ),
           solution: [
             tex`Split the fraction. With $u = x^{2} + 1$, the term $\frac{${2 * m}x}{x^{2} + 1}$ gives $${formatTerm(m, logarithm)}$.`,
             tex`The constant term is an arctan form: ${formatAntiderivative(antiderivative)}.`,
@@ -210,11 +219,15 @@ export default {
         const result = [2 * k * (root - 1), 2 * k];
         return {
           stem: tex`Evaluate $$${formatIntegral(formatTerm(k, tex`e^{\sqrt{x}}`), [0, root ** 2])}$$`,
-          ...formatOptions((terms) => formatInline(formatResult(terms)), result, {
-            substitutionWithoutDerivative: [k, -k],
-            dividedByVariableDerivative: [2 * k * root, 0],
-            'bc-integration-by-parts.plusSign': [2 * k * (root + 1), -2 * k],
-          }),
+          ...createOptions(
+            result,
+            {
+              substitutionWithoutDerivative: [k, -k],
+              dividedByVariableDerivative: [2 * k * root, 0],
+              'bc-integration-by-parts.plusSign': [2 * k * (root + 1), -2 * k],
+            },
+            (terms) => formatInline(formatResult(terms)),
+          ),
           solution: [
             tex`Let $u = \sqrt{x}$, so $dx = 2u\,du$. The integral becomes $$${formatIntegral(`${2 * k}ue^{u}`, [0, root], 'u')}$$`,
             tex`By parts, an antiderivative is $${2 * k}(u - 1)e^{u}$.`,

@@ -1,14 +1,15 @@
-import { createFraction, formatPolynomial, formatPower, math, tex } from '#authoring/format.js';
-import { integrate, isClose, listIntegers, sumValues } from '#authoring/numerics.js';
-
+import { formatDisplayStyle, formatIntegral, formatLogarithm } from '#authoring/apNotation.js';
 import {
-  formatDisplayStyle,
+  createFraction,
   formatInline,
-  formatIntegral,
-  formatLogarithm,
-  formatOptions,
-} from '../apNotation.js';
-import { readIntegrand } from '../integralChecks.js';
+  formatPolynomial,
+  formatPower,
+  math,
+  tex,
+} from '#authoring/format.js';
+import { integrate, isClose, listIntegers, sumValues } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
+import { readIntegrand } from '#authoring/verifiers.js';
 
 const DIVERGES = 'It diverges';
 const INFINITY = '\\infty';
@@ -124,11 +125,15 @@ export default {
         const limit = formatApproach(singular, singular.inside);
         return {
           stem: tex`Which limit is the definition of this improper integral? $$${formatIntegral(integrand, [a, b])}$$`,
-          ...formatOptions(formatDisplayStyle, limit, {
-            limitAtWrongBound: formatApproach(regular, regular.inside),
-            approachFromOutside: formatApproach(singular, singular.outside),
-            limitAlwaysAtInfinity: formatLimit(INFINITY, upper.integral),
-          }),
+          ...createOptions(
+            limit,
+            {
+              limitAtWrongBound: formatApproach(regular, regular.inside),
+              approachFromOutside: formatApproach(singular, singular.outside),
+              limitAlwaysAtInfinity: formatLimit(INFINITY, upper.integral),
+            },
+            formatDisplayStyle,
+          ),
           solution: [
             tex`The integrand is unbounded at $x = ${singular.x}$.`,
             tex`Replace that bound by $t$, and approach it from inside the interval: $$${limit}$$`,
@@ -157,12 +162,16 @@ export default {
         const value = createFraction(m, a ** (p - 1));
         return {
           stem: tex`Evaluate this integral, or show that it diverges. $$${formatIntegral(tex`\frac{${m * (p - 1)}}{x^{${p}}}`, [a, INFINITY])}$$`,
-          ...formatOptions(formatOutcome, value, {
-            unboundedMeansDivergent: DIVERGES,
-            integrandLimitUsed: 0,
-            lowerValueNotSubtracted: value.neg(),
-            notDividedByExponent: p > 2 ? value.mul(1 - p) : null,
-          }),
+          ...createOptions(
+            value,
+            {
+              unboundedMeansDivergent: DIVERGES,
+              integrandLimitUsed: 0,
+              lowerValueNotSubtracted: value.neg(),
+              notDividedByExponent: p > 2 ? value.mul(1 - p) : null,
+            },
+            formatOutcome,
+          ),
           solution: [
             tex`Integrate from $${a}$ to $t$ to get $${value} - \frac{${m}}{${formatPower('t', p - 1)}}$.`,
             tex`As $t \to \infty$ the second term tends to $0$, leaving $${value}$.`,
@@ -188,14 +197,18 @@ export default {
           : formatReciprocal(tex`\sqrt{x}`, [0, c]);
         return {
           stem: 'Which of these integrals converges?',
-          ...formatOptions(formatDisplayStyle, convergent, {
-            integrandLimitUsed: formatReciprocal(random.drawItem(['x', tex`\sqrt{x}`]), [
-              1,
-              INFINITY,
-            ]),
-            powerTestMisapplied: formatReciprocal(`x^{${p}}`, [0, 1]),
-            asymptoteIgnored: formatReciprocal(`x^{${p}}`, [-1, c]),
-          }),
+          ...createOptions(
+            convergent,
+            {
+              integrandLimitUsed: formatReciprocal(random.drawItem(['x', tex`\sqrt{x}`]), [
+                1,
+                INFINITY,
+              ]),
+              powerTestMisapplied: formatReciprocal(`x^{${p}}`, [0, 1]),
+              asymptoteIgnored: formatReciprocal(`x^{${p}}`, [-1, c]),
+            },
+            formatDisplayStyle,
+          ),
           solution: [
             tex`The integral of $\frac{1}{x^{p}}$ converges towards infinity only for $p > 1$, and next to $0$ only for $p < 1$.`,
             tex`$${convergent}$ has $p = ${isTail ? p + 1 : createFraction(1, 2)}$, so it converges. Each of the others fails one of these tests.`,
@@ -213,14 +226,18 @@ export default {
         const naiveValue = createFraction(-k * (left + right), left * right);
         return {
           stem: tex`Evaluate this integral, or show that it diverges. $$${formatIntegral(tex`\frac{${k}}{(x - ${c})^{2}}`, [c - left, c + right])}$$`,
-          ...formatOptions(formatOutcome, DIVERGES, {
-            asymptoteIgnored: naiveValue,
-            negativeResultFlipped: naiveValue.neg(),
-            'bc-partial-fractions.logOfDenominator': formatLogarithm(
-              k,
-              createFraction(right ** 2, left ** 2),
-            ),
-          }),
+          ...createOptions(
+            DIVERGES,
+            {
+              asymptoteIgnored: naiveValue,
+              negativeResultFlipped: naiveValue.neg(),
+              'bc-partial-fractions.logOfDenominator': formatLogarithm(
+                k,
+                createFraction(right ** 2, left ** 2),
+              ),
+            },
+            formatOutcome,
+          ),
           solution: [
             tex`There is an asymptote at $x = ${c}$, so split the integral there.`,
             tex`The antiderivative $-\frac{${k}}{x - ${c}}$ grows without bound as $x \to ${c}^{-}$.`,
@@ -239,11 +256,15 @@ export default {
         const parts = [3 * k * left, 3 * k * right];
         return {
           stem: tex`Evaluate this integral, or show that it diverges. $$${formatIntegral(tex`\frac{${k}}{(x - ${c})^{2/3}}`, [c - left ** 3, c + right ** 3])}$$`,
-          ...formatOptions(formatOutcome, sumValues(parts), {
-            unboundedMeansDivergent: DIVERGES,
-            onePartUsed: parts[0],
-            notDividedByExponent: k * (left + right),
-          }),
+          ...createOptions(
+            sumValues(parts),
+            {
+              unboundedMeansDivergent: DIVERGES,
+              onePartUsed: parts[0],
+              notDividedByExponent: k * (left + right),
+            },
+            formatOutcome,
+          ),
           solution: [
             tex`Split at the asymptote $x = ${c}$. The antiderivative $${3 * k}(x - ${c})^{1/3}$ tends to $0$ from both sides.`,
             tex`Both parts converge, and their sum is $${parts[0]} + ${parts[1]} = ${sumValues(parts)}$.`,
@@ -266,11 +287,15 @@ export default {
         const ratio = createFraction(a + q, a + p);
         return {
           stem: tex`Evaluate this integral, or show that it diverges. $$${formatIntegral(tex`\frac{${m * gap}}{${formatPolynomial([1, p + q, p * q])}}`, [a, INFINITY])}$$`,
-          ...formatOptions(formatOutcome, formatLogarithm(m, ratio), {
-            termsTestedSeparately: DIVERGES,
-            integrandLimitUsed: 0,
-            lowerValueNotSubtracted: formatLogarithm(m, ratio.inverse()),
-          }),
+          ...createOptions(
+            formatLogarithm(m, ratio),
+            {
+              termsTestedSeparately: DIVERGES,
+              integrandLimitUsed: 0,
+              lowerValueNotSubtracted: formatLogarithm(m, ratio.inverse()),
+            },
+            formatOutcome,
+          ),
           solution: [
             tex`The integrand is $\frac{${m}}{x + ${p}} - \frac{${m}}{x + ${q}}$.`,
             tex`The logarithms combine into a multiple of $\ln\left(\frac{x + ${p}}{x + ${q}}\right)$, which tends to $\ln(1) = 0$.`,

@@ -1,5 +1,12 @@
 import {
+  formatAntiderivative,
+  formatIndefiniteIntegral,
+  formatIntegral,
+  formatLogarithm,
+} from '#authoring/apNotation.js';
+import {
   createFraction,
+  formatInline,
   formatMonomial,
   formatPolynomial,
   formatSum,
@@ -9,22 +16,11 @@ import {
   tex,
 } from '#authoring/format.js';
 import { differentiate, integrate, isSameFunction, listIntegers } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
+import { isAntiderivativeOfStem, isValueOfStem, readIntegrand } from '#authoring/verifiers.js';
 
-import {
-  formatAntiderivative,
-  formatIndefiniteIntegral,
-  formatInline,
-  formatIntegral,
-  formatLogarithm,
-  formatOptions,
-} from '../apNotation.js';
-import {
-  fitCubic,
-  isAntiderivativeOfStem,
-  isValueOfStem,
-  readIntegrand,
-} from '../integralChecks.js';
 import { createFaultyStepVariant, isFirstErrorCorrected } from '../faultySteps.js';
+import { fitCubic } from '../integralChecks.js';
 
 const formatParts = ([u, dv]) => tex`$u = ${u}$, $dv = ${dv}\,dx$`;
 
@@ -83,11 +79,15 @@ export default {
         const [power, v] = [formatMonomial(1, n), tex`\frac{1}{${k}}${integrated}`];
         return {
           stem: tex`Which choice leads to a simpler integral by parts? $$${formatIndefiniteIntegral(power + factor)}$$`,
-          ...formatOptions(formatParts, [power, factor], {
-            partsSwapped: [factor, power],
-            antiderivativeAsDv: [power, v],
-            innerFunctionAsU: [`${k}x`, power + factor],
-          }),
+          ...createOptions(
+            [power, factor],
+            {
+              partsSwapped: [factor, power],
+              antiderivativeAsDv: [power, v],
+              innerFunctionAsU: [`${k}x`, power + factor],
+            },
+            formatParts,
+          ),
           solution: [
             tex`Differentiating $u = ${power}$ lowers the power.`,
             tex`The rest is $dv = ${factor}\,dx$, and $v = ${v}$ is no harder to integrate.`,
@@ -106,7 +106,7 @@ export default {
         const formatResult = (first, second) => formatSum([first, `x${sine}`], [second, cosine]);
         return {
           stem: tex`Apart from a constant, what is this integral? $$${formatIndefiniteIntegral(`${a}x${cosine}`)}$$`,
-          ...formatOptions(formatInline, formatResult(m * k, m), {
+          ...createOptions(formatResult(m * k, m), {
             plusSign: formatResult(m * k, -m),
             innerConstantIgnored: formatResult(a, a),
             factorsIntegratedSeparately: formatTerm(createFraction(m * k, 2), `x^{2}${sine}`),
@@ -136,11 +136,15 @@ export default {
         const formatResult = (constant) => formatInline(formatSum(boundaryTerm, constant));
         return {
           stem: tex`Evaluate $$${formatIntegral(tex`${formatMonomial(m * (n + 1) ** 2, n)}\ln(x)`, [1, b])}$$`,
-          ...formatOptions(formatResult, -remainder, {
-            plusSign: remainder,
-            remainingIntegralDropped: 0,
-            lowerBoundIgnored: -remainder - m,
-          }),
+          ...createOptions(
+            -remainder,
+            {
+              plusSign: remainder,
+              remainingIntegralDropped: 0,
+              lowerBoundIgnored: -remainder - m,
+            },
+            formatResult,
+          ),
           solution: [
             tex`Take $u = \ln(x)$ and $v = ${v}$. Between the bounds, $uv$ gives $${boundaryTerm}$.`,
             tex`The remaining integral is $${formatIntegral(formatMonomial(m * (n + 1), n), [1, b])} = ${remainder}$.`,
@@ -208,11 +212,15 @@ export default {
         if (b === 2 * a) return null;
         return {
           stem: tex`Find $$${formatIndefiniteIntegral(formatProduct([a, b, 0]))}$$`,
-          ...formatOptions(formatAntiderivative, antiderivative, {
-            plusSign: formatProduct([a, b + 2 * a, b + 2 * a]),
-            minusNotDistributed: formatProduct([a, b - 2 * a, -b - 2 * a]),
-            remainingIntegralDropped: formatProduct([a, b - 2 * a, -b]),
-          }),
+          ...createOptions(
+            antiderivative,
+            {
+              plusSign: formatProduct([a, b + 2 * a, b + 2 * a]),
+              minusNotDistributed: formatProduct([a, b - 2 * a, -b - 2 * a]),
+              remainingIntegralDropped: formatProduct([a, b - 2 * a, -b]),
+            },
+            formatAntiderivative,
+          ),
           solution: [
             tex`Parts once gives $${formatProduct([a, b, 0])}$ minus the integral of $${formatProduct([2 * a, b])}$.`,
             tex`By parts again, that integral is $${formatProduct([2 * a, b])} - ${2 * a}e^{x}$.`,
@@ -238,7 +246,7 @@ export default {
         ]);
         return {
           stem: tex`The function $f$ has a continuous second derivative. Find $$${formatIntegral(tex`x\,f''(${k}x)`, [1, b])}$$${table}`,
-          ...formatOptions(formatInline, boundaryTerm - remainder, {
+          ...createOptions(boundaryTerm - remainder, {
             plusSign: boundaryTerm + remainder,
             innerConstantIgnored: k * boundaryTerm - k ** 2 * remainder,
             remainingIntegralDropped: boundaryTerm,

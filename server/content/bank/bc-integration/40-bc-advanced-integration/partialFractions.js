@@ -1,4 +1,10 @@
 import {
+  formatAntiderivative,
+  formatIndefiniteIntegral,
+  formatIntegral,
+  formatLogarithm,
+} from '#authoring/apNotation.js';
+import {
   createFraction,
   formatPolynomial,
   formatSum,
@@ -7,16 +13,8 @@ import {
   tex,
 } from '#authoring/format.js';
 import { isSameFunction } from '#authoring/numerics.js';
-
-import {
-  formatAntiderivative,
-  formatIndefiniteIntegral,
-  formatInline,
-  formatIntegral,
-  formatLogarithm,
-  formatOptions,
-} from '../apNotation.js';
-import { isAntiderivativeOfStem, isValueOfStem } from '../integralChecks.js';
+import { createOptions } from '#authoring/options.js';
+import { isAntiderivativeOfStem, isValueOfStem } from '#authoring/verifiers.js';
 
 const formatFactor = (constant) => formatPolynomial([1, constant]);
 
@@ -75,7 +73,7 @@ export default {
         const [p, q] = [first + second, first * b + second * a];
         return {
           stem: tex`Find $A$ when $$\frac{${formatPolynomial([p, q])}}{(${formatFactor(a)})(${formatFactor(b)})}$$ is written as $\frac{A}{${formatFactor(a)}} + \frac{B}{${formatFactor(b)}}$.`,
-          ...formatOptions(formatInline, first, {
+          ...createOptions(first, {
             numeratorsSwapped: second,
             rootSignReversed: createFraction(p * a + q, a + b),
             otherFactorIgnored: q - p * a,
@@ -112,11 +110,15 @@ export default {
           formatTerm(m, tex`\ln\left|\frac{${top}}{${bottom}}\right|`);
         return {
           stem: tex`Find $$${formatIndefiniteIntegral(tex`\frac{${k}}{${product}}`)}$$`,
-          ...formatOptions(formatAntiderivative, formatLogOfRatio(first, second), {
-            numeratorsSwapped: formatLogOfRatio(second, first),
-            logOfDenominator: tex`${k}\ln\left|${product}\right|`,
-            logarithmsMultiplied: tex`${k}\ln|${first}| \cdot \ln|${second}|`,
-          }),
+          ...createOptions(
+            formatLogOfRatio(first, second),
+            {
+              numeratorsSwapped: formatLogOfRatio(second, first),
+              logOfDenominator: tex`${k}\ln\left|${product}\right|`,
+              logarithmsMultiplied: tex`${k}\ln|${first}| \cdot \ln|${second}|`,
+            },
+            formatAntiderivative,
+          ),
           solution: [
             tex`The integrand is $${formatFractionSum([m, first], [-m, second])}$.`,
             tex`Integrate each term and combine the logarithms: ${formatAntiderivative(formatLogOfRatio(first, second))}.`,
@@ -141,7 +143,7 @@ export default {
           formatSum(...multiples.map((multiple, index) => [multiple, tex`\ln|${factors[index]}|`]));
         return {
           stem: tex`Apart from a constant, what is this integral? $$${formatIndefiniteIntegral(tex`\frac{${numerator}}{${denominator}}`)}$$`,
-          ...formatOptions(formatInline, formatLogs(first / 2, second), {
+          ...createOptions(formatLogs(first / 2, second), {
             linearCoefficientIgnored: formatLogs(first, second),
             numeratorsSwapped: formatLogs(second / 2, first),
             logOfDenominator: tex`(${numerator})\ln|${denominator}|`,
@@ -167,7 +169,7 @@ export default {
         const ratio = upperRatio.div(lowerRatio);
         return {
           stem: tex`Evaluate $$${formatIntegral(tex`\frac{${m * a}}{x^{2} + ${a}x}`, [1, end])}$$`,
-          ...formatOptions(formatInline, formatLogarithm(m, ratio), {
+          ...createOptions(formatLogarithm(m, ratio), {
             numeratorsSwapped: formatLogarithm(m, ratio.inverse()),
             logOfDenominator: formatLogarithm(m * a, createFraction(end * (end + a), 1 + a)),
             'bc-integration-by-parts.lowerBoundIgnored': formatLogarithm(m, upperRatio),
@@ -204,7 +206,7 @@ export default {
         const value = formatResult(m * end, first, second);
         return {
           stem: tex`Evaluate $$${formatIntegral(tex`\frac{${formatPolynomial([m, 0, q])}}{x^{2} + 3x + 2}`, [0, end])}$$`,
-          ...formatOptions(formatInline, value, {
+          ...createOptions(value, {
             divisionSkipped: formatResult(0, first, second),
             numeratorsSwapped: formatResult(m * end, second, first),
             'bc-integration-by-parts.lowerBoundIgnored': formatResult(

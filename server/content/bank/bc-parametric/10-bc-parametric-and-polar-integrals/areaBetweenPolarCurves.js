@@ -1,3 +1,4 @@
+import { formatDecimal } from '#authoring/apNotation.js';
 import {
   createFraction,
   formatFixed,
@@ -7,14 +8,13 @@ import {
   tex,
 } from '#authoring/format.js';
 import { findRoots, integrate, sumValues } from '#authoring/numerics.js';
+import { isDecimalOf } from '#authoring/verifiers.js';
 
 import {
   COSINE,
   createCurveGraph,
-  formatDecimalOption,
   formatIntegral,
   integrateHalfSquare,
-  isRoundedValue,
   measureSweptArea,
   plotPolar,
   shadePolar,
@@ -170,22 +170,22 @@ export default {
             'A limaçon and a circle. The region inside the limaçon and outside the circle is shaded.',
             [shadePolar(getLimacon, range, getCircle), ...shapes.curves],
           ),
-          answer: formatDecimalOption(area),
+          answer: formatDecimal(area),
           distractors: {
-            differenceSquared: formatDecimalOption(integrateHalfSquare(getGap, ...range)),
-            radiiSubtracted: formatDecimalOption(integrate(getGap, ...range)),
-            innerCurveIgnored: formatDecimalOption(outerArea),
-            wholeAreasSubtracted: wholeDifference > 0 ? formatDecimalOption(wholeDifference) : null,
+            differenceSquared: formatDecimal(integrateHalfSquare(getGap, ...range)),
+            radiiSubtracted: formatDecimal(integrate(getGap, ...range)),
+            innerCurveIgnored: formatDecimal(outerArea),
+            wholeAreasSubtracted: wholeDifference > 0 ? formatDecimal(wholeDifference) : null,
           },
           solution: [
             shapes.crossingStep,
             math`\frac{1}{2}${formatIntegral(tex`-\alpha`, tex`\alpha`, tex`\left((${limacon})^{2} - ${c * c}\right)`, THETA)}`,
-            tex`The area is ${formatDecimalOption(area)}.`,
+            tex`The area is ${formatDecimal(area)}.`,
           ],
         };
       },
       verify: (stem, option) =>
-        isRoundedValue(
+        isDecimalOf(
           option,
           measureBetween(readRadii(stem), findCrossings(readRadii(stem), [-Math.PI, Math.PI])),
         ),
@@ -207,17 +207,17 @@ export default {
             shadePolar((theta) => Math.min(c, getLimacon(theta)), FULL_TURN),
             ...shapes.curves,
           ]),
-          answer: formatDecimalOption(area),
+          answer: formatDecimal(area),
           distractors: {
-            outerBoundaryUsed: formatDecimalOption(unionArea),
-            symmetryNotDoubled: formatDecimalOption(area / 2),
-            'bc-polar-area.halfOmitted': formatDecimalOption(2 * area),
+            outerBoundaryUsed: formatDecimal(unionArea),
+            symmetryNotDoubled: formatDecimal(area / 2),
+            'bc-polar-area.halfOmitted': formatDecimal(2 * area),
           },
           solution: [
             shapes.crossingStep,
             tex`The circle is nearer the pole from $0$ to $\alpha$, and the limaçon from $\alpha$ to $\pi$. Doubling for symmetry cancels the $\frac{1}{2}$.`,
             math`${formatIntegral(0, tex`\alpha`, c * c, THETA)} + ${formatIntegral(tex`\alpha`, tex`\pi`, `(${limacon})^{2}`, THETA)}`,
-            tex`The area is ${formatDecimalOption(area)}.`,
+            tex`The area is ${formatDecimal(area)}.`,
           ],
         };
       },
@@ -225,7 +225,7 @@ export default {
         const radii = readRadii(stem);
         const angles = [0, ...findCrossings(radii, FULL_TURN), 2 * Math.PI];
         const getNearer = (theta) => Math.min(...radii.map((getRadius) => getRadius(theta)));
-        return isRoundedValue(
+        return isDecimalOf(
           option,
           sumValues(
             angles
@@ -250,7 +250,7 @@ export default {
         const getDensity = (theta) => (getLimacon(theta) ** 2 - c * c) / 2;
         const [area, answer] = [
           integrate(getDensity, 0, crossing),
-          formatDecimalOption(findBisector(getDensity)),
+          formatDecimal(findBisector(getDensity)),
         ];
         return {
           stem: tex`The shaded region lies inside $r = ${limacon}$, outside $r = ${c}$ and above the $x$-axis. The ray $\theta = k$ divides it into two parts of equal area. Find $k$.`,
@@ -260,12 +260,10 @@ export default {
           ),
           answer,
           distractors: {
-            angleHalved: formatDecimalOption(crossing / 2),
-            differenceSquared: formatDecimalOption(
-              findBisector((theta) => (getLimacon(theta) - c) ** 2),
-            ),
-            innerCurveIgnored: formatDecimalOption(findBisector((theta) => getLimacon(theta) ** 2)),
-            radiiSubtracted: formatDecimalOption(findBisector((theta) => getLimacon(theta) - c)),
+            angleHalved: formatDecimal(crossing / 2),
+            differenceSquared: formatDecimal(findBisector((theta) => (getLimacon(theta) - c) ** 2)),
+            innerCurveIgnored: formatDecimal(findBisector((theta) => getLimacon(theta) ** 2)),
+            radiiSubtracted: formatDecimal(findBisector((theta) => getLimacon(theta) - c)),
           },
           solution: [
             shapes.crossingStep,

@@ -1,3 +1,4 @@
+import { formatDecimal } from '#authoring/apNotation.js';
 import { plotParametric } from '#authoring/figures.js';
 import {
   createFraction,
@@ -11,13 +12,12 @@ import {
   tex,
 } from '#authoring/format.js';
 import { findRoots, integrate } from '#authoring/numerics.js';
+import { isDecimalOf } from '#authoring/verifiers.js';
 
 import { createFaultyStepVariant, createFaultyStepVerifier } from '../../algebra/faultyStep.js';
 import {
   createCurveGraph,
-  formatDecimalOption,
   formatIntegral,
-  isRoundedValue,
   measureLength,
   toVectorFunction,
 } from './planeCurves.js';
@@ -139,15 +139,15 @@ export default {
         const length = integrate((t) => Math.hypot(2 * a * t, getYRate(t)), 0, end, 8);
         return {
           stem: tex`Find the length of ${describeCurve(formatMonomial(a, 2, 't'), tex`${b}\sin(t)`, 0, end)}.`,
-          answer: formatDecimalOption(length),
+          answer: formatDecimal(length),
           distractors: {
-            notDifferentiated: formatDecimalOption(
+            notDifferentiated: formatDecimal(
               integrate((t) => Math.hypot(a * t * t, b * Math.sin(t)), 0, end),
             ),
-            functionFormulaUsed: formatDecimalOption(
+            functionFormulaUsed: formatDecimal(
               integrate((t) => Math.hypot(1, getYRate(t)), 0, end, 8),
             ),
-            chordMeasured: formatDecimalOption(Math.hypot(a * end * end, b * Math.sin(end))),
+            chordMeasured: formatDecimal(Math.hypot(a * end * end, b * Math.sin(end))),
           },
           solution: [
             tex`$x'(t) = ${2 * a}t$ and $y'(t) = ${b}\cos(t)$.`,
@@ -155,7 +155,7 @@ export default {
           ],
         };
       },
-      verify: (stem, option) => isRoundedValue(option, measureStemCurve(stem)),
+      verify: (stem, option) => isDecimalOf(option, measureStemCurve(stem)),
     },
     {
       id: 'find-faulty-step',
@@ -234,25 +234,25 @@ export default {
             'A curve with a loop that passes through the origin and closes on the positive x-axis.',
             [curve],
           ),
-          answer: formatDecimalOption(length),
+          answer: formatDecimal(length),
           distractors: {
-            halfLoopMeasured: formatDecimalOption(length / 2),
-            coordinatesAsLimits: formatDecimalOption(integrate(getSpeed, 0, a * c, 8)),
-            functionFormulaUsed: formatDecimalOption(
+            halfLoopMeasured: formatDecimal(length / 2),
+            coordinatesAsLimits: formatDecimal(integrate(getSpeed, 0, a * c, 8)),
+            functionFormulaUsed: formatDecimal(
               integrate((t) => Math.hypot(1, 3 * t * t - c), -end, end, 10),
             ),
-            squareRootOmitted: formatDecimalOption(integrate((t) => getSpeed(t) ** 2, -end, end)),
+            squareRootOmitted: formatDecimal(integrate((t) => getSpeed(t) ** 2, -end, end)),
           },
           solution: [
             tex`$y = 0$ at $t = 0$ and $t = \pm ${formatSurd(c)}$. The last two give the same point, $(${a * c}, 0)$.`,
             math`${formatIntegral(formatSurd(c, -1), formatSurd(c), tex`\sqrt{(${formatTerm(2 * a, 't')})^{2} + (${formatSum('3t^{2}', -c)})^{2}}`)}`,
-            tex`The length is ${formatDecimalOption(length)}.`,
+            tex`The length is ${formatDecimal(length)}.`,
           ],
         };
       },
       verify({ formulas: [x, y] }, option) {
         const roots = findRoots(y.toFunction('t'), -5, 5, 41);
-        return isRoundedValue(
+        return isDecimalOf(
           option,
           measureLength(toVectorFunction([x, y]), [roots[0], roots.at(-1)]),
         );

@@ -1,3 +1,4 @@
+import { formatDecimal } from '#authoring/apNotation.js';
 import { createGraph } from '#authoring/figures.js';
 import { formatFixed, formatMonomial, formatSum, math, tex } from '#authoring/format.js';
 import {
@@ -7,16 +8,15 @@ import {
   solveDifferentialEquation,
   sumValues,
 } from '#authoring/numerics.js';
+import { isDecimalOf } from '#authoring/verifiers.js';
 
 import {
-  formatDecimalOption,
   formatIntegral,
   formatVector,
   formatVectorOption,
   integrateComponents,
   readComponents,
   readValues,
-  isRoundedValue,
   toVectorFunction,
 } from './planeCurves.js';
 
@@ -32,10 +32,10 @@ function computeDistance(rates, end) {
   return {
     distance: integrate(getSpeed, 0, end, 200),
     distractors: {
-      displacementAsDistance: formatDecimalOption(
+      displacementAsDistance: formatDecimal(
         Math.hypot(...rates.map((getRate) => integrate(getRate, 0, end))),
       ),
-      speedAsDistance: formatDecimalOption(getSpeed(end)),
+      speedAsDistance: formatDecimal(getSpeed(end)),
     },
   };
 }
@@ -202,20 +202,20 @@ export default {
         if (b === end * end) return null;
         return {
           stem: tex`A particle has velocity $$v(t) = ${formatVector(tex`${a}\cos(t^{2})`, `${b} - t^{2}`)}$$ Find the total distance it travels from $t = 0$ to $t = ${end}$.`,
-          answer: formatDecimalOption(distance),
+          answer: formatDecimal(distance),
           distractors: {
             ...distractors,
-            speedAsSum: formatDecimalOption(integrate((t) => rates[0](t) + rates[1](t), 0, end)),
+            speedAsSum: formatDecimal(integrate((t) => rates[0](t) + rates[1](t), 0, end)),
           },
           solution: [
             'Integrate the speed.',
             math`${formatIntegral(0, end, tex`\sqrt{${a * a}\cos^{2}(t^{2}) + (${b} - t^{2})^{2}}`)}`,
-            tex`The distance is ${formatDecimalOption(distance)}.`,
+            tex`The distance is ${formatDecimal(distance)}.`,
           ],
         };
       },
       verify: ({ formulas: [velocity, , end] }, option) =>
-        isRoundedValue(option, solveForDistance(velocity, end.value)),
+        isDecimalOf(option, solveForDistance(velocity, end.value)),
     },
     {
       id: 'distance-to-highest-point',
@@ -227,13 +227,11 @@ export default {
         const { distance, distractors } = computeDistance(rates, Math.log(b));
         return {
           stem: tex`A drone moves in a vertical plane, with $y$ measured upwards. For $0 \le t \le 3$ its velocity is $$v(t) = ${formatVector(tex`${a}\cos(t)`, `${b} - e^{t}`)}$$ How far does it travel from $t = 0$ until it reaches its highest point?`,
-          answer: formatDecimalOption(distance),
+          answer: formatDecimal(distance),
           distractors: {
             ...distractors,
-            wrongComponentZero: formatDecimalOption(computeDistance(rates, Math.PI / 2).distance),
-            speedAsSum: formatDecimalOption(
-              integrate((t) => rates[0](t) + rates[1](t), 0, Math.log(b)),
-            ),
+            wrongComponentZero: formatDecimal(computeDistance(rates, Math.PI / 2).distance),
+            speedAsSum: formatDecimal(integrate((t) => rates[0](t) + rates[1](t), 0, Math.log(b))),
           },
           solution: [
             tex`$y'(t)$ changes from positive to negative when $e^{t} = ${b}$, at $t = \ln(${b})$.`,
@@ -244,7 +242,7 @@ export default {
       },
       verify({ formula }, option) {
         const [end] = findRoots(readComponents(formula)[1].toFunction('t'), 0, 3, 10);
-        return isRoundedValue(option, solveForDistance(formula, end));
+        return isDecimalOf(option, solveForDistance(formula, end));
       },
     },
   ],

@@ -1,7 +1,7 @@
 import { listSamples } from '@secantly/domain/questions/curves.js';
 
 import { createGraph, plotParametric } from '#authoring/figures.js';
-import { formatFixed, math, tex } from '#authoring/format.js';
+import { math, tex } from '#authoring/format.js';
 import { integrate, sumValues } from '#authoring/numerics.js';
 
 const CHORD_COUNT = 300;
@@ -10,16 +10,11 @@ export const THETA = tex`\theta`;
 export const COSINE = tex`\cos(\theta)`;
 export const SINE = tex`\sin(\theta)`;
 
-export const formatDecimalOption = (value) => math`${formatFixed(value, 3)}`;
 export const formatVector = (x, y) => tex`\left\langle ${x}, ${y}\right\rangle`;
 export const formatVectorOption = (x, y) => math`${formatVector(x, y)}`;
 
 export const formatIntegral = (from, to, integrand, variable = 't') =>
   tex`\int_{${from}}^{${to}}${integrand}\,d${variable}`;
-
-/** Whether `option` shows `expected` to 3 decimal places. */
-export const isRoundedValue = (option, expected) =>
-  Math.abs(option.formula.value - expected) < 5.1e-4;
 
 /** Returns a function from t to the values of `formulas`. */
 export const toVectorFunction = (formulas, variables) => (t) =>

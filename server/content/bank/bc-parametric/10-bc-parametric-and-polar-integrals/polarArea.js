@@ -1,3 +1,4 @@
+import { formatDecimal } from '#authoring/apNotation.js';
 import {
   createFraction,
   formatFixed,
@@ -10,15 +11,14 @@ import {
   tex,
 } from '#authoring/format.js';
 import { findRoots, integrate, isClose } from '#authoring/numerics.js';
+import { isDecimalOf } from '#authoring/verifiers.js';
 
 import { createFaultyStepVariant, createFaultyStepVerifier } from '../../algebra/faultyStep.js';
 import {
   COSINE,
   createCurveGraph,
-  formatDecimalOption,
   formatIntegral,
   integrateHalfSquare,
-  isRoundedValue,
   measureSweptArea,
   plotPolar,
   shadePolar,
@@ -152,11 +152,11 @@ export default {
             'A closed polar curve, with a sector shaded anticlockwise from the positive x-axis.',
             [shadePolar(getRadius, [0, end]), plotPolar(getRadius)],
           ),
-          answer: formatDecimalOption(area),
+          answer: formatDecimal(area),
           distractors: {
-            radiusNotSquared: formatDecimalOption(integrate(getRadius, 0, end) / 2),
-            cartesianFormulaUsed: formatDecimalOption(integrate(getRadius, 0, end)),
-            squaredTermByTerm: formatDecimalOption(
+            radiusNotSquared: formatDecimal(integrate(getRadius, 0, end) / 2),
+            cartesianFormulaUsed: formatDecimal(integrate(getRadius, 0, end)),
+            squaredTermByTerm: formatDecimal(
               integrateHalfSquare((theta) => Math.hypot(a, b * Math.sin(theta)), 0, end),
             ),
           },
@@ -166,7 +166,7 @@ export default {
           ],
         };
       },
-      verify: (stem, option) => isRoundedValue(option, measureStemRegion(stem)),
+      verify: (stem, option) => isDecimalOf(option, measureStemRegion(stem)),
     },
     {
       id: 'find-faulty-step',
@@ -265,11 +265,11 @@ export default {
             shadePolar(getRadius, range),
             plotPolar(getRadius),
           ]),
-          answer: formatDecimalOption(area),
+          answer: formatDecimal(area),
           distractors: {
-            halfOmitted: formatDecimalOption(2 * area),
-            fullTurnUsed: formatDecimalOption(integrateHalfSquare(getRadius, 0, 2 * Math.PI)),
-            outerLoopSwept: formatDecimalOption(integrateHalfSquare(getRadius, -start, start)),
+            halfOmitted: formatDecimal(2 * area),
+            fullTurnUsed: formatDecimal(integrateHalfSquare(getRadius, 0, 2 * Math.PI)),
+            outerLoopSwept: formatDecimal(integrateHalfSquare(getRadius, -start, start)),
           },
           solution: [
             tex`$r = 0$ when $\cos(\theta) = ${createFraction(-a, b)}$, at $\alpha \approx ${formatFixed(range[0], 4)}$ and $\beta \approx ${formatFixed(range[1], 4)}$.`,
@@ -278,7 +278,7 @@ export default {
           ],
         };
       },
-      verify: (stem, option) => isRoundedValue(option, measureLoop(stem, [0, 2 * Math.PI])),
+      verify: (stem, option) => isDecimalOf(option, measureLoop(stem, [0, 2 * Math.PI])),
     },
   ],
 };

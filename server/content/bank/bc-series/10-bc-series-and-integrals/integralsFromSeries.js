@@ -7,21 +7,14 @@ import {
   tex,
 } from '#authoring/format.js';
 import { integrate, sumValues } from '#authoring/numerics.js';
+import { evaluateTerms, formatTerms, integrateTerms } from '#authoring/powerTerms.js';
 
 import {
   ALTERNATING_FUNCTIONS,
   formatSeries,
-  formatTerms,
-  integrateTerms,
   listMaclaurinTerms,
   measureMaclaurinTerms,
 } from './series.js';
-
-const evaluateTerms = (terms, x) =>
-  terms.reduce(
-    (sum, [coefficient, exponent]) => sum.add(createFraction(x).pow(exponent).mul(coefficient)),
-    createFraction(0),
-  );
 
 export default {
   id: 'bc-integrals-from-series',

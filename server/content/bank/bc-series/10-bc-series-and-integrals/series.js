@@ -1,18 +1,9 @@
 import jStat from 'jstat';
 
-import { createFraction, formatMonomial, formatSum, tex } from '#authoring/format.js';
+import { createFraction, tex } from '#authoring/format.js';
 import { listIntegers } from '#authoring/numerics.js';
 
 export const formatSeries = (start, term) => tex`\sum_{n=${start}}^{\infty}${term}`;
-
-/** Formats a list of [coefficient, exponent] as a sum. */
-export const formatTerms = (terms, variable = 'x') =>
-  formatSum(
-    ...terms.map(([coefficient, exponent]) => formatMonomial(coefficient, exponent, variable)),
-  );
-
-export const integrateTerms = (terms) =>
-  terms.map(([coefficient, exponent]) => [createFraction(coefficient, exponent + 1), exponent + 1]);
 
 /** Returns the general term of a displayed series as a formula. */
 export const readGeneralTerm = (series) =>

@@ -13,13 +13,12 @@ import {
   listIntegers,
   sumValues,
 } from '#authoring/numerics.js';
+import { differentiateTerms, formatTerms, integrateTerms } from '#authoring/powerTerms.js';
 
 import { createFaultyStepVariant, createFaultyStepVerifier } from '../../algebra/faultyStep.js';
 import {
   ALTERNATING_FUNCTIONS,
   formatSeries,
-  formatTerms,
-  integrateTerms,
   listMaclaurinTerms,
   measureMaclaurinTerms,
   readGeneralTerm,
@@ -27,10 +26,6 @@ import {
 
 const raiseExponents = (terms) =>
   terms.map(([coefficient, exponent]) => [coefficient, exponent + 1]);
-const differentiateTerms = (terms) =>
-  terms
-    .filter(([, exponent]) => exponent > 0)
-    .map(([coefficient, exponent]) => [coefficient * exponent, exponent - 1]);
 
 export default {
   id: 'bc-term-by-term-integration',

@@ -1,10 +1,8 @@
+import { formatPoints } from '#authoring/drawnCurves.js';
 import { createGraph, plotFunction } from '#authoring/figures.js';
 import { createFraction, formatOperand, formatSignificant, math, tex } from '#authoring/format.js';
 import { differentiate, findRoots, solveDifferentialEquation } from '#authoring/numerics.js';
-
-import { formatPoints } from '../drawnCurves.js';
-
-const formatRounded = (value) => math`${formatSignificant(value)}`;
+import { formatRoundedOption } from '#authoring/options.js';
 
 export default {
   id: 'derivative-as-rate',
@@ -134,11 +132,11 @@ export default {
         const mass = start * base ** time;
         return {
           stem: tex`After $t$ days, the mass of a culture in grams is $$M = ${start} \times ${base}^{t}$$ How fast is it growing at $t = ${time}$, in grams per day?`,
-          answer: formatRounded(mass * Math.log(base)),
+          answer: formatRoundedOption(mass * Math.log(base)),
           distractors: {
-            averageAsInstantaneous: formatRounded((mass - start) / time),
-            amountDividedByTime: formatRounded(mass / time),
-            rateInverted: formatRounded(1 / (mass * Math.log(base))),
+            averageAsInstantaneous: formatRoundedOption((mass - start) / time),
+            amountDividedByTime: formatRoundedOption(mass / time),
+            rateInverted: formatRoundedOption(1 / (mass * Math.log(base))),
           },
           solution: [
             tex`The rate is $\frac{\mathrm{d}M}{\mathrm{d}t}$ at $t = ${time}$.`,
@@ -196,11 +194,11 @@ export default {
         if (averageRate <= start) return null;
         return {
           stem: tex`After $t$ weeks, weed covers $A$ square metres of a lake, where $$A = ${start} \times ${base}^{t}$$ Find $t$ when the area is growing at its average rate for $0 \le t \le ${duration}$.`,
-          answer: formatRounded(solveForRate(averageRate)),
+          answer: formatRoundedOption(solveForRate(averageRate)),
           distractors: {
-            midpointAssumed: formatRounded(duration / 2),
-            amountAsRate: formatRounded(solveForAmount(averageRate)),
-            totalChangeAsRate: formatRounded(solveForRate(end - start)),
+            midpointAssumed: formatRoundedOption(duration / 2),
+            amountAsRate: formatRoundedOption(solveForAmount(averageRate)),
+            totalChangeAsRate: formatRoundedOption(solveForRate(end - start)),
           },
           solution: [
             tex`The average rate is $\frac{${formatSignificant(end, 5)} - ${start}}{${duration}} \approx ${formatSignificant(averageRate, 4)}$.`,

@@ -1,3 +1,4 @@
+import { formatPoints, readCurve } from '#authoring/drawnCurves.js';
 import { createGraph } from '#authoring/figures.js';
 import {
   createFraction,
@@ -8,8 +9,6 @@ import {
   tex,
 } from '#authoring/format.js';
 import { isClose } from '#authoring/numerics.js';
-
-import { formatPoints, readCurve } from '../drawnCurves.js';
 
 const NO_LIMIT = 'There is no limit';
 

@@ -10,8 +10,7 @@ import {
   tex,
 } from '#authoring/format.js';
 import { differentiate, findRoots, isClose, isSameFunction } from '#authoring/numerics.js';
-
-import { createPolynomialTerms, createTermsFunction, formatTerms } from '../powerTerms.js';
+import { createPolynomialTerms, createTermsFunction, formatTerms } from '#authoring/powerTerms.js';
 
 const MAX_STEP = 2;
 

@@ -11,8 +11,7 @@ import {
   tex,
 } from '#authoring/format.js';
 import { differentiate } from '#authoring/numerics.js';
-
-import { isDerivativeOfStem } from './derivativeVerifiers.js';
+import { isDerivativeOfStem } from '#authoring/verifiers.js';
 
 export default {
   id: 'chain-rule',

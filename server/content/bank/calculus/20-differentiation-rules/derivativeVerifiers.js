@@ -1,8 +1,4 @@
-import { differentiate, isSameFunction } from '#authoring/numerics.js';
-
-export function isDerivativeOfStem(stem, option) {
-  return isSameFunction(option.formula.toFunction(), differentiate(stem.formula.toFunction()));
-}
+import { differentiate } from '#authoring/numerics.js';
 
 /** Verifies a stem whose first formula is `f'(a)` and whose display formula is f. */
 export function isGradientOfStem(stem, option) {

@@ -6,18 +6,15 @@ import {
   math,
   tex,
 } from '#authoring/format.js';
-
 import {
   createPolynomialTerms,
   differentiateTerms,
   evaluateTerms,
   formatTerms,
-} from '../powerTerms.js';
-import {
-  isConstantForGradient,
-  isDerivativeOfStem,
-  isGradientOfStem,
-} from './derivativeVerifiers.js';
+} from '#authoring/powerTerms.js';
+import { isDerivativeOfStem } from '#authoring/verifiers.js';
+
+import { isConstantForGradient, isGradientOfStem } from './derivativeVerifiers.js';
 
 export default {
   id: 'power-rule',

@@ -11,10 +11,10 @@ import {
   tex,
 } from '#authoring/format.js';
 import { differentiate } from '#authoring/numerics.js';
+import { isDerivativeOfStem } from '#authoring/verifiers.js';
 
 import {
   isConstantForGradient,
-  isDerivativeOfStem,
   isGradientOfStem,
   readTangentLines,
 } from './derivativeVerifiers.js';

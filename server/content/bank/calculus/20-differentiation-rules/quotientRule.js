@@ -9,10 +9,10 @@ import {
   tex,
 } from '#authoring/format.js';
 import { differentiate, isClose } from '#authoring/numerics.js';
+import { isDerivativeOfStem } from '#authoring/verifiers.js';
 
 import {
   isConstantForGradient,
-  isDerivativeOfStem,
   isGradientOfStem,
   readTangentLines,
 } from './derivativeVerifiers.js';

@@ -8,12 +8,9 @@ import {
   tex,
 } from '#authoring/format.js';
 import { differentiate, isClose } from '#authoring/numerics.js';
+import { isDerivativeOfStem } from '#authoring/verifiers.js';
 
-import {
-  isConstantForGradient,
-  isDerivativeOfStem,
-  isGradientOfStem,
-} from './derivativeVerifiers.js';
+import { isConstantForGradient, isGradientOfStem } from './derivativeVerifiers.js';
 
 const [SINE, COSINE, EXPONENTIAL] = [tex`\sin(x)`, tex`\cos(x)`, tex`\mathrm{e}^{x}`];
 

@@ -1,7 +1,7 @@
+import { formatPoints, readCurve } from '#authoring/drawnCurves.js';
 import { createFraction, formatPolynomial, formatSum, math, tex } from '#authoring/format.js';
 import { findRoots, isClose, isSameSet } from '#authoring/numerics.js';
 
-import { formatPoints, readCurve } from '../drawnCurves.js';
 import {
   createCurveGraph,
   differentiateTwice,

@@ -1,13 +1,12 @@
 import { createGraph, plotFunction } from '#authoring/figures.js';
 import { formatPolynomial, math, tex } from '#authoring/format.js';
 import { differentiate, listIntegers } from '#authoring/numerics.js';
-
 import {
   createPolynomialTerms,
   createTermsFunction,
   differentiateTerms,
   formatTerms,
-} from '../powerTerms.js';
+} from '#authoring/powerTerms.js';
 
 // Offset from the integers, so that no sample is the end of an interval.
 const INTERVAL_SAMPLES = listIntegers(-52, 52).map((index) => index / 4 + 0.11);

@@ -1,7 +1,7 @@
+import { readCurve } from '#authoring/drawnCurves.js';
 import { createFraction, formatMonomial, formatSurd, math, tex } from '#authoring/format.js';
 import { differentiate } from '#authoring/numerics.js';
 
-import { readCurve } from '../drawnCurves.js';
 import {
   createCurveGraph,
   differentiateTwice,

@@ -1,8 +1,8 @@
+import { formatPoints, readCurve } from '#authoring/drawnCurves.js';
 import { createGraph } from '#authoring/figures.js';
 import { createFraction, formatPolynomial, formatSum, math, tex } from '#authoring/format.js';
 import { differentiate, isSameFunction, listIntegers } from '#authoring/numerics.js';
 
-import { formatPoints, readCurve } from '../drawnCurves.js';
 import { createCurveGraph, differentiateTwice, drawPlottedCubic } from './curveShapes.js';
 
 const formatRelation = (sign) => (sign > 0 ? '>' : '<');

@@ -1,8 +1,8 @@
+import { formatPoints, readCurve } from '#authoring/drawnCurves.js';
 import { createGraph } from '#authoring/figures.js';
 import { createFraction, formatPolynomial, formatSum, math, tex } from '#authoring/format.js';
 import { differentiate, isClose, listIntegers } from '#authoring/numerics.js';
 
-import { formatPoints, readCurve } from '../drawnCurves.js';
 import { differentiateTwice, drawCubic, formatPoint } from './curveShapes.js';
 
 const getExtremumName = (bendSign) => (bendSign > 0 ? 'minimum' : 'maximum');

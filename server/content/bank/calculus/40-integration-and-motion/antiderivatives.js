@@ -1,3 +1,4 @@
+import { createRegionGraph } from '#authoring/enclosedRegions.js';
 import {
   createFraction,
   formatMonomial,
@@ -9,9 +10,8 @@ import {
   tex,
 } from '#authoring/format.js';
 import { integrate, isClose, listIntegers } from '#authoring/numerics.js';
+import { isAntiderivativeOfStem } from '#authoring/verifiers.js';
 
-import { createRegionGraph } from '../enclosedRegions.js';
-import { isAntiderivativeOfStem } from '../furtherCalculusChecks.js';
 import {
   formatAntiderivative,
   formatDefiniteIntegral,

@@ -1,4 +1,9 @@
 import {
+  createRegionGraph,
+  integrateMagnitude,
+  measureEnclosedArea,
+} from '#authoring/enclosedRegions.js';
+import {
   createFraction,
   formatMonomial,
   formatPolynomial,
@@ -6,15 +11,14 @@ import {
   math,
   tex,
 } from '#authoring/format.js';
-
-import { createRegionGraph, integrateMagnitude, measureEnclosedArea } from '../enclosedRegions.js';
 import {
   createPolynomialTerms,
   createTermsFunction,
   formatTerms,
   integrateTerms,
   integrateTermsBetween,
-} from '../powerTerms.js';
+} from '#authoring/powerTerms.js';
+
 import { formatDefiniteIntegral } from './integralText.js';
 
 export default {

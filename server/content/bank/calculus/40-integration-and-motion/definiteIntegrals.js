@@ -9,8 +9,8 @@ import {
   tex,
 } from '#authoring/format.js';
 import { differentiate, integrate } from '#authoring/numerics.js';
+import { isValueOfStem } from '#authoring/verifiers.js';
 
-import { isValueOfStem } from '../furtherCalculusChecks.js';
 import { formatDefiniteIntegral, isSolutionOfStem } from './integralText.js';
 
 export default {

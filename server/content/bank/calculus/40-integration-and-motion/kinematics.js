@@ -1,8 +1,7 @@
+import { integrateMagnitude } from '#authoring/enclosedRegions.js';
 import { formatPolynomial, formatSum, math, tex } from '#authoring/format.js';
 import { differentiate, findRoots, integrate } from '#authoring/numerics.js';
-
-import { integrateMagnitude } from '../enclosedRegions.js';
-import { createPolynomialTerms, createTermsFunction } from '../powerTerms.js';
+import { createPolynomialTerms, createTermsFunction } from '#authoring/powerTerms.js';
 
 const formatInTime = (...coefficients) => formatPolynomial(coefficients, 't');
 

@@ -8,8 +8,8 @@ import {
   tex,
 } from '#authoring/format.js';
 import { differentiate, isSameFunction } from '#authoring/numerics.js';
+import { isAntiderivativeOfStem, isValueOfStem, readIntegrand } from '#authoring/verifiers.js';
 
-import { isAntiderivativeOfStem, isValueOfStem, readIntegrand } from '../furtherCalculusChecks.js';
 import {
   formatAntiderivative,
   formatDefiniteIntegral,

@@ -7,8 +7,8 @@ import {
   math,
   tex,
 } from '#authoring/format.js';
+import { isAntiderivativeOfStem } from '#authoring/verifiers.js';
 
-import { isAntiderivativeOfStem } from '../furtherCalculusChecks.js';
 import { formatAntiderivative, formatIntegral, isValueFromDerivative } from './integralText.js';
 
 export default {

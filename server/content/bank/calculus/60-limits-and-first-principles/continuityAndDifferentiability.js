@@ -1,3 +1,4 @@
+import { formatQuotient } from '#authoring/calculusNotation.js';
 import { createGraph, plotFunction } from '#authoring/figures.js';
 import {
   createFraction,
@@ -9,8 +10,7 @@ import {
   tex,
 } from '#authoring/format.js';
 import { differentiate, isClose } from '#authoring/numerics.js';
-
-import { formatOptions, formatQuotient } from '../furtherCalculusFormat.js';
+import { createOptions } from '#authoring/options.js';
 
 const CLASSIFICATIONS = {
   both: 'Continuous and differentiable',
@@ -172,7 +172,7 @@ export default {
         const height = k * p ** 2 + b;
         return {
           stem: tex`Find the value of $k$ that makes $f$ continuous. ${formatPiecewise(formatSum('kx^{2}', b), formatPolynomial([m, height - m * p]), p)}`,
-          ...formatOptions(k, {
+          ...createOptions(k, {
             testsSwapped: createFraction(m, 2 * p),
             piecesSetToZero: createFraction(-b, p ** 2),
             powersIgnored: m,

@@ -9,9 +9,8 @@ import {
   tex,
 } from '#authoring/format.js';
 import { differentiate, isSameFunction } from '#authoring/numerics.js';
-
-import { estimateLimitAtZero, readLimitExpression } from '../furtherCalculusChecks.js';
-import { formatOptions } from '../furtherCalculusFormat.js';
+import { createLatexOptions, createOptions } from '#authoring/options.js';
+import { estimateLimitAtZero, readLimitExpression } from '#authoring/verifiers.js';
 
 /** Returns the widget for a polynomial whose `coefficients` run from the highest power down. */
 function createSecant(coefficients, x) {
@@ -83,7 +82,7 @@ export default {
         return {
           stem: tex`A secant joins the points at $x = ${p}$ and $x = ${p} + h$ on $$f(x) = ${formatPolynomial([a, 0, c])}$$ Slide $h$ from $1$ towards $0$. What is $f'(${p})$?`,
           secant: createSecant([a, 0, c], p),
-          ...formatOptions(2 * a * p, {
+          ...createOptions(2 * a * p, {
             heightGiven: a * p ** 2 + c,
             zeroSubstitutedEarly: 0,
             limitNotTaken: 2 * a * p + a,
@@ -110,7 +109,7 @@ export default {
         return {
           stem: tex`Which is the gradient of the secant from $x = ${p}$ to $x = ${p} + h$ on this curve? $$f(x) = ${formatMonomial(a, n)}$$`,
           secant: createSecant([a, ...Array(n).fill(0)], p),
-          ...formatOptions(quotient, {
+          ...createOptions(quotient, {
             stepAddedToOutput: tex`\dfrac{(${height} + h) - ${height}}{h}`,
             riseNotDivided: tex`${newHeight} - ${height}`,
 
@@ -135,7 +134,7 @@ export default {
         return {
           stem: tex`Simplify $\dfrac{f(x + h) - f(x)}{h}$ for $$f(x) = ${formatPolynomial([a, b, 0])}$$ The graph shows the secant from $x = 2$.`,
           secant: createSecant([a, b, 0], 2),
-          ...formatOptions(quotient, {
+          ...createOptions(quotient, {
             powerDistributed: formatSum([a, 'h'], b),
             binomialCoefficientsOmitted: formatSum([a, 'x'], [a, 'h'], b),
             riseNotDivided: rise,
@@ -163,7 +162,7 @@ export default {
         return {
           stem: tex`A student finds $f'(${p})$ from first principles, where $$f(x) = ${formatPolynomial([1, 0, b, 0])}$$ Which limit appears once the secant's gradient is simplified?`,
           secant: createSecant([1, 0, b, 0], p),
-          ...formatOptions(
+          ...createLatexOptions(
             [1, 3 * p, gradient],
             {
               powerDistributed: [1, 0, b],
@@ -192,7 +191,7 @@ export default {
         const limit = m * gradient;
         return {
           stem: tex`Let $f(x) = x^{3} + kx^{2}$. Find $k$, given that $$\lim_{h \to 0}\frac{f(${p} + ${m}h) - f(${p})}{h} = ${limit}$$`,
-          ...formatOptions(k, {
+          ...createOptions(k, {
             stepMultipleIgnored: createFraction(limit - 3 * p ** 2, 2 * p),
             heightGiven: createFraction(limit - p ** 3, p ** 2),
             binomialCoefficientsOmitted: createFraction(gradient - p ** 2, p),

@@ -1,3 +1,4 @@
+import { formatExponential } from '#authoring/calculusNotation.js';
 import {
   formatMonomial,
   formatOperand,
@@ -7,9 +8,8 @@ import {
   tex,
 } from '#authoring/format.js';
 import { isClose, listIntegers } from '#authoring/numerics.js';
-
-import { estimateHigherDerivative } from '../furtherCalculusChecks.js';
-import { formatExponential, formatOptions } from '../furtherCalculusFormat.js';
+import { createOptions } from '#authoring/options.js';
+import { estimateHigherDerivative } from '#authoring/verifiers.js';
 
 const TOLERANCE = 0.01;
 
@@ -64,7 +64,7 @@ export default {
         const third = formatMonomial(second * (n - 2), n - 3);
         return {
           stem: tex`Find $f^{(3)}(x)$ when $$f(x) = ${formatMonomial(a, n)}$$`,
-          ...formatOptions(third, {
+          ...createOptions(third, {
             orderReadAsPower: formatMonomial(a ** 3, 3 * n),
             oneDerivativeTooFew: formatMonomial(second, n - 2),
             originalExponentReused: formatMonomial(a * n ** 3, n - 3),
@@ -85,7 +85,7 @@ export default {
         const n = random.drawInteger(3, 5);
         return {
           stem: tex`Find $f^{(${n})}(0)$ when $$f(x) = ${a}${formatExponential(k)}$$`,
-          ...formatOptions(a * k ** n, {
+          ...createOptions(a * k ** n, {
             orderReadAsPower: a ** n,
             oneDerivativeTooFew: a * k ** (n - 1),
             chainFactorUsedOnce: a * k,
@@ -112,7 +112,7 @@ export default {
 
         return {
           stem: tex`Find $f^{(${n})}(x)$ when $$f(x) = ${formatOrder(0)}$$`,
-          ...formatOptions(formatOrder(n), {
+          ...createOptions(formatOrder(n), {
             chainFactorUsedOnce: formatWave(n, getSign(n) * a * k),
             chainFactorsAdded: formatWave(n, getSign(n) * a * k * n),
             oneDerivativeTooFew: formatOrder(n - 1),
@@ -137,7 +137,7 @@ export default {
         if (getValueAtZero(n) === 0) return null;
         return {
           stem: tex`Find $f^{(${n})}(0)$ when $$f(x) = ${formatOrder(0)}$$`,
-          ...formatOptions(getValueAtZero(n), {
+          ...createOptions(getValueAtZero(n), {
             productRuleOmitted: k ** n,
             oneDerivativeTooFew: getValueAtZero(n - 1),
             orderReadAsPower: b ** n,
@@ -160,7 +160,7 @@ export default {
         const formula = tex`\dfrac{(-${k})^{n}n!}{${base}^{n+1}}`;
         return {
           stem: tex`Which formula gives $f^{(n)}(x)$ for every positive integer $n$? $$f(x) = \frac{1}{${k}x + ${b}}$$`,
-          ...formatOptions(formula, {
+          ...createOptions(formula, {
             signChangesIgnored: tex`\dfrac{${k}^{n}n!}{${base}^{n+1}}`,
             chainFactorUsedOnce: tex`\dfrac{${k}(-1)^{n}n!}{${base}^{n+1}}`,
             originalExponentReused: tex`\dfrac{(-${k})^{n}}{${base}^{n+1}}`,

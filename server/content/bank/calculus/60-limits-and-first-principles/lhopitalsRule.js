@@ -1,8 +1,8 @@
+import { formatExponential } from '#authoring/calculusNotation.js';
 import { createFraction, formatMonomial, formatTerm, math, tex } from '#authoring/format.js';
 import { isClose } from '#authoring/numerics.js';
-
-import { estimateLimitAtZero, readLimitExpression } from '../furtherCalculusChecks.js';
-import { formatExponential, formatOptions } from '../furtherCalculusFormat.js';
+import { createOptions } from '#authoring/options.js';
+import { estimateLimitAtZero, readLimitExpression } from '#authoring/verifiers.js';
 
 const formatLimit = (numerator, denominator, target = '0') =>
   tex`\lim_{x \to ${target}}\frac{${numerator}}{${denominator}}`;
@@ -92,7 +92,7 @@ export default {
         const exponential = formatExponential(a);
         return {
           stem: tex`Find $$${formatLimit(`${exponential} - 1`, tex`${c}\sin(${b}x)`)}$$`,
-          ...formatOptions(createFraction(a, b * c), {
+          ...createOptions(createFraction(a, b * c), {
             indeterminateTakenAsZero: 0,
             indeterminateTakenAsOne: 1,
             innerDerivativeOmitted: createFraction(1, c),
@@ -136,7 +136,7 @@ export default {
         const limit = createFraction(a ** 2, 2 * b);
         return {
           stem: tex`Find $$${formatLimit(tex`1 - \cos(${a}x)`, formatMonomial(b, 2))}$$`,
-          ...formatOptions(limit, {
+          ...createOptions(limit, {
             indeterminateTakenAsZero: 0,
             innerDerivativeOmitted: createFraction(1, 2 * b),
             indeterminateTakenAsOne: 1,
@@ -156,7 +156,7 @@ export default {
         const [a, b, c] = random.drawSample([2, 3, 4, 5, 7], 3);
         return {
           stem: tex`Find $$${formatLimit(tex`\sin(${a}x) + ${b}x^{2}`, `x^{2} + ${c}x`)}$$`,
-          ...formatOptions(createFraction(a, c), {
+          ...createOptions(createFraction(a, c), {
             ruleAppliedTooOften: b,
             innerDerivativeOmitted: createFraction(1, c),
             indeterminateTakenAsZero: 0,
@@ -177,7 +177,7 @@ export default {
         const limit = createFraction(a ** 3, 6 * b);
         return {
           stem: tex`Use a Maclaurin series to find $$${formatLimit(tex`${a}x - \sin(${a}x)`, formatMonomial(b, 3))}$$`,
-          ...formatOptions(limit, {
+          ...createOptions(limit, {
             factorialOmitted: limit.mul(2),
             coefficientNotRaised: createFraction(a, 6 * b),
             indeterminateTakenAsZero: 0,
@@ -201,7 +201,7 @@ export default {
         const limit = createFraction(a ** 2 + b ** 2, 2);
         return {
           stem: tex`This limit is finite for exactly one value of the constant $k$. Find the limit. $$${formatLimit(tex`${exponential} - \cos(${b}x) - kx`, 'x^{2}')}$$`,
-          ...formatOptions(limit, {
+          ...createOptions(limit, {
             cosineSignLost: createFraction(a ** 2 - b ** 2, 2),
             coefficientNotRaised: createFraction(a + b, 2),
             innerDerivativeOmitted: 1,

@@ -1,3 +1,4 @@
+import { DY_DX, E, formatQuotient } from '#authoring/calculusNotation.js';
 import {
   createFraction,
   formatPiMultiple,
@@ -9,15 +10,8 @@ import {
   tex,
 } from '#authoring/format.js';
 import { differentiate, findRoots } from '#authoring/numerics.js';
-
-import { isDerivativeOfStem } from '../furtherCalculusChecks.js';
-import {
-  DY_DX,
-  E,
-  formatOptions,
-  formatQuotient,
-  formatRoundedOptions,
-} from '../furtherCalculusFormat.js';
+import { createLatexOptions, createOptions, createRoundedOptions } from '#authoring/options.js';
+import { isDerivativeOfStem } from '#authoring/verifiers.js';
 
 const COSEC = tex`\operatorname{cosec}`;
 
@@ -105,7 +99,7 @@ export default {
           random.drawItem(TRIGONOMETRIC_FUNCTIONS);
         return {
           stem: tex`Find $f'(x)$ when $$f(x) = ${a}${name}(x)$$`,
-          ...formatOptions(formatTerm(sign * a, derivative), {
+          ...createOptions(formatTerm(sign * a, derivative), {
             signWrong: formatTerm(-sign * a, derivative),
             partnersConfused: formatTerm(sign * a, partnerDerivative),
             differentiatedInsideFraction: formatTerm(inPlaceResult[0] * a, inPlaceResult[1]),
@@ -126,7 +120,7 @@ export default {
         const [power, logarithm] = [`${base}^{${k}x}`, tex`\ln(${base})`];
         return {
           stem: tex`Find $f'(0)$ when $$f(x) = ${power}$$`,
-          ...formatOptions(tex`\ln(${base ** k})`, {
+          ...createOptions(tex`\ln(${base ** k})`, {
             logarithmOfBaseOmitted: k,
             logarithmOfBaseMisplaced: tex`\dfrac{${k}}{${logarithm}}`,
             innerDerivativeOmitted: logarithm,
@@ -149,7 +143,7 @@ export default {
         const derivative = tex`\dfrac{${k}}{(${inner})${logarithm}}`;
         return {
           stem: tex`Find $f'(x)$ when $$f(x) = \log_{${base}}(${inner})$$`,
-          ...formatOptions(derivative, {
+          ...createOptions(derivative, {
             logarithmOfBaseOmitted: tex`\dfrac{${k}}{${inner}}`,
             logarithmOfBaseMisplaced: tex`\dfrac{${k}${logarithm}}{${inner}}`,
             innerDerivativeOmitted: tex`\dfrac{1}{(${inner})${logarithm}}`,
@@ -175,7 +169,7 @@ export default {
         const derivative = formatQuotient(sign * k, '', formatDenominator(k ** 2));
         return {
           stem: tex`Find $f'(x)$ when $$f(x) = ${`\\arc${name}`}(${k}x)$$`,
-          ...formatOptions(
+          ...createLatexOptions(
             derivative,
             {
               innerDerivativeOmitted: formatQuotient(sign, '', formatDenominator(k ** 2)),
@@ -201,7 +195,7 @@ export default {
         const angleTerm = formatPiMultiple(a, 4);
         return {
           stem: tex`Find the gradient of the curve $$y = ${a}x\arctan(${k}x)$$ where $x = \frac{1}{${k}}$.`,
-          ...formatOptions(formatSum(angleTerm, a / 2), {
+          ...createOptions(formatSum(angleTerm, a / 2), {
             innerDerivativeOmitted: formatSum(angleTerm, createFraction(a, 2 * k)),
             coefficientNotSquared: formatSum(angleTerm, createFraction(a * k, k + 1)),
             productRuleOmitted: (a * k) / 2,
@@ -228,7 +222,7 @@ export default {
         const unsquaredK = (m * (Math.sqrt(m ** 2 + 4 * q ** 4) - m)) / (2 * q ** 2);
         return {
           stem: tex`The normal to the curve $$y = \arccos(kx)$$ at $x = \frac{1}{${q}}$ has gradient $\frac{1}{${m}}$. Find the constant $k$.`,
-          ...formatRoundedOptions(k, {
+          ...createRoundedOptions(k, {
             innerDerivativeOmitted: q * Math.sqrt(1 - 1 / m ** 2),
             coefficientNotSquared: unsquaredK,
             signWrong: -k,

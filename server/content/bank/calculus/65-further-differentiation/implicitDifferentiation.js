@@ -1,3 +1,4 @@
+import { DY_DX, formatDerivative } from '#authoring/calculusNotation.js';
 import {
   createFraction,
   formatMonomial,
@@ -9,14 +10,8 @@ import {
   tex,
 } from '#authoring/format.js';
 import { differentiate, findRoots, isClose } from '#authoring/numerics.js';
-
-import { estimateHigherDerivative } from '../furtherCalculusChecks.js';
-import {
-  DY_DX,
-  formatDerivative,
-  formatOptions,
-  formatRoundedOptions,
-} from '../furtherCalculusFormat.js';
+import { createOptions, createRoundedOptions } from '#authoring/options.js';
+import { estimateHigherDerivative } from '#authoring/verifiers.js';
 
 /** Returns y(x) for the branch of the displayed relation that passes close to the height `y`. */
 function traceBranch(relation, y) {
@@ -72,7 +67,7 @@ export default {
         const outerRate = a * n * y ** (n - 1);
         return {
           stem: tex`At a point on a curve, $y = ${y}$ and $${DY_DX} = ${gradient}$. Find the derivative of $${a}y^{${n}}$ with respect to $x$ there.`,
-          ...formatOptions(outerRate * gradient, {
+          ...createOptions(outerRate * gradient, {
             chainFactorOmitted: outerRate,
             yTreatedAsConstant: 0,
             yReplacedByDerivative: a * n * gradient ** (n - 1),
@@ -99,7 +94,7 @@ export default {
         const gradient = createFraction(-a * x, b * y);
         return {
           stem: tex`Find the gradient of the curve $$${formatSum([a, 'x^{2}'], [b, 'y^{2}'])} = ${c}$$ at the point $(${x}, ${y})$.`,
-          ...formatOptions(gradient, {
+          ...createOptions(gradient, {
             constantKept: createFraction(c - 2 * a * x, 2 * b * y),
             signLostInRearranging: gradient.neg(),
             ratioInverted: gradient.inverse(),
@@ -127,7 +122,7 @@ export default {
         const gradient = createFraction(-xPartial, yPartial);
         return {
           stem: tex`Find the gradient of the curve $$${formatSum('x^{2}', [a, 'xy'], 'y^{3}')} = ${c}$$ at the point $(${x}, ${y})$.`,
-          ...formatOptions(gradient, {
+          ...createOptions(gradient, {
             productRuleOmitted: createFraction(-2 * x, a + 3 * y ** 2),
             chainFactorOmitted: createFraction(-xPartial - 3 * y ** 2, a * x),
             constantKept: createFraction(c - xPartial, yPartial),
@@ -151,7 +146,7 @@ export default {
         const height = getHeightOnLine(-a / 2);
         return {
           stem: tex`Find the positive $y$-coordinate at which this curve has a horizontal tangent. $$${formatSum('x^{2}', [a, 'xy'], [b, 'y^{2}'])} = ${c}$$`,
-          ...formatRoundedOptions(height, {
+          ...createRoundedOptions(height, {
             ratioInverted: getHeightOnLine((-2 * b) / a),
             chainFactorOmitted: getHeightOnLine(-(a + 2 * b) / 2),
             productRuleOmitted: getHeightOnLine(0),
@@ -187,7 +182,7 @@ export default {
         if (result.equals(0) || gradient.abs().valueOf() > 4) return null;
         return {
           stem: tex`Find $${secondDerivative}$ on the curve $$${formatSum('y^{3}', [a, 'x^{2}'])} = ${y ** 3 + a * x ** 2}$$ at the point $(${x}, ${y})$.`,
-          ...formatOptions(result, {
+          ...createOptions(result, {
             chainFactorOmitted: solveWithMiddleTerm(gradient.mul(6 * y)),
             yTreatedAsConstant: createFraction(-2 * a, 3 * y ** 2),
             productRuleOmitted: createFraction(-2 * a, 6 * y).div(gradient),

@@ -7,9 +7,8 @@ import {
   tex,
 } from '#authoring/format.js';
 import { isClose } from '#authoring/numerics.js';
-
-import { findExtremeValues } from '../furtherCalculusChecks.js';
-import { formatOptions, formatRoundedOptions } from '../furtherCalculusFormat.js';
+import { createOptions, createRoundedOptions } from '#authoring/options.js';
+import { findExtremeValues } from '#authoring/verifiers.js';
 
 /** Verifies a stem that displays f(x) and ends with its domain. */
 function isExtremeValue(stem, option) {
@@ -78,7 +77,7 @@ export default {
               { type: 'point', at: [6, end] },
             ],
           }),
-          ...formatOptions(end, { endpointsIgnored: peak, locationGiven: 6, wrongEndpoint: start }),
+          ...createOptions(end, { endpointsIgnored: peak, locationGiven: 6, wrongEndpoint: start }),
           solution: [
             tex`The local maximum is $${peak}$, and the endpoint values are $${start}$ and $${end}$.`,
             tex`The greatest of these is $${end}$.`,
@@ -99,7 +98,7 @@ export default {
         const f = (x) => sign * (2 * vertex * x - x ** 2) + c;
         return {
           stem: tex`Find the ${getExtremeWord(sign)} value of $$f(x) = ${formatPolynomial([-sign, 2 * sign * vertex, c])}$$ for $${Math.min(0, end)} \le x \le ${Math.max(0, end)}$.`,
-          ...formatOptions(f(end), {
+          ...createOptions(f(end), {
             stationaryPointOutsideDomain: f(vertex),
             locationGiven: end,
             wrongEndpoint: c,
@@ -122,7 +121,7 @@ export default {
         const f = (x) => sign * (x ** 3 - 3 * p ** 2 * x) + c;
         return {
           stem: tex`Find the ${getExtremeWord(sign)} value of $$f(x) = ${formatPolynomial([sign, 0, -3 * sign * p ** 2, c])}$$ for $${start} \le x \le ${end}$.`,
-          ...formatOptions(f(end), {
+          ...createOptions(f(end), {
             endpointsIgnored: f(-p),
             natureNotChecked: f(p),
             locationGiven: end,
@@ -147,7 +146,7 @@ export default {
         const stationaryArea = (squareArea * rectangleArea) / (squareArea + rectangleArea);
         return {
           stem: tex`A wire is $${length}$ cm long. A length $x$ cm, which may be all or none of it, is bent into a square. The rest makes a rectangle $${ratio}$ times as long as it is wide. Find the greatest total area, in cm².`,
-          ...formatRoundedOptions(squareArea, {
+          ...createRoundedOptions(squareArea, {
             natureNotChecked: stationaryArea,
             wrongEndpoint: rectangleArea,
             locationGiven: length,
@@ -196,7 +195,7 @@ export default {
               { type: 'point', at: [along, 0], label: 'B', position: 'right' },
             ],
           }),
-          ...formatRoundedOptions(getTime(bestX), {
+          ...createRoundedOptions(getTime(bestX), {
             wrongEndpoint: getTime(0),
             locationGiven: bestX,
             shortestTakenAsQuickest: isInside ? getTime(along) : null,

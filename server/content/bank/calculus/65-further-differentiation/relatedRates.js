@@ -1,8 +1,8 @@
+import { formatDerivative, formatQuotient } from '#authoring/calculusNotation.js';
 import { createDiagram } from '#authoring/figures.js';
 import { createFraction, formatPiMultiple, math, tex } from '#authoring/format.js';
 import { differentiate, isClose } from '#authoring/numerics.js';
-
-import { formatDerivative, formatOptions, formatQuotient } from '../furtherCalculusFormat.js';
+import { createLatexOptions, createOptions } from '#authoring/options.js';
 
 const PYTHAGOREAN_TRIPLES = [
   [3, 4, 5],
@@ -87,7 +87,7 @@ export default {
         const rate = createFraction(volumeRate, volumeGradient);
         return {
           stem: tex`A balloon has volume $V$ and radius $r$. At one instant, $${formatRate('V')} = ${volumeRate}$ and $${formatDerivative('V', 'r')} = ${volumeGradient}$. Find $${formatRate('r')}$.`,
-          ...formatOptions(rate, {
+          ...createOptions(rate, {
             multipliedInsteadOfDivided: volumeRate * volumeGradient,
             rateInverted: rate.inverse(),
             ratesAssumedEqual: volumeRate,
@@ -112,7 +112,7 @@ export default {
         if (speed === r) return null;
         return {
           stem: tex`The radius of a circular ripple grows at $${speed}$ cm per second. How fast is its area growing, in cm² per second, when the radius is $${r}$ cm?`,
-          ...formatOptions(
+          ...createLatexOptions(
             2 * r * speed,
             {
               givenRateOmitted: 2 * r,
@@ -147,7 +147,7 @@ export default {
             labels: ['x', 'y', `${length} m`],
             description: `A ladder of length ${length} m, with its foot x from a wall and its top at height y.`,
           }),
-          ...formatOptions(rate, {
+          ...createOptions(rate, {
             sidesSwapped: createFraction(-y * speed, x),
             ratesAssumedEqual: -speed,
             givenRateOmitted: createFraction(-x, y),
@@ -176,7 +176,7 @@ export default {
           formatQuotient(createFraction(numerator, denominator), '', '\\pi');
         return {
           stem: tex`A cone, vertex down, has radius $${rimRadius}$ cm and height $${ratio * rimRadius}$ cm. Water flows in at $${inflow}$ cm³ per second. How fast is the depth rising, in cm per second, when it is $${depth}$ cm?`,
-          ...formatOptions(formatOverPi(inflow, r ** 2), {
+          ...createOptions(formatOverPi(inflow, r ** 2), {
             variableHeldConstant: formatOverPi(3 * inflow, r ** 2),
             formulaNotDifferentiated: formatOverPi(3 * inflow, r ** 2 * depth),
             multipliedInsteadOfDivided: formatPiMultiple(inflow * r ** 2),
@@ -213,7 +213,7 @@ export default {
             angleLabel: 'θ',
             description: `A right-angled triangle with base ${base} m, height h, hypotenuse s and angle θ at the camera.`,
           }),
-          ...formatOptions(rate, {
+          ...createOptions(rate, {
             ratesAssumedEqual: createFraction(base * speed, distance ** 2),
             givenRateOmitted: rate.div(speed),
             signLost: rate.neg(),

@@ -1,5 +1,6 @@
 import { listSamples } from '@secantly/domain/questions/curves.js';
 
+import { DX, DY, E } from '#authoring/calculusNotation.js';
 import { createGraph, plotParametric, shadeRegion } from '#authoring/figures.js';
 import {
   createFraction,
@@ -10,8 +11,7 @@ import {
   tex,
 } from '#authoring/format.js';
 import { findRoots, integrate, isClose } from '#authoring/numerics.js';
-
-import { DX, DY, E, formatOptions, formatRoundedOptions } from '../furtherCalculusFormat.js';
+import { createOptions, createRoundedOptions } from '#authoring/options.js';
 
 /** Returns a graph of x = getX(y), shaded to the y-axis for y from `from` to `to`. */
 function createRegionGraph(getX, [from, to]) {
@@ -89,7 +89,7 @@ export default {
         return {
           stem: tex`Which gives the area between $y = ${k}\sqrt{x}$ and the $y$-axis, from $y = ${k * from}$ to $y = ${k * to}$?`,
           figure: createRegionGraph((y) => (y / k) ** 2, [k * from, k * to]),
-          ...formatOptions(area, {
+          ...createOptions(area, {
             wrongAxis: formatIntegral(from ** 2, to ** 2, tex`${k}\sqrt{x}${DX}`),
             xLimitsUsed: formatIntegral(from ** 2, to ** 2, width + DY),
             notRearranged: formatIntegral(k * from, k * to, tex`${k}\sqrt{y}${DY}`),
@@ -115,7 +115,7 @@ export default {
         return {
           stem: tex`Find the area between $x = 3y^{2} + ${b}$ and the $y$-axis, from $y = ${from}$ to $y = ${to}$.`,
           figure: createRegionGraph(getX, [from, to]),
-          ...formatOptions(area, {
+          ...createOptions(area, {
             notIntegrated: getX(to) - getX(from),
             lowerLimitIgnored: getAreaTo(to),
             wrongAxis: to * getX(to) - from * getX(from) - area,
@@ -139,7 +139,7 @@ export default {
         return {
           stem: tex`Find the area enclosed by $y = ${k}\ln(x)$, both axes and the line $y = ${top}$.`,
           figure: createRegionGraph((y) => Math.exp(y / k), [0, k * Math.log(m)]),
-          ...formatOptions(area, {
+          ...createOptions(area, {
             wrongAxis: tex`${k * m}\ln(${m}) - ${area}`,
             lowerLimitIgnored: k * m,
             notIntegrated: m - 1,
@@ -165,7 +165,7 @@ export default {
         return {
           stem: tex`Find the total area between $x = ${formatPolynomial([a, 0, -a * root ** 2], 'y')}$ and the $y$-axis, from $y = 0$ to $y = ${to}$.`,
           figure: createRegionGraph((y) => a * (y ** 2 - root ** 2), [0, to]),
-          ...formatOptions(right.sub(left), {
+          ...createOptions(right.sub(left), {
             signedAreaGiven: right.add(left).abs(),
             onePartOnly: right,
             notIntegrated: a * to ** 2,
@@ -194,7 +194,7 @@ export default {
         return {
           stem: tex`The region R, in the first quadrant, is enclosed by $y = ${formatMonomial(a, n)}$, the $y$-axis and $y = ${top}$. Exactly $\frac{1}{${partCount}}$ of its area lies below the line $y = k$. Find $k$.`,
           figure: createRegionGraph((y) => (y / a) ** (1 / n), [0, top]),
-          ...formatRoundedOptions(getLevel(exponent.valueOf()), {
+          ...createRoundedOptions(getLevel(exponent.valueOf()), {
             heightDividedInstead: top / partCount,
             notRearranged: getLevel(n + 1),
             notIntegrated: getLevel(1 / n),

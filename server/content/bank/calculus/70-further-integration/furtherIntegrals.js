@@ -1,3 +1,4 @@
+import { DX } from '#authoring/calculusNotation.js';
 import {
   createFraction,
   formatPiMultiple,
@@ -7,9 +8,8 @@ import {
   math,
   tex,
 } from '#authoring/format.js';
-
-import { isAntiderivativeOfStem, isValueOfStem } from '../furtherCalculusChecks.js';
-import { DX, formatAntiderivativeOptions, formatOptions } from '../furtherCalculusFormat.js';
+import { createAntiderivativeOptions, createOptions } from '#authoring/options.js';
+import { isAntiderivativeOfStem, isValueOfStem } from '#authoring/verifiers.js';
 
 export default {
   id: 'further-integrals',
@@ -72,7 +72,7 @@ export default {
         const result = tex`\dfrac{${difference}}{${logarithm}}`;
         return {
           stem: tex`Find $$\int_{0}^{2} ${term}${DX}$$`,
-          ...formatOptions(result, {
+          ...createOptions(result, {
             derivativeRuleUsed: tex`${difference}${logarithm}`,
             constantFactorOmitted: difference,
             powerRuleMisapplied: (a * base ** 3) / 3 - a * base,
@@ -105,7 +105,7 @@ export default {
           formatTerm(sign * coefficient, `${antiderivative}(${k}x)`);
         return {
           stem: tex`Find $$\int${limits} ${a}${name}^{2}(${k}x)${DX}$$`,
-          ...formatOptions(multiple, {
+          ...createOptions(multiple, {
             derivativeRuleUsed: a * k,
             constantFactorOmitted: a,
             powerRuleMisapplied: formatTerm(createFraction(sign * multiple, 3), '(2\\sqrt{2} - 1)'),
@@ -132,7 +132,7 @@ export default {
           formatTerm(sign * coefficient, `${functionName}(${k}x)`);
         return {
           stem: tex`Find $$\int ${k * multiple}${product}${DX}$$`,
-          ...formatAntiderivativeOptions(formatResult(multiple), {
+          ...createAntiderivativeOptions(formatResult(multiple), {
             trigonometricSignWrong: formatResult(-multiple),
             partnersConfused: formatResult(multiple, partner),
             constantFactorOmitted: formatResult(k * multiple),
@@ -161,7 +161,7 @@ export default {
           : [formatArctan, formatArcsin];
         return {
           stem: tex`Find $$\int \frac{${b}}{${denominator}}${DX}$$`,
-          ...formatAntiderivativeOptions(formatResult(a), {
+          ...createAntiderivativeOptions(formatResult(a), {
             logarithmOfDenominator: tex`${b}\ln\left(${denominator}\right)`,
             squareUsedAsConstant: formatResult(a ** 2),
             inverseFormsConfused: formatOtherResult(a),
@@ -187,7 +187,7 @@ export default {
           formatTerm(coefficient, tex`\ln\left(${value}\right)`);
         return {
           stem: tex`Find $$\int_{0}^{${end}} \frac{${numerator}}{${formatPolynomial([1, p + q, p * q])}}${DX}$$`,
-          ...formatOptions(formatLogarithm(multiple, ratio), {
+          ...createOptions(formatLogarithm(multiple, ratio), {
             logarithmOfDenominator: formatLogarithm(numerator, pRatio.mul(qRatio)),
             numeratorsSwapped: formatLogarithm(multiple, ratio.inverse()),
             numeratorsNotFound: formatLogarithm(numerator, ratio),
@@ -215,7 +215,7 @@ export default {
         if (c === 0) return null;
         return {
           stem: tex`Find $$\int_{${-p}}^{${a - p}} \frac{${formatPolynomial([2, c])}}{${denominator}}${DX}$$`,
-          ...formatOptions(formatResult(remainder, 4 * a), {
+          ...createOptions(formatResult(remainder, 4 * a), {
             logarithmOfDenominator: '\\ln(2)',
             constantFactorOmitted: formatResult(remainder, 4),
             numeratorNotAdjusted: formatResult(c, 4 * a),

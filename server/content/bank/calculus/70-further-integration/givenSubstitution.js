@@ -1,3 +1,4 @@
+import { DX, formatDerivative } from '#authoring/calculusNotation.js';
 import {
   createFraction,
   formatMultiple,
@@ -10,15 +11,10 @@ import {
   tex,
 } from '#authoring/format.js';
 import { differentiate, isClose } from '#authoring/numerics.js';
+import { createAntiderivativeOptions, createOptions } from '#authoring/options.js';
+import { isAntiderivativeOfStem, isValueOfStem, rewriteFormula } from '#authoring/verifiers.js';
 
 import { createFaultyStepVariant, isFirstCorrection } from '../faultySteps.js';
-import { isAntiderivativeOfStem, isValueOfStem, rewriteFormula } from '../furtherCalculusChecks.js';
-import {
-  DX,
-  formatAntiderivativeOptions,
-  formatDerivative,
-  formatOptions,
-} from '../furtherCalculusFormat.js';
 
 const DU = tex`\,\mathrm{d}u`;
 
@@ -110,7 +106,7 @@ export default {
         const result = (a + b) ** (n + 1) - b ** (n + 1);
         return {
           stem: tex`Use $u = ${a}x + ${b}$ to find $$\int_{0}^{1} ${a * (n + 1)}(${a}x + ${b})^{${n}}${DX}$$`,
-          ...formatOptions(result, {
+          ...createOptions(result, {
             zeroLimitKept: (a + b) ** (n + 1),
             differentialNotConverted: a * result,
             differentialInverted: a ** 2 * result,
@@ -137,7 +133,7 @@ export default {
         const formatResult = (shift) => formatSum(formatPart(1, n + 2), formatPart(shift, n + 1));
         return {
           stem: tex`Use $u = ${inner}$ to find $$\int x(${inner})^{${n}}${DX}$$`,
-          ...formatAntiderivativeOptions(formatResult(-b), {
+          ...createAntiderivativeOptions(formatResult(-b), {
             rearrangementSignWrong: formatResult(b),
             leftoverTreatedAsConstant: formatPart(1, n + 1, 'x'),
             factorsIntegratedSeparately: formatPart(createFraction(1, 2), n + 1, 'x^{2}'),
@@ -209,7 +205,7 @@ export default {
         if (xTo > 7) return null;
         return {
           stem: tex`Use $u = \sqrt{${inner}}$ to find $$\int_{${xFrom}}^{${xTo}} x\sqrt{${inner}}${DX}$$`,
-          ...formatOptions(result, {
+          ...createOptions(result, {
             limitsUnchanged: integrateInU(-b, xFrom, xTo),
             rearrangementSignWrong: integrateInU(b, from, to),
             differentialNotConverted: integratePower(3, from, to).sub(
@@ -238,7 +234,7 @@ export default {
           );
         return {
           stem: tex`Use $x = ${a}\sin\theta$ to find $$\int_{0}^{${end}} \sqrt{${a ** 2} - x^{2}}${DX}$$`,
-          ...formatOptions(formatResult(1), {
+          ...createOptions(formatResult(1), {
             differentialNotConverted: end,
             doubleAngleSignWrong: formatResult(-1),
             limitsUnchanged: formatSum(formatSurd(sineRadicand, a ** 3 / 4), [

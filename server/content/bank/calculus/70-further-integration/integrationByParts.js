@@ -1,3 +1,4 @@
+import { DX, E, formatExponential } from '#authoring/calculusNotation.js';
 import {
   createFraction,
   formatMonomial,
@@ -9,15 +10,8 @@ import {
   tex,
 } from '#authoring/format.js';
 import { integrate } from '#authoring/numerics.js';
-
-import { isAntiderivativeOfStem, isValueOfStem } from '../furtherCalculusChecks.js';
-import {
-  DX,
-  E,
-  formatAntiderivativeOptions,
-  formatExponential,
-  formatOptions,
-} from '../furtherCalculusFormat.js';
+import { createAntiderivativeOptions, createOptions } from '#authoring/options.js';
+import { isAntiderivativeOfStem, isValueOfStem } from '#authoring/verifiers.js';
 
 export default {
   id: 'integration-by-parts',
@@ -62,7 +56,7 @@ export default {
         const [end, known] = [random.drawInteger(1, 4), random.drawSigned(2, 15)];
         return {
           stem: tex`Given that $u(0) = 0$, $u(${end}) = ${u}$, $v(${end}) = ${v}$ and $\int_{0}^{${end}} u'v${DX} = ${known}$, find $$\int_{0}^{${end}} uv'${DX}$$`,
-          ...formatOptions(u * v - known, {
+          ...createOptions(u * v - known, {
             integralAdded: u * v + known,
             integralOmitted: u * v,
             termsReversed: known - u * v,
@@ -90,7 +84,7 @@ export default {
           `(${formatPolynomial([slope, constant])})${exponential}`;
         return {
           stem: tex`Find $$\int ${a}x${exponential}${DX}$$`,
-          ...formatAntiderivativeOptions(formatResult(m * k, -m), {
+          ...createAntiderivativeOptions(formatResult(m * k, -m), {
             integralOmitted: `${m * k}x${exponential}`,
             factorsIntegratedSeparately: formatTerm(
               createFraction(m * k, 2),
@@ -118,7 +112,7 @@ export default {
         const v = formatMonomial(m * (n + 1), n + 1);
         return {
           stem: tex`Find $$\int_{1}^{${E}} ${formatMonomial(m * (n + 1) ** 2, n)}\ln(x)${DX}$$`,
-          ...formatOptions(formatResult(n, 1), {
+          ...createOptions(formatResult(n, 1), {
             integralAdded: formatResult(n + 2, -1),
             integralOmitted: formatResult(n + 1, 0),
             lowerLimitIgnored: formatResult(n, 0),
@@ -143,7 +137,7 @@ export default {
         const endCoefficient = k ** 2 - 2 * k + 2;
         return {
           stem: tex`Find $$\int_{0}^{1} ${a}x^{2}${exponential}${DX}$$`,
-          ...formatOptions(formatResult(endCoefficient, -2), {
+          ...createOptions(formatResult(endCoefficient, -2), {
             integralAdded: formatResult(k ** 2 + 2 * k + 2, -2),
             integralOmitted: formatResult(k ** 2, 0),
             bracketSignLost: formatResult(k ** 2 - 2 * k - 2, 2),
@@ -168,7 +162,7 @@ export default {
           formatTerm(createFraction(numerator, denominator), `(${endValue} + 1)`);
         return {
           stem: tex`Integrate by parts twice, with $u$ as the exponential each time, to find $$I = \int_{0}^{\pi} ${exponential}\sin(${b}x)${DX}$$`,
-          ...formatOptions(formatResult(b, a ** 2 + b ** 2), {
+          ...createOptions(formatResult(b, a ** 2 + b ** 2), {
             integralOmitted: formatResult(1, b),
             factorsIntegratedSeparately: formatResult(1, a * b),
             bracketSignLost: formatResult(b, b ** 2 - a ** 2),

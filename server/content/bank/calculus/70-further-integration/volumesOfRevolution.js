@@ -1,5 +1,6 @@
 import { evaluateCurve, listSamples } from '@secantly/domain/questions/curves.js';
 
+import { DX, DY, E, formatExponential } from '#authoring/calculusNotation.js';
 import {
   createFraction,
   formatPiMultiple,
@@ -8,15 +9,7 @@ import {
   tex,
 } from '#authoring/format.js';
 import { findRoots, integrate } from '#authoring/numerics.js';
-
-import {
-  DX,
-  DY,
-  E,
-  formatExponential,
-  formatOptions,
-  formatRoundedOptions,
-} from '../furtherCalculusFormat.js';
+import { createOptions, createRoundedOptions } from '#authoring/options.js';
 
 const createPowerCurve = (coefficient, exponent) => [{ type: 'power', coefficient, exponent }];
 
@@ -104,7 +97,7 @@ export default {
         return {
           stem: tex`The region under $y = ${radius}$, from $x = ${from}$ to $x = ${range[1]}$, is rotated through $2\pi$ about the $x$-axis. Which gives the volume?`,
           solid: { axis: 'x', axisOffset: 0, range, outerCurve: createPowerCurve(a, 0.5) },
-          ...formatOptions(volume, {
+          ...createOptions(volume, {
             radiusNotSquared: formatVolume('\\pi', range, radius + DX),
             coefficientNotSquared: formatVolume('\\pi', range, `${a}x${DX}`),
             circumferenceUsed: formatVolume('2\\pi', range, radius + DX),
@@ -129,7 +122,7 @@ export default {
         return {
           stem: tex`The region between $y = ${a}x^{2}$ and the $y$-axis, from the origin to the point $(${end}, ${range[1]})$, is rotated through $2\pi$ about the $y$-axis. Which gives the volume?`,
           solid: { axis: 'y', axisOffset: 0, range, outerCurve: createPowerCurve(a ** -0.5, 0.5) },
-          ...formatOptions(volume, {
+          ...createOptions(volume, {
             wrongAxis: formatVolume('\\pi', [0, end], `${a ** 2}x^{4}${DX}`),
             xLimitsUsed: formatVolume('\\pi', [0, end], squaredRadius + DY),
             notRearranged: formatVolume('\\pi', range, `${a ** 2}y^{4}${DY}`),
@@ -161,7 +154,7 @@ export default {
             range: [0, end],
             outerCurve: [{ type: 'exp', coefficient: a, rate: 1 / divisor }],
           },
-          ...formatOptions(formatResult(scale, exponent), {
+          ...createOptions(formatResult(scale, exponent), {
             radiusNotSquared: formatResult(a * divisor, exponent.div(2)),
             circumferenceUsed: formatResult(2 * a * divisor, exponent.div(2)),
             coefficientNotSquared: formatResult(scale / a, exponent),
@@ -207,7 +200,7 @@ export default {
         return {
           stem: tex`The region enclosed by $y = ${m}x$ and $y = x^{2}$ is rotated through $2\pi$ about the $${axis}$-axis. Which gives the volume?`,
           solid: { axis, axisOffset: 0, ...solid },
-          ...formatOptions(volume, {
+          ...createOptions(volume, {
             differenceSquared: formatIntegral(tex`\left(${outer} - ${inner}\right)^{2}`),
             radiusNotSquared: formatIntegral(tex`\left(${outer} - ${inner}\right)`),
             holeIgnored: formatIntegral(outerSquared),
@@ -247,7 +240,7 @@ export default {
             range: [0, height],
             outerCurve: [{ type: 'exp', coefficient: a, rate: 1 / k }],
           },
-          ...formatRoundedOptions(depth, distractors),
+          ...createRoundedOptions(depth, distractors),
           solution: [
             tex`$x = ${a}${E}^{y/${k}}$, so $x^{2} = ${a ** 2}${E}^{y/${k / 2}}$.`,
             tex`At depth $h$, $V = \pi\int_{0}^{h} x^{2}${DY} = ${scale}\pi(${E}^{h/${k / 2}} - 1)$.`,

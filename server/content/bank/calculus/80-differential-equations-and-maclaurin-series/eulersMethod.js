@@ -1,3 +1,4 @@
+import { formatExponential, IB_NOTATION } from '#authoring/calculusNotation.js';
 import {
   createFraction,
   formatFixed,
@@ -8,9 +9,7 @@ import {
   tex,
 } from '#authoring/format.js';
 import { solveDifferentialEquation } from '#authoring/numerics.js';
-
-import { readSlopeFunction } from '../furtherCalculusChecks.js';
-import { formatExponential, formatRoundedOptions, IB_NOTATION } from '../furtherCalculusFormat.js';
+import { createRoundedOptions } from '#authoring/options.js';
 import {
   computeEulerEstimates,
   createKnownSlopeTemplate,
@@ -20,7 +19,8 @@ import {
   formatEulerProblem,
   listEulerValues,
   readEulerEstimate,
-} from './eulerTemplates.js';
+} from '#authoring/sharedTemplates/eulerTemplates.js';
+import { readSlopeFunction } from '#authoring/verifiers.js';
 
 export default {
   id: 'eulers-method',
@@ -48,7 +48,7 @@ export default {
         const values = listEulerValues(getSlope, start, step, 4);
         return {
           stem: tex`${formatEulerProblem(IB_NOTATION, formatTerm(a, 'x\\sqrt{y}'), start, step)} Estimate $y(${start[0] + 4 * step})$.`,
-          ...formatRoundedOptions(correct, distractors),
+          ...createRoundedOptions(correct, distractors),
           solution: [
             tex`Use $y_{n+1} = y_{n} + ${formatTerm(step * a, 'x_{n}\\sqrt{y_{n}}')}$ four times.`,
             formatTable([
@@ -76,7 +76,7 @@ export default {
         const error = getError(estimates.correct);
         return {
           stem: tex`${formatEulerProblem(IB_NOTATION, formatTerm(a, 'xy'), start, step)} Solve the equation exactly, and find the percentage error in the Euler estimate of $y(${endX})$.`,
-          ...formatRoundedOptions(error, {
+          ...createRoundedOptions(error, {
             dividedByEstimate: getError(estimates.correct, estimates.correct),
             derivativeNotUpdated: getError(estimates.derivativeNotUpdated),
             newXUsed: getError(estimates.newXUsed),

@@ -1,3 +1,4 @@
+import { DX, DY_DX, formatDerivative } from '#authoring/calculusNotation.js';
 import {
   formatFixed,
   formatMonomial,
@@ -8,15 +9,8 @@ import {
   tex,
 } from '#authoring/format.js';
 import { differentiate, isClose, isSameFunction } from '#authoring/numerics.js';
-
-import { isParticularSolution, solveInitialValueProblem } from '../furtherCalculusChecks.js';
-import {
-  DX,
-  DY_DX,
-  formatDerivative,
-  formatOptions,
-  formatRoundedOptions,
-} from '../furtherCalculusFormat.js';
+import { createLatexOptions, createOptions, createRoundedOptions } from '#authoring/options.js';
+import { isParticularSolution, solveInitialValueProblem } from '#authoring/verifiers.js';
 
 const X_DV_DX = `x${formatDerivative('v', 'x')}`;
 
@@ -75,7 +69,7 @@ export default {
         const result = tex`\dfrac{${a} + ${b}v^{2}}{v}`;
         return {
           stem: tex`Substitute $y = vx$ and simplify $$\frac{${a}x^{2} + ${b}y^{2}}{xy}$$`,
-          ...formatOptions(result, {
+          ...createOptions(result, {
             yReplacedByV: tex`\dfrac{${a}x^{2} + ${b}v^{2}}{xv}`,
             ratioInverted: tex`\dfrac{${a}v^{2} + ${b}}{v}`,
             vNotSquared: tex`\dfrac{${a} + ${b}v}{v}`,
@@ -99,7 +93,7 @@ export default {
         const formatResult = (coefficient) => formatSum(a, [coefficient, 'v']);
         return {
           stem: tex`Use $y = vx$ to find $${X_DV_DX}$ when $$${DY_DX} = \frac{${a}x + ${b}y}{x}$$`,
-          ...formatOptions(formatResult(b - 1), {
+          ...createOptions(formatResult(b - 1), {
             vTermLost: formatResult(b),
             vTermAdded: formatResult(b + 1),
             ratioInverted: tex`${a} + \frac{${b}}{v} - v`,
@@ -126,7 +120,7 @@ export default {
         const result = formatSum([a, 'x\\ln(x)'], [c, 'x']);
         return {
           stem: tex`Use $y = vx$ to solve $$${DY_DX} = \frac{${formatSum('y', [a, 'x'])}}{x}$$ for $x > 0$, given that $y(1) = ${c}$.`,
-          ...formatOptions(
+          ...createLatexOptions(
             result,
             {
               notSubstitutedBack: formatSum([a, '\\ln(x)'], c),
@@ -155,7 +149,7 @@ export default {
         const v = getV(Math.log(end));
         return {
           stem: tex`Given that $$xy${DY_DX} = ${formatMonomial(a, 2)} + y^{2}$$ and $y(1) = ${c}$, solve the equation to find $y(${end})$.`,
-          ...formatRoundedOptions(end * v, {
+          ...createRoundedOptions(end * v, {
             notSubstitutedBack: v,
             constantOmitted: end * getV(Math.log(end), 0),
             xFactorLost: end * getV(end - 1),
@@ -182,7 +176,7 @@ export default {
         if (Math.max(startAngle, 0) + a * (end - 1) > 1.45 || Math.abs(v) < 0.2) return null;
         return {
           stem: tex`Given that $$x^{2}${DY_DX} = y^{2} + xy + ${a ** 2}x^{2}$$ and $y(1) = ${c}$, solve the equation to find $y(${end})$.`,
-          ...formatRoundedOptions(end * v, {
+          ...createRoundedOptions(end * v, {
             notSubstitutedBack: v,
             xFactorLost: end * getV(a * (end - 1)),
             arctanFactorOmitted: end * getV(Math.log(end)),

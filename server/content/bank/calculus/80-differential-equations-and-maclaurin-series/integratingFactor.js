@@ -1,4 +1,12 @@
 import {
+  DX,
+  DY_DX,
+  E,
+  formatDerivative,
+  formatExponential,
+  formatQuotient,
+} from '#authoring/calculusNotation.js';
+import {
   createFraction,
   formatMonomial,
   formatPiMultiple,
@@ -9,21 +17,12 @@ import {
   tex,
 } from '#authoring/format.js';
 import { differentiate, isSameFunction } from '#authoring/numerics.js';
-
+import { createOptions } from '#authoring/options.js';
 import {
   isGeneralSolution,
   readSlopeFunction,
   solveInitialValueProblem,
-} from '../furtherCalculusChecks.js';
-import {
-  DX,
-  DY_DX,
-  E,
-  formatDerivative,
-  formatExponential,
-  formatOptions,
-  formatQuotient,
-} from '../furtherCalculusFormat.js';
+} from '#authoring/verifiers.js';
 
 /** An integrating factor I satisfies I'/I = P, where P is read off the displayed equation. */
 function isIntegratingFactor(stem, option) {
@@ -87,7 +86,7 @@ export default {
         const [coefficient, exponent] = [formatMonomial(m * (n + 1), n), formatMonomial(m, n + 1)];
         return {
           stem: tex`Which is an integrating factor for this equation? $$${formatSum(DY_DX, `${coefficient}y`)} = ${b}$$`,
-          ...formatOptions(`${E}^{${exponent}}`, {
+          ...createOptions(`${E}^{${exponent}}`, {
             coefficientNotIntegrated: `${E}^{${coefficient}}`,
             exponentialOmitted: exponent,
             rightSideUsed: formatExponential(b),
@@ -107,7 +106,7 @@ export default {
         const [a, n] = [random.drawSigned(2, 6), random.drawInteger(2, 5)];
         return {
           stem: tex`Which is an integrating factor for this equation, where $x > 0$? $$${formatSum(`x${DY_DX}`, [a, 'y'])} = x^{${n}}$$`,
-          ...formatOptions(`x^{${a}}`, {
+          ...createOptions(`x^{${a}}`, {
             notInStandardForm: formatExponential(a),
             logarithmCoefficientKept: `${a}x`,
             coefficientNotIntegrated: `${E}^{${a}/x}`,
@@ -132,7 +131,7 @@ export default {
           `y = ${formatTerm(coefficient, formatExponential(rate))} + C${constantRate === 0 ? '' : formatExponential(constantRate)}`;
         return {
           stem: tex`Find the general solution of $$${formatSum(DY_DX, [a, 'y'])} = ${b}${formatExponential(k)}$$`,
-          ...formatOptions(formatSolution(m, k, -a), {
+          ...createOptions(formatSolution(m, k, -a), {
             constantNotDivided: formatSolution(m, k, 0),
             factorNotDividedOut: formatSolution(m, a + k, 0),
             rightSideNotMultiplied: formatSolution(createFraction(b, k), k - a, -a),
@@ -158,7 +157,7 @@ export default {
         const product = m * end * factor + constant;
         return {
           stem: tex`Given that $$x${DY_DX} + ${a}y = ${b}x$$ and $y(1) = ${start}$, find $y(${end})$.`,
-          ...formatOptions(createFraction(product, factor), {
+          ...createOptions(createFraction(product, factor), {
             constantNotDivided: m * end + constant,
             factorNotDividedOut: product,
             rightSideNotMultiplied: createFraction(b * (end - 1) + start, factor),
@@ -183,7 +182,7 @@ export default {
         const unmultipliedTerms = [formatPiMultiple(m, 3), formatSurd(3, createFraction(m, 4))];
         return {
           stem: tex`Given that $$${DY_DX} + y\tan(x) = ${b}\cos^{2}(x)$$ and $y(0) = ${start}$, find $y\left(\frac{\pi}{3}\right)$.`,
-          ...formatOptions(formatResult(m, start / 2), {
+          ...createOptions(formatResult(m, start / 2), {
             constantNotDivided: formatResult(m, start),
             factorNotDividedOut: formatResult(2 * m, start),
             rightSideNotMultiplied: formatSum(...unmultipliedTerms, start / 2),

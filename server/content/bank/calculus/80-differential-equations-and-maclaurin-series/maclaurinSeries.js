@@ -1,3 +1,5 @@
+import { DY_DX, E, formatExponential } from '#authoring/calculusNotation.js';
+import { computeFactorial } from '#authoring/combinatorics.js';
 import {
   createFraction,
   formatMonomial,
@@ -13,9 +15,8 @@ import {
   listIntegers,
   solveDifferentialEquation,
 } from '#authoring/numerics.js';
-
-import { estimateHigherDerivative, readSlopeFunction } from '../furtherCalculusChecks.js';
-import { DY_DX, E, formatExponential, formatOptions } from '../furtherCalculusFormat.js';
+import { createOptions } from '#authoring/options.js';
+import { estimateHigherDerivative, readSlopeFunction } from '#authoring/verifiers.js';
 
 const TOLERANCE = 0.02;
 
@@ -26,8 +27,6 @@ const STANDARD_SERIES = [
   { latex: '\\ln(1 + x)', firstExponent: 1, gap: 1, exponents: [3, 4, 5], hasFactorials: false },
   { latex: '\\arctan(x)', firstExponent: 1, gap: 2, exponents: [3, 5], hasFactorials: false },
 ];
-
-const computeFactorial = (n) => listIntegers(1, n).reduce((product, k) => product * k, 1);
 
 const estimateCoefficient = (f, exponent) =>
   estimateHigherDerivative(f, exponent, 0) / computeFactorial(exponent);
@@ -103,7 +102,7 @@ export default {
         const coefficient = getCoefficient(n).mul(a);
         return {
           stem: formatCoefficientStem(n, formatTerm(a, series.latex)),
-          ...formatOptions(coefficient, {
+          ...createOptions(coefficient, {
             signPatternWrong: coefficient.neg(),
             factorialsConfused: getCoefficient(n, !series.hasFactorials).mul(a),
             derivativeGiven: coefficient.mul(computeFactorial(n)),
@@ -124,7 +123,7 @@ export default {
         const coefficient = createFraction(k ** n, computeFactorial(n));
         return {
           stem: formatCoefficientStem(n, formatExponential(k)),
-          ...formatOptions(coefficient, {
+          ...createOptions(coefficient, {
             coefficientNotRaised: createFraction(k, computeFactorial(n)),
             factorialsConfused: createFraction(k ** n, n),
             derivativeGiven: k ** n,
@@ -149,7 +148,7 @@ export default {
         const coefficient = crossTerm.add(cubicTerm);
         return {
           stem: formatCoefficientStem(3, tex`${formatExponential(a)}\sin(${b}x)`),
-          ...formatOptions(coefficient, {
+          ...createOptions(coefficient, {
             likeTermsMultiplied: cubicTerm.mul(a ** 3, 6),
             crossTermOmitted: cubicTerm,
             coefficientNotRaised: createFraction(3 * a * b - b, 6),
@@ -173,7 +172,7 @@ export default {
         const coefficient = integrandCoefficient.div(5);
         return {
           stem: tex`Find the coefficient of $x^{5}$ in the Maclaurin series of $f(x)$, given that $$f'(x) = ${formatTerm(a, formatExponential(k, 'x^{2}'))}$$`,
-          ...formatOptions(coefficient, {
+          ...createOptions(coefficient, {
             termNotIntegrated: integrandCoefficient,
             coefficientNotRaised: coefficient.div(k),
             derivativeGiven: coefficient.mul(120),
@@ -198,7 +197,7 @@ export default {
         const cubicCoefficient = createFraction(coefficient, 3);
         return {
           stem: tex`Find the coefficient of $x^{2}$ in the Maclaurin series of $f'(x)$, given that $$f(x) = ${formatTerm(a, tex`\arctan(${k}x)`)}$$`,
-          ...formatOptions(coefficient, {
+          ...createOptions(coefficient, {
             exponentNotBroughtDown: cubicCoefficient,
             coefficientNotRaised: -a * k,
             factorialsConfused: createFraction(coefficient, 2),
@@ -225,7 +224,7 @@ export default {
         if (third === 0) return null;
         return {
           stem: tex`Find the coefficient of $x^{3}$ in the Maclaurin series of the solution of $$${DY_DX} = ${formatSum('y^{2}', [a, 'x'])}$$ with $y(0) = ${start}$.`,
-          ...formatOptions(createFraction(third, 6), {
+          ...createOptions(createFraction(third, 6), {
             derivativeGiven: third,
             chainFactorOmitted: createFraction(2, 6),
             productRuleOmitted: createFraction(2 * first * second, 6),

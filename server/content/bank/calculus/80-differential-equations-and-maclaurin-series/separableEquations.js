@@ -1,4 +1,12 @@
 import {
+  DX,
+  DY,
+  DY_DX,
+  formatDerivative,
+  formatExponential,
+  IB_NOTATION,
+} from '#authoring/calculusNotation.js';
+import {
   createFraction,
   formatMonomial,
   formatSignificant,
@@ -9,23 +17,13 @@ import {
   tex,
 } from '#authoring/format.js';
 import { integrate } from '#authoring/numerics.js';
-
-import { rewriteFormula, solveInitialValueProblem } from '../furtherCalculusChecks.js';
-import {
-  DX,
-  DY,
-  DY_DX,
-  formatDerivative,
-  formatExponential,
-  formatOptions,
-  formatRoundedOptions,
-  IB_NOTATION,
-} from '../furtherCalculusFormat.js';
+import { createOptions, createRoundedOptions } from '#authoring/options.js';
 import {
   createGeneralSolutionTemplate,
   createSeparationTemplate,
   SEPARATION_MISCONCEPTIONS,
-} from './separationTemplates.js';
+} from '#authoring/sharedTemplates/separationTemplates.js';
+import { rewriteFormula, solveInitialValueProblem } from '#authoring/verifiers.js';
 
 export default {
   id: 'separable-equations',
@@ -62,7 +60,7 @@ export default {
         const increase = 2 * m * end ** 3;
         return {
           stem: tex`Given that $$${DY_DX} = \frac{${3 * m}x^{2}}{y}$$ and $y(0) = ${start}$, find $y(${end})$.`,
-          ...formatOptions(formatSurd(increase + start ** 2), {
+          ...createOptions(formatSurd(increase + start ** 2), {
             constantOmitted: formatSurd(increase),
             constantAddedLast: Number.isInteger(Math.sqrt(increase))
               ? Math.sqrt(increase) + start
@@ -88,7 +86,7 @@ export default {
         const result = constant.add(m * end ** 2).inverse();
         return {
           stem: tex`Given that $$${DY_DX} + ${2 * m}xy^{2} = 0$$ and $y(1) = ${start}$, find $y(${end})$.`,
-          ...formatOptions(result, {
+          ...createOptions(result, {
             constantOmitted: createFraction(1, m * end ** 2),
             constantAddedLast: createFraction(1, m * end ** 2)
               .add(start)
@@ -119,7 +117,7 @@ export default {
         const productRatio = (target * (capacity - target)) / (start * (capacity - start));
         return {
           stem: tex`The number of fish in a lake after $t$ years satisfies $$${formatDerivative('P', 't')} = ${k}P\left(1 - \frac{P}{${capacity}}\right)$$ There are $${start}$ fish at first. After how many years are there $${target}$?`,
-          ...formatRoundedOptions(time, {
+          ...createRoundedOptions(time, {
             logisticTakenAsExponential: Math.log(target / start) / k,
             logarithmSignLost: Math.log(productRatio) / k,
             constantOmitted: Math.log(getOdds(target).valueOf()) / k,

@@ -7,14 +7,9 @@ import {
   tex,
 } from '#authoring/format.js';
 import { isClose } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
-import {
-  createChoices,
-  formatFactor,
-  formatLinear,
-  formatPoint,
-  formatPointOption,
-} from '../formatting.js';
+import { formatFactor, formatLinear, formatPoint, formatPointOption } from '../formatting.js';
 import { createFunctionGraph, describePoints } from '../functionGraphs.js';
 import { computeGradient, matchesGraph, passesThrough, readLineGradient } from '../verifiers.js';
 import { drawCoprimePair, formatGeneralForm } from './lines.js';
@@ -79,7 +74,7 @@ export default {
             yRange: [-7, 7],
             points,
           }),
-          ...createChoices(
+          ...createOptions(
             [m, c],
             {
               gradientAndInterceptSwapped: [c, m],
@@ -113,7 +108,7 @@ export default {
           return null;
         return {
           stem: tex`Which point lies on this line? $$${formatPointGradientForm(m, [x, y])}$$`,
-          ...createChoices([x, y], distractors, formatPointOption),
+          ...createOptions([x, y], distractors, formatPointOption),
           solution: [
             tex`Compare with $y - y_1 = m(x - x_1)$.`,
             tex`Both sides are zero when $x = ${x}$ and $y = ${y}$.`,
@@ -135,7 +130,7 @@ export default {
         if (x + run === 0) return null;
         return {
           stem: tex`The line $y = mx + c$ passes through $${formatPoint([x, y])}$ and $${formatPoint([x + run, y + m * run])}$. Find $c$.`,
-          ...createChoices(y - m * x, {
+          ...createOptions(y - m * x, {
             pointTakenAsIntercept: y,
             pointSignsReversed: m * x - y,
             coordinatesSwapped: x - m * y,
@@ -166,7 +161,7 @@ export default {
         if (run < 0) return null;
         return {
           stem: tex`A line has gradient $${gradient}$ and passes through $${formatPoint([x, y])}$. Find its equation in the form $ax + by + d = 0$.`,
-          ...createChoices(
+          ...createOptions(
             d,
             {
               pointSignsReversed: -d,
@@ -207,7 +202,7 @@ export default {
           createFraction(intercept - otherFee, rateGap).valueOf();
         return {
           stem: tex`A plumber charges a fixed fee plus an hourly rate. A job of $${hourCount}$ hours costs \$${cost}, and a job of $${hourCount + run}$ hours costs \$${cost + rate * run}. A second plumber charges $y$ dollars for $x$ hours, where $$y = ${formatLinear(otherRate, otherFee)}$$ For how many hours of work do they charge the same?`,
-          ...createChoices(meetingTime, {
+          ...createOptions(meetingTime, {
             pointTakenAsIntercept: findMeetingTime(cost),
             bracketPartlyExpanded: findMeetingTime(cost - hourCount),
             gradientAndInterceptSwapped:

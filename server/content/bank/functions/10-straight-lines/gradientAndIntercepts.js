@@ -7,8 +7,9 @@ import {
   tex,
 } from '#authoring/format.js';
 import { isClose } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
-import { createChoices, formatLinear, formatPoint } from '../formatting.js';
+import { formatLinear, formatPoint } from '../formatting.js';
 import { createFunctionGraph, describePoints } from '../functionGraphs.js';
 import {
   computeGradient,
@@ -75,7 +76,7 @@ export default {
             description: `A straight line through ${describePoints(points)}.`,
             points,
           }),
-          ...createChoices(gradient, {
+          ...createOptions(gradient, {
             runOverRise: gradient.inverse(),
             subtractionOrderMixed: gradient.neg(),
             runIgnored: rise,
@@ -97,7 +98,7 @@ export default {
         const c = -m * root;
         return {
           stem: tex`Find the $x$-intercept of the line $$y = ${formatLinear(m, c)}$$`,
-          ...createChoices(root, {
+          ...createOptions(root, {
             interceptsSwapped: c,
             signKept: -root,
             coefficientNotDivided: -c,
@@ -118,7 +119,7 @@ export default {
         const gradient = createFraction(-a, b);
         return {
           stem: tex`Find the gradient of the line $$${formatGeneralForm([a, b, d])}$$`,
-          ...createChoices(gradient, {
+          ...createOptions(gradient, {
             coefficientsReadDirectly: a,
             signKept: gradient.neg(),
             coefficientNotDivided: -a,
@@ -143,7 +144,7 @@ export default {
         const run = Math.abs(m) * random.drawInteger(1, 3);
         return {
           stem: tex`The line through $${formatPoint([x, y])}$ and $${formatPoint([x + run, 'k'])}$ has gradient $${m}$. Find $k$.`,
-          ...createChoices(y + m * run, {
+          ...createOptions(y + m * run, {
             runOverRise: y + run / m,
             subtractionOrderMixed: y - m * run,
             runIgnored: y + m,
@@ -170,7 +171,7 @@ export default {
         if (!Number.isInteger(area)) return null;
         return {
           stem: tex`The line $$kx + ${b}y - ${d} = 0$$ and the coordinate axes enclose a triangle of area $${area}$. Given that $k > 0$, find $k$.`,
-          ...createChoices(k, {
+          ...createOptions(k, {
             halfOmitted: 2 * k,
             coefficientNotDivided: k * b,
             coefficientsReadDirectly: createFraction(2 * area, b),

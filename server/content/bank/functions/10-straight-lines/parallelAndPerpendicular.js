@@ -1,7 +1,8 @@
 import { createFraction, formatOperand, formatSum, math, tex } from '#authoring/format.js';
 import { isClose } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
-import { createChoices, formatLinear, formatPoint } from '../formatting.js';
+import { formatLinear, formatPoint } from '../formatting.js';
 import { createGridGraph, describePoint } from '../functionGraphs.js';
 import { computeGradient, readLineGradient, readMarkedPoints } from '../verifiers.js';
 import { drawCoprimePair, formatGeneralForm } from './lines.js';
@@ -56,7 +57,7 @@ export default {
         const answer = gradient.inverse().neg();
         return {
           stem: tex`Find the gradient of a line perpendicular to $$y = ${formatLinear(gradient, random.drawSigned(1, 9))}$$`,
-          ...createChoices(answer, listWrongPerpendicularGradients(gradient)),
+          ...createOptions(answer, listWrongPerpendicularGradients(gradient)),
           solution: [
             tex`Perpendicular gradients multiply to $-1$.`,
             math`-1 \div ${formatOperand(gradient)} = ${answer}`,
@@ -73,7 +74,7 @@ export default {
         const gradient = createFraction(-a, b);
         return {
           stem: tex`Find the gradient of a line parallel to $$${formatGeneralForm([a, b, d])}$$`,
-          ...createChoices(gradient, {
+          ...createOptions(gradient, {
             perpendicularRuleUsed: createFraction(b, a),
             'gradient-and-intercepts.signKept': gradient.neg(),
             'gradient-and-intercepts.coefficientsReadDirectly': a,
@@ -96,7 +97,7 @@ export default {
         const line = getLine(createFraction(-1, m));
         return {
           stem: tex`A line passes through $${formatPoint([x, y])}$ and is perpendicular to $$y = ${formatLinear(m, random.drawSigned(1, 9))}$$ Find its $y$-intercept.`,
-          ...createChoices(
+          ...createOptions(
             line,
             applyWrongGradients(createFraction(m), getLine),
             ([, intercept]) => math`${intercept}`,
@@ -125,7 +126,7 @@ export default {
         const k = getConstant(createFraction(b, a));
         return {
           stem: tex`Find $k$, given that these lines are perpendicular. $$${formatGeneralForm([a, b, random.drawSigned(1, 9)])}$$ $$${formatSum('kx', [n, 'y'], random.drawSigned(1, 9))} = 0$$`,
-          ...createChoices(k, applyWrongGradients(gradient, getConstant)),
+          ...createOptions(k, applyWrongGradients(gradient, getConstant)),
           solution: [
             tex`The gradients are $${gradient}$ and $-\frac{k}{${n}}$.`,
             tex`Their product is $-1$, so $-\frac{k}{${n}} = ${createFraction(b, a)}$.`,
@@ -162,7 +163,7 @@ export default {
               { type: 'point', at: end, label: 'B' },
             ],
           }),
-          ...createChoices(answer, {
+          ...createOptions(answer, {
             ...applyWrongGradients(gradient, getXIntercept),
             endpointUsed: getXIntercept(normalGradient, start),
           }),

@@ -7,8 +7,9 @@ import {
   tex,
 } from '#authoring/format.js';
 import { isSameFunction } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
-import { createChoices, formatFactor, formatLinear } from '../formatting.js';
+import { formatFactor, formatLinear } from '../formatting.js';
 
 const formatPolynomialOption = (coefficients) => math`${formatPolynomial(coefficients)}`;
 
@@ -67,7 +68,7 @@ export default {
             ['$f(x)$', ...f],
             ['$g(x)$', ...g],
           ])}`,
-          ...createChoices(f[inner - 1], {
+          ...createOptions(f[inner - 1], {
             orderReversed: g[fValue - 1],
             functionsMultiplied: fValue * inner,
             outerNotApplied: inner,
@@ -91,7 +92,7 @@ export default {
         const [inner, fValue] = [x ** 2 + c, a * x + b];
         return {
           stem: tex`Let $f(x) = ${formatLinear(a, b)}$ and $g(x) = ${formatPolynomial([1, 0, c])}$. Find $(f \circ g)(${x})$.`,
-          ...createChoices(a * inner + b, {
+          ...createOptions(a * inner + b, {
             orderReversed: fValue ** 2 + c,
             functionsMultiplied: fValue * inner,
             outerNotApplied: inner,
@@ -118,7 +119,7 @@ export default {
         const answer = [a ** 2, 2 * a * b, b ** 2 + c];
         return {
           stem: tex`Let $f(x) = ${formatPolynomial([1, 0, c])}$ and $g(x) = ${formatLinear(a, b)}$. Find $(f \circ g)(x)$.`,
-          ...createChoices(
+          ...createOptions(
             answer,
             {
               orderReversed: [a, 0, a * c + b],
@@ -146,7 +147,7 @@ export default {
         const formatInner = (constant) => formatLinear(gradient, constant);
         return {
           stem: tex`Let $f(x) = ${formatLinear(a, b)}$. Find the function $g$ for which $f \circ g$ is the identity function.`,
-          ...createChoices(
+          ...createOptions(
             formatInner(k),
             {
               bracketsOmitted: formatInner(-b),
@@ -177,7 +178,7 @@ export default {
         const shiftComposite = (shift) => [1, b + 2 * shift, shift ** 2 + b * shift + c];
         return {
           stem: tex`Let $g(x) = ${formatLinear(1, k)}$. Find $f(x)$, given that $$(f \circ g)(x) = ${formatPolynomial([1, b, c])}$$`,
-          ...createChoices(
+          ...createOptions(
             shiftComposite(-k),
             {
               shiftNotUndone: shiftComposite(k),

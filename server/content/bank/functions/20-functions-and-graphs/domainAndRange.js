@@ -1,14 +1,10 @@
+import { readCurve } from '#authoring/drawnCurves.js';
 import { formatPolynomial, formatSum, math, tex } from '#authoring/format.js';
+import { createOptions } from '#authoring/options.js';
 
-import {
-  createChoices,
-  formatExterior,
-  formatInterval,
-  formatLinear,
-  formatVertexForm,
-} from '../formatting.js';
+import { formatExterior, formatInterval, formatLinear, formatVertexForm } from '../formatting.js';
 import { createPolylineGraph } from '../functionGraphs.js';
-import { describesRange, describesSet, findRange, readCurve } from '../verifiers.js';
+import { describesRange, describesSet, findRange } from '../verifiers.js';
 
 const formatRange = (bounds) => formatInterval(bounds, { variable: 'y', isClosed: true });
 
@@ -80,7 +76,7 @@ export default {
             [random.drawSigned(1, 1), turn],
             [end, right],
           ]),
-          ...createChoices(
+          ...createOptions(
             [turn, right],
             {
               domainAndRangeSwapped: [start, end],
@@ -164,7 +160,7 @@ export default {
         return {
           stem: tex`The function $$f(x) = ${formatPolynomial([1, -2 * h, h ** 2 + k])}$$ has domain ${formatInterval(domain, { isClosed: true })} and range $a \le y \le b$. Find $b - a$.`,
 
-          ...createChoices(right - k, {
+          ...createOptions(right - k, {
             endpointsOnly: right - left,
             firstEndpointOnly: left - k,
             domainAndRangeSwapped: leftGap + rightGap,

@@ -1,3 +1,4 @@
+import { readCurve } from '#authoring/drawnCurves.js';
 import {
   createFraction,
   formatOperand,
@@ -7,10 +8,10 @@ import {
   tex,
 } from '#authoring/format.js';
 import { isClose, isSameFunction } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
-import { createChoices, formatFactor, formatLinear } from '../formatting.js';
+import { formatFactor, formatLinear } from '../formatting.js';
 import { createPolylineGraph } from '../functionGraphs.js';
-import { readCurve } from '../verifiers.js';
 
 export default {
   id: 'function-notation',
@@ -79,7 +80,7 @@ export default {
         return {
           stem: tex`The graph of $y = f(x)$ is shown. Find $f(${x})$.`,
           figure: createPolylineGraph(points),
-          ...createChoices(y, {
+          ...createOptions(y, {
             inputAndOutputSwapped: inverseValue,
             inputSignDropped: mirrorValue,
             notationReadAsProduct: x * y,
@@ -102,7 +103,7 @@ export default {
         const value = a * x ** 2 + b * x + c;
         return {
           stem: tex`Find $f(${x})$ when $$f(x) = ${formatPolynomial([a, b, c])}$$`,
-          ...createChoices(value, {
+          ...createOptions(value, {
             squareKeptNegative: -a * x ** 2 + b * x + c,
             coefficientSquared: (a * x) ** 2 + b * x + c,
             inputSignDropped: a * x ** 2 - b * x + c,
@@ -128,7 +129,7 @@ export default {
         const cost = fee + rate * distance;
         return {
           stem: tex`A taxi journey of $x$ km costs $C(x)$ dollars, where $$C(x) = ${formatLinear(rate, fee)}$$ Find the value of $a$ for which $C(a) = ${cost}$.`,
-          ...createChoices(distance, {
+          ...createOptions(distance, {
             inputAndOutputSwapped: rate * cost + fee,
             constantNotUndone: createFraction(cost + fee, rate),
             rateNotUndone: cost - fee,
@@ -151,7 +152,7 @@ export default {
         const answer = [1, b + 2 * k, valueAtShift];
         return {
           stem: tex`Find $f${formatFactor(-k)}$ when $$f(x) = ${formatPolynomial([1, b, 0])}$$`,
-          ...createChoices(
+          ...createOptions(
             answer,
             {
               outputShifted: [1, b, k],
@@ -188,7 +189,7 @@ export default {
         if (distance <= b * end) return null;
         return {
           stem: tex`A sledge has travelled $d(t)$ metres after $t$ seconds, where $$d(t) = kt^{2} + ${b}t$$ Between $t = ${start}$ and $t = ${end}$ it travels $${distance}$ metres. Find $k$.`,
-          ...createChoices(k, {
+          ...createOptions(k, {
             functionDistributed: createFraction(distance - b * duration, duration ** 2),
             totalGivenForChange: createFraction(distance - b * end, end ** 2),
             coefficientSquared: Number.isInteger(Math.sqrt(k)) ? Math.sqrt(k) : tex`\sqrt{${k}}`,

@@ -1,9 +1,11 @@
+import { readCurve } from '#authoring/drawnCurves.js';
 import { formatPolynomial, formatSignificant, formatSum, math, tex } from '#authoring/format.js';
 import { findRoots } from '#authoring/numerics.js';
+import { createOptions, formatRoundedOption } from '#authoring/options.js';
 
-import { createChoices, formatPoint, formatRoundedOption } from '../formatting.js';
+import { formatPoint } from '../formatting.js';
 import { createFunctionGraph, createPolylineGraph, describePoint } from '../functionGraphs.js';
-import { findRange, findTurningPoints, findZeros, isGraphOf, readCurve } from '../verifiers.js';
+import { findRange, findTurningPoints, findZeros, isGraphOf } from '../verifiers.js';
 
 export default {
   id: 'key-features-of-graphs',
@@ -67,7 +69,7 @@ export default {
         return {
           stem: tex`The whole graph of $y = f(x)$ is shown. Write down the maximum value of $f$.`,
           figure: createPolylineGraph(points),
-          ...createChoices(peakY, {
+          ...createOptions(peakY, {
             wrongCoordinate: side * peakX,
             wrongExtremum: dipY,
             yInterceptUsed: intercept,
@@ -165,7 +167,7 @@ export default {
         if (Number.isInteger(Math.sqrt(b ** 2 - 3 * c))) return null;
         return {
           stem: tex`Find the local minimum value of $$f(x) = ${formatPolynomial([1, b, c, d])}$$`,
-          ...createChoices(
+          ...createOptions(
             f(dipX),
             {
               wrongCoordinate: dipX,
@@ -198,7 +200,7 @@ export default {
         if (Math.abs(x - Math.round(x)) < 0.02) return null;
         return {
           stem: tex`The graphs of $y = ${base}^{x}$ and $y = ${formatSum(c, [-m, 'x'])}$ meet at one point. Find its $y$-coordinate.`,
-          ...createChoices(
+          ...createOptions(
             y,
             { wrongCoordinate: x, zeroUsed: c / m, yInterceptUsed: c },
             formatRoundedOption,
@@ -241,7 +243,7 @@ export default {
         const rise = f(end) - f(dipTime);
         return {
           stem: tex`The depth of a river, in metres, $t$ days after a storm is $$d(t) = \frac{${formatPolynomial([1, b, c, d], 't')}}{10}$$ for $0 \le t \le ${end}$. Find the difference between the greatest and least depths.`,
-          ...createChoices(
+          ...createOptions(
             rise,
             {
               localTakenAsGreatest: f(peakTime) - f(dipTime),

@@ -1,15 +1,11 @@
+import { readCurve } from '#authoring/drawnCurves.js';
 import { createFraction, formatSum, math, tex } from '#authoring/format.js';
 import { isClose } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
-import {
-  createChoices,
-  formatLinear,
-  formatPoint,
-  formatPointOption,
-  formatQuotient,
-} from '../formatting.js';
+import { formatLinear, formatPoint, formatPointOption, formatQuotient } from '../formatting.js';
 import { createPolylineGraph } from '../functionGraphs.js';
-import { invertsStem, isSamePoint, readCurve } from '../verifiers.js';
+import { invertsStem, isSamePoint } from '../verifiers.js';
 
 export default {
   id: 'inverse-functions',
@@ -55,7 +51,7 @@ export default {
           .map((value) => value * random.drawSigned(1, 1));
         return {
           stem: tex`The point $${formatPoint([x, y])}$ lies on the graph of a one-to-one function $f$. Which point must lie on the graph of $f^{-1}$?`,
-          ...createChoices(
+          ...createOptions(
             [y, x],
             {
               reciprocalTaken: [x, createFraction(1, y)],
@@ -92,7 +88,7 @@ export default {
         return {
           stem: tex`The graph of $y = f(x)$ is shown. Find $f^{-1}(${sign * target})$.`,
           figure: createPolylineGraph(sign > 0 ? points : points.toReversed()),
-          ...createChoices(sign * input, {
+          ...createOptions(sign * input, {
             functionApplied: sign * output,
             reciprocalTaken: createFraction(sign, output),
             negativeTaken: -sign * output,
@@ -113,7 +109,7 @@ export default {
         const [a, b] = [random.drawInteger(2, 7), random.drawSigned(1, 9)];
         return {
           stem: tex`Find $f^{-1}(x)$ when $$f(x) = ${formatLinear(a, b)}$$`,
-          ...createChoices(formatQuotient([1, -b], [a]), {
+          ...createOptions(formatQuotient([1, -b], [a]), {
             reciprocalTaken: formatQuotient([1], [a, b]),
             undoneInSameOrder: formatSum(formatQuotient([1, 0], [a]), -b),
             termSignKept: formatQuotient([1, b], [a]),
@@ -140,7 +136,7 @@ export default {
         const answer = formatQuotient([d, b], [1, -a]);
         return {
           stem: tex`Find $f^{-1}(x)$ when $$f(x) = ${formatQuotient([a, b], [1, -d])}$$`,
-          ...createChoices(answer, {
+          ...createOptions(answer, {
             reciprocalTaken: formatQuotient([1, -d], [a, b]),
             negativeTaken: `-${formatQuotient([a, b], [1, -d])}`,
             termSignKept: formatQuotient([-d, b], [1, a]),
@@ -174,7 +170,7 @@ export default {
         if (forwardValue.equals(0)) return null;
         return {
           stem: tex`Let $f(x) = ${formatLinear(a, b)}$ and $g(x) = ${formatQuotient([numerator], [1, d])}$. Find $(f \circ g)^{-1}(${target})$.`,
-          ...createChoices(x, {
+          ...createOptions(x, {
             functionApplied: forwardValue,
             reciprocalTaken: forwardValue.inverse(),
             compositeOrderReversed: createFraction(numerator, target)

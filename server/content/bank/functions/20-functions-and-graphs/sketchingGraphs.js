@@ -1,8 +1,9 @@
+import { readCurve } from '#authoring/drawnCurves.js';
 import { formatOperand, formatPolynomial, math, tex } from '#authoring/format.js';
 import { isClose } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
 import {
-  createChoices,
   formatInterval,
   formatLinear,
   formatPoint,
@@ -10,7 +11,7 @@ import {
   formatVertexForm,
 } from '../formatting.js';
 import { createGridGraph, describePoints } from '../functionGraphs.js';
-import { findRange, findTurningPoints, readCurve } from '../verifiers.js';
+import { findRange, findTurningPoints } from '../verifiers.js';
 
 const GRAPH_INPUTS = [0, 2, 4, 6];
 
@@ -110,7 +111,7 @@ export default {
         return {
           stem: tex`The graphs of $f$ and $g$ are shown. Find the height of the graph of $y = f(x) + g(x)$ at $x = ${x}$.`,
           figure: createPairGraph(fValues, gValues),
-          ...createChoices(f + g, {
+          ...createOptions(f + g, {
             heightsMultiplied: f * g,
             operationConfused: f - g,
             heightsAveraged: (f + g) / 2,
@@ -136,7 +137,7 @@ export default {
         const [start, end] = [rate * (duration + remainingTime), rate * remainingTime];
         return {
           stem: tex`A tank holds $${start}$ litres. It drains at $${rate}$ litres per minute for $${duration}$ minutes. You sketch the volume against time for this period. Which coordinates label the right-hand end of the graph?`,
-          ...createChoices(
+          ...createOptions(
             [duration, end],
             {
               axesSwapped: [end, duration],
@@ -172,7 +173,7 @@ export default {
         if (left <= 0) return null;
         return {
           stem: tex`You copy the graph of $$y = ${formatPolynomial([a, -2 * a * h, left])}$$ from your calculator for $0 \le x \le ${end}$. Which vertical window shows all of this part of the curve?`,
-          ...createChoices(
+          ...createOptions(
             [k, right],
             {
               windowMissesVertex: [left, right],
@@ -204,7 +205,7 @@ export default {
         return {
           stem: tex`The graphs of $f$ and $g$ are shown for $0 \le x \le 6$. Find the greatest value of $f(x) - g(x)$.`,
           figure: createPairGraph(fValues, gValues),
-          ...createChoices(maximum, {
+          ...createOptions(maximum, {
             orderReversed: -Math.min(...differences),
             operationConfused: Math.max(...fValues.map((f, index) => f + gValues[index])),
             separateExtremesCombined: Math.max(...fValues) - Math.min(...gValues),
@@ -234,7 +235,7 @@ export default {
         const profit = bestInput ** 2 - fixedCost;
         return {
           stem: tex`A firm makes $x$ tonnes of paint. The graph of its income $I$ is a parabola through the origin with its maximum at $${formatPoint([peak, peak ** 2])}$. The graph of its cost $C$ is a line through $${formatPoint([0, fixedCost])}$ with gradient $${rate}$. Find the height of the maximum point on a sketch of the profit, $I - C$.`,
-          ...createChoices(profit, {
+          ...createOptions(profit, {
             separateExtremesCombined: peak ** 2 - fixedCost,
             operationConfused: (peak + halfRate) ** 2 + fixedCost,
             profitAtPeakIncome: peak ** 2 - rate * peak - fixedCost,

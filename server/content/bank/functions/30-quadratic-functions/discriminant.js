@@ -1,7 +1,8 @@
 import { createFraction, formatPolynomial, formatSum, math, tex } from '#authoring/format.js';
 import { listIntegers } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
-import { createChoices, formatExterior, formatInterval, formatSolutions } from '../formatting.js';
+import { formatExterior, formatInterval, formatSolutions } from '../formatting.js';
 import { countQuadraticZeros, describesSet } from '../verifiers.js';
 
 const IN_K = { variable: 'k' };
@@ -71,7 +72,7 @@ export default {
         const value = b ** 2 - 4 * a * c;
         return {
           stem: tex`Find the discriminant of $$${formatPolynomial([a, b, c])} = 0$$`,
-          ...createChoices(value, {
+          ...createOptions(value, {
             productAdded: b ** 2 + 4 * a * c,
             fourOmitted: b ** 2 - a * c,
             squareKeptNegative: -(b ** 2) - 4 * a * c,
@@ -98,7 +99,7 @@ export default {
         const [otherB, otherC] = [random.drawSigned(5, 7), random.drawInteger(1, 2)];
         return {
           stem: 'Which equation has no real roots?',
-          ...createChoices(
+          ...createOptions(
             [a, b, c],
             {
               conditionReversed: [a, otherB, otherC],
@@ -124,7 +125,7 @@ export default {
         const k = createFraction(b ** 2, 4 * a);
         return {
           stem: tex`Find $k$, given that this equation has two equal roots. $$${formatPolynomial([a, b, 0])} + k = 0$$`,
-          ...createChoices(k, {
+          ...createOptions(k, {
             fourOmitted: k.mul(4),
             leadingCoefficientOmitted: k.mul(a),
             middleNotSquared: createFraction(b, 4 * a),
@@ -176,7 +177,7 @@ export default {
         const answer = listGradients(b, 2 * gapRoot);
         return {
           stem: tex`The line $y = ${formatSum('kx', d)}$ is a tangent to the curve $$y = ${formatPolynomial([1, b, c])}$$ Find the greater of the two possible values of $k$.`,
-          ...createChoices(
+          ...createOptions(
             answer,
             {
               lineIgnored: listGradients(b, 2 * curveRoot),

@@ -7,15 +7,9 @@ import {
   tex,
 } from '#authoring/format.js';
 import { isClose, isSameSet } from '#authoring/numerics.js';
+import { createOptions, formatRoundedOption } from '#authoring/options.js';
 
-import {
-  createChoices,
-  formatFactor,
-  formatFactored,
-  formatLinear,
-  formatRoundedOption,
-  formatSolutions,
-} from '../formatting.js';
+import { formatFactor, formatFactored, formatLinear, formatSolutions } from '../formatting.js';
 import { findZeros, listsStemRoots } from '../verifiers.js';
 
 const formatSurdPair = (center, radicand) => math`x = ${center} \pm ${formatSurd(radicand)}`;
@@ -103,7 +97,7 @@ export default {
         if (root === -b) return null;
         return {
           stem: tex`Solve $$(${formatLinear(a, b)})${formatFactor(root)} = 0$$`,
-          ...createChoices(
+          ...createOptions(
             [fraction, root],
             {
               rootSignsCopied: [fraction.neg(), -root],
@@ -128,7 +122,7 @@ export default {
         const [sum, product] = [roots[0] + roots[1], -roots[0] * roots[1]];
         return {
           stem: tex`Solve $$x${formatFactor(sum)} = ${product}$$`,
-          ...createChoices(
+          ...createOptions(
             roots,
             {
               rootSignsCopied: roots.map((root) => -root),
@@ -191,7 +185,7 @@ export default {
         const root = (-b + Math.sqrt(discriminant)) / (2 * a);
         return {
           stem: tex`Use the quadratic formula to find the larger solution of $$${a}x^{2} = ${formatLinear(-b, -c)}$$`,
-          ...createChoices(
+          ...createOptions(
             root,
             {
               minusBOmitted: root + b / a,
@@ -220,7 +214,7 @@ export default {
         const area = 4 * width * (width + halfSum);
         return {
           stem: tex`A rectangular pond measures $${longSide}$ m by $${shortSide}$ m. A path of constant width surrounds it, making a larger rectangle. The area of the path is $${area}\text{ m}^{2}$. Find its width, in metres.`,
-          ...createChoices(width, {
+          ...createOptions(width, {
             borderCountedOnce: 2 * width,
             cornersOmitted: createFraction(area, 4 * halfSum),
             negativeRootKept: -width - halfSum,

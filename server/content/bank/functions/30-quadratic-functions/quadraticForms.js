@@ -7,10 +7,10 @@ import {
   tex,
 } from '#authoring/format.js';
 import { isClose, isSameFunction } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
 import { correctsFirstMistake, createFaultyStepVariant } from '../faultySteps.js';
 import {
-  createChoices,
   formatFactor,
   formatFactored,
   formatPoint,
@@ -92,7 +92,7 @@ export default {
         ];
         return {
           stem: tex`Write down the vertex of $$y = ${formatVertexForm(a, h, k)}$$`,
-          ...createChoices(
+          ...createOptions(
             [h, k],
             {
               bracketSignCopied: [-h, k],
@@ -123,7 +123,7 @@ export default {
         if (roots.includes(0)) return null;
         return {
           stem: tex`Find the axis of symmetry of $$y = ${formatFactored(a, roots)}$$`,
-          ...createChoices(
+          ...createOptions(
             h,
             { bracketSignCopied: -h, notHalved: 2 * h, gapHalved: gap, vertexScaled: a * h },
             (x) => math`x = ${x}`,
@@ -148,7 +148,7 @@ export default {
         const k = c - a * h ** 2;
         return {
           stem: tex`The function $$f(x) = ${formatPolynomial([a, -2 * a * h, c])}$$ can be written as $a(x - h)^{2} + k$. Find $k$.`,
-          ...createChoices(k, {
+          ...createOptions(k, {
             squareAdded: c + a * h ** 2,
             correctionNotScaled: c - h ** 2,
             vertexAtYIntercept: c,
@@ -232,7 +232,7 @@ export default {
             ],
             points,
           }),
-          ...createChoices(
+          ...createOptions(
             expandFactors(a),
             {
               bracketSignCopied: expandFactors(a, -1),
@@ -280,7 +280,7 @@ export default {
             yAxis: { ticks: [[height, String(height)]] },
             elements: [{ type: 'segment', from: [distance, 0], to: [distance, getHeight(offset)] }],
           }),
-          ...createChoices(getHeight(offset), {
+          ...createOptions(getHeight(offset), {
             distanceNotSquared: (height * distance) / halfWidth,
             dropGivenAsHeight: height - getHeight(offset),
             distanceFromEndUsed: getHeight(distance),

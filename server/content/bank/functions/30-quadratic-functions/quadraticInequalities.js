@@ -1,8 +1,10 @@
+import { readCurve } from '#authoring/drawnCurves.js';
 import { formatPolynomial, formatSignificant, formatSum, math, tex } from '#authoring/format.js';
+import { createOptions } from '#authoring/options.js';
 
-import { createChoices, formatExterior, formatFactored, formatInterval } from '../formatting.js';
+import { formatExterior, formatFactored, formatInterval } from '../formatting.js';
 import { createFunctionGraph, describePoint } from '../functionGraphs.js';
-import { describesSet, findZeros, readCurve, solvesStemInequality } from '../verifiers.js';
+import { describesSet, findZeros, solvesStemInequality } from '../verifiers.js';
 
 const CLOSED = { isClosed: true };
 
@@ -174,7 +176,7 @@ export default {
         const level = platform + 5 * start * end;
         return {
           stem: tex`The height of a flare, in metres, after $t$ seconds is $$h(t) = ${platform} + ${5 * (start + end)}t - 5t^{2}$$ A ship can see it only while it is more than $${level}$ m high. For how many seconds can the ship see it?`,
-          ...createChoices(duration, {
+          ...createOptions(duration, {
             boundaryGivenAsLength: end,
             halfIntervalGiven: duration / 2,
             rightSideIgnored: formatSignificant(

@@ -1,6 +1,7 @@
 import { createFraction, formatSignificant, formatSum, math, tex } from '#authoring/format.js';
+import { createOptions, formatRoundedOption } from '#authoring/options.js';
 
-import { createChoices, formatLinear, formatRoundedOption } from '../formatting.js';
+import { formatLinear } from '../formatting.js';
 import { createFunctionGraph, describePoints } from '../functionGraphs.js';
 import { findZeros, invertsStem, isGraphOf, readMarkedPoints } from '../verifiers.js';
 
@@ -88,7 +89,7 @@ export default {
         ];
         return {
           stem: tex`Find the $y$-intercept of $$y = ${formatSum([k, `${base}^{x}`], c)}$$`,
-          ...createChoices(k + c, {
+          ...createOptions(k + c, {
             zeroPowerIsZero: c,
             zeroPowerIsBase: k * base + c,
             coefficientMergedWithBase: 1 + c,
@@ -109,7 +110,7 @@ export default {
         const [base, h] = [random.drawInteger(2, 7), random.drawSigned(2, 8)];
         return {
           stem: tex`Find the $x$-intercept of $$y = \log_{${base}}(${formatLinear(1, -h)})$$`,
-          ...createChoices(h + 1, { logZeroAtZero: h, logZeroAtBase: h + base, shiftIgnored: 1 }),
+          ...createOptions(h + 1, { logZeroAtZero: h, logZeroAtBase: h + base, shiftIgnored: 1 }),
           solution: [
             tex`$y = 0$ when $${formatLinear(1, -h)} = ${base}^{0} = 1$.`,
             math`x = ${h + 1}`,
@@ -131,7 +132,7 @@ export default {
         const rate = factor * Math.log(base);
         return {
           stem: tex`The model $$N = ${start} \times ${base}^{${factor}t}$$ can be written as $N = ${start}\mathrm{e}^{kt}$. Find $k$.`,
-          ...createChoices(
+          ...createOptions(
             rate,
             {
               baseUsedAsRate: base * factor,
@@ -172,7 +173,7 @@ export default {
               { type: 'label', at: [h, 2.7], label: `x = ${h}`, position: 'right' },
             ],
           }),
-          ...createChoices(base, {
+          ...createOptions(base, {
             shiftIgnored: formatRoot(createFraction(point[0])),
             logReadAsDivision: createFraction(base ** 2, 2),
             argumentTakenAsBase: base ** 2,
@@ -223,7 +224,7 @@ export default {
               { type: 'label', at: [2.3, c], label: `y = ${c}`, position: 'above' },
             ],
           }),
-          ...createChoices(base, {
+          ...createOptions(base, {
             shiftIgnored: formatRoot(createFraction(markedHeight, k + c)),
             ratioNotRooted: base ** 2,
             coefficientOmitted: formatRoot(createFraction(markedHeight - c)),
@@ -250,7 +251,7 @@ export default {
         const answer = tex`${formatLog(tex`\dfrac{x + ${c}}{${a}}`)} - ${b}`;
         return {
           stem: tex`The graph of $g$ is the reflection in $y = x$ of the graph of $$f(x) = ${a}\mathrm{e}^{x + ${b}} - ${c}$$ Find $g(x)$.`,
-          ...createChoices(answer, {
+          ...createOptions(answer, {
             logSplitOverSum: tex`${formatLog(tex`\dfrac{x}{${a}}`)} + \ln(${c}) - ${b}`,
             stepsUndoneInSameOrder: tex`\dfrac{\ln(x - ${b})}{${a}} + ${c}`,
             coefficientMergedWithBase: tex`\dfrac{\ln(x + ${c})}{\ln(${a}\mathrm{e})} - ${b}`,

@@ -1,15 +1,11 @@
+import { readCurve } from '#authoring/drawnCurves.js';
 import { createFraction, formatSum, math, tex } from '#authoring/format.js';
 import { isClose } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
-import {
-  createChoices,
-  formatFactor,
-  formatPoint,
-  formatPointOption,
-  formatVertexForm,
-} from '../formatting.js';
+import { formatFactor, formatPoint, formatPointOption, formatVertexForm } from '../formatting.js';
 import { createGridGraph, describePoints } from '../functionGraphs.js';
-import { isImagePoint, isSamePoint, readCurve, substituteFunction } from '../verifiers.js';
+import { isImagePoint, isSamePoint, substituteFunction } from '../verifiers.js';
 
 const formatVector = (x, y) => tex`\begin{pmatrix} ${x}\\${y} \end{pmatrix}`;
 
@@ -71,7 +67,7 @@ export default {
         ];
         return {
           stem: tex`The point $${formatPoint([x, y])}$ lies on $y = f(x)$. Find its image on $$y = ${formatShifted(h, 0)}$$`,
-          ...createChoices(
+          ...createOptions(
             [x + h, y],
             {
               shiftReversed: [x - h, y],
@@ -96,7 +92,7 @@ export default {
         const [x, y] = [q * random.drawSigned(1, 4), q * random.drawSigned(1, 4)];
         return {
           stem: tex`The point $${formatPoint([x, y])}$ lies on $y = f(x)$. Find its image on $$y = -f(${q}x)$$`,
-          ...createChoices(
+          ...createOptions(
             [x / q, -y],
             {
               stretchNotInverted: [x * q, -y],
@@ -147,7 +143,7 @@ export default {
               },
             ],
           }),
-          ...createChoices(formatShifted(h, k, -1), {
+          ...createOptions(formatShifted(h, k, -1), {
             shiftReversed: formatShifted(-h, k, -1),
             orderReversed: tex`-\left(${formatShifted(h, k)}\right)`,
 
@@ -176,7 +172,7 @@ export default {
         ];
         return {
           stem: tex`The graph of $y = x^{2}$ is translated by $${formatVector(h, k)}$ and then stretched vertically with scale factor $${scale}$. Find the $y$-intercept of the final graph.`,
-          ...createChoices(scale * (h ** 2 + k), {
+          ...createOptions(scale * (h ** 2 + k), {
             orderReversed: scale * h ** 2 + k,
             vectorComponentsSwapped: scale * (k ** 2 + h),
             directionsSwapped: h ** 2 + k,
@@ -208,7 +204,7 @@ export default {
         const image = [scale * movedX, -movedY];
         return {
           stem: tex`The graph of $f$ is translated by $${formatVector(h, k)}$, then stretched horizontally with scale factor $${scale}$, then reflected in the $x$-axis. The final graph has its only turning point at $${formatPoint(image)}$. Find the turning point of $f$.`,
-          ...createChoices(
+          ...createOptions(
             [x, y],
             {
               undoneInSameOrder: [createFraction(image[0] - h, scale), k - image[1]],

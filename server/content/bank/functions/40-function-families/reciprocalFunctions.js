@@ -1,6 +1,7 @@
 import { createFraction, formatSum, formatTerm, math, tex } from '#authoring/format.js';
+import { createOptions } from '#authoring/options.js';
 
-import { createChoices, formatLinear, formatPoint, formatQuotient } from '../formatting.js';
+import { formatLinear, formatPoint, formatQuotient } from '../formatting.js';
 import { createFunctionGraph, describePoint } from '../functionGraphs.js';
 import { estimateLimit, findPoles, findZeros, matchesGraph } from '../verifiers.js';
 
@@ -61,7 +62,7 @@ export default {
         );
         return {
           stem: tex`Let $f(x) = \dfrac{1}{x}$, where $x \ne 0$. Find $f^{-1}\left(${input}\right)$.`,
-          ...createChoices(input.inverse(), {
+          ...createOptions(input.inverse(), {
             inverseReadAsReciprocal: input,
             inverseReadAsNegative: input.inverse().neg(),
             reciprocalUndoneByNegating: input.neg(),
@@ -88,7 +89,7 @@ export default {
         ];
         return {
           stem: tex`Find the $x$-intercept of $$y = ${formatQuotient([a, -a * root], [1, d])}$$`,
-          ...createChoices(root, {
+          ...createOptions(root, {
             numeratorAndDenominatorSwapped: -d,
             constantsRatioUsed: createFraction(-a * root, d),
             asymptoteTakenAsIntercept: a,
@@ -114,7 +115,7 @@ export default {
         const [a, d] = [c * k, -c * h];
         return {
           stem: tex`Find the asymptotes of $$y = ${formatQuotient([a, b], [c, d])}$$`,
-          ...createChoices(
+          ...createOptions(
             [h, k],
             {
               asymptotesSwapped: [k, h],
@@ -156,7 +157,7 @@ export default {
             asymptote: () => k,
             points: [[root, 0]],
           }),
-          ...createChoices(
+          ...createOptions(
             [h, k, root],
             {
               zeroSignCopied: [-h, k, -root],
@@ -188,7 +189,7 @@ export default {
         if (a * h + b === 0) return null;
         return {
           stem: tex`The asymptotes of $$y = \frac{${formatSum('ax', b)}}{${formatSum('cx', d)}}$$ meet at $${formatPoint([h, k])}$. Find the $x$-intercept of the graph.`,
-          ...createChoices(createFraction(-b, a), {
+          ...createOptions(createFraction(-b, a), {
             asymptotesSwapped: createFraction(b * k, d * h),
             denominatorCoefficientIgnored: createFraction(-b, k),
             constantsRatioUsed: createFraction(b, d),

@@ -1,17 +1,12 @@
+import { readCurve } from '#authoring/drawnCurves.js';
 import { plotFunction } from '#authoring/figures.js';
 import { formatPolynomial, formatSignificant, formatSum, math, tex } from '#authoring/format.js';
 import { findRoots, isSameSet } from '#authoring/numerics.js';
+import { createOptions, formatRoundedOption } from '#authoring/options.js';
 
-import {
-  createChoices,
-  formatFactor,
-  formatLinear,
-  formatPointOption,
-  formatRoundedOption,
-  formatSolutions,
-} from '../formatting.js';
+import { formatFactor, formatLinear, formatPointOption, formatSolutions } from '../formatting.js';
 import { createFunctionGraph, describePoints, markPoints } from '../functionGraphs.js';
-import { findZeros, listsStemRoots, readCurve, readValues } from '../verifiers.js';
+import { findZeros, listsStemRoots, readValues } from '../verifiers.js';
 
 export default {
   id: 'solving-equations-with-graphs',
@@ -96,7 +91,7 @@ export default {
             yRange: [-7, 7],
             elements: [plotFunction(g, [-4, 4], [-7, 7], { tone: 'info' }), markPoints(points)],
           }),
-          ...createChoices(
+          ...createOptions(
             [p, q],
             {
               heightsGiven: points.map(([, y]) => y),
@@ -129,7 +124,7 @@ export default {
         const formatList = (values) => math`x = ${values.join(', ')}`;
         return {
           stem: tex`Find all solutions of $$${a}x^{3} = ${a * root ** 2}x$$`,
-          ...createChoices(
+          ...createOptions(
             [-root, 0, root],
             {
               dividedByVariable: [-root, root],
@@ -156,7 +151,7 @@ export default {
         const [x] = findRoots((input) => a * Math.log(input) + input ** 2 - c, 0.5, 6);
         return {
           stem: tex`Solve $$${a}\ln(x) = ${c} - x^{2}$$`,
-          ...createChoices(
+          ...createOptions(
             x,
             {
               heightsGiven: c - x ** 2,
@@ -216,7 +211,7 @@ export default {
         const time = findCrossing(room, gain);
         return {
           stem: tex`After $t$ minutes, the temperature of a cooling drink is $$T = ${room} + ${excess}\mathrm{e}^{-${rate}t}$$ degrees Celsius. At $t = 0$ a pan of water is at $${start}$ °C, and it warms by $${gain}$ °C each minute. After how many minutes are the two temperatures equal?`,
-          ...createChoices(
+          ...createOptions(
             time,
             {
               heightsGiven: start + gain * time,

@@ -1,7 +1,8 @@
 import { createFraction, formatPolynomial, formatSum, math, tex } from '#authoring/format.js';
 import { isClose } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
-import { createChoices, expandRoots, formatFactor, formatLinear } from '../formatting.js';
+import { expandRoots, formatFactor, formatLinear } from '../formatting.js';
 import { findZeros } from '../verifiers.js';
 
 const evaluatePolynomial = (coefficients, x) =>
@@ -69,7 +70,7 @@ export default {
           .map((size) => size * random.drawSigned(1, 1));
         return {
           stem: tex`A polynomial has $p(${root}) = ${value}$, $p(0) = ${constant}$ and $p(${-root}) = ${-2 * value}$. Find the remainder when $p(x)$ is divided by $${formatFactor(root)}$.`,
-          ...createChoices(value, {
+          ...createOptions(value, {
             wrongSignSubstituted: -2 * value,
             constantTakenAsRemainder: constant,
             remainderSignReversed: -value,
@@ -100,7 +101,7 @@ export default {
         const solveForConstant = (x) => evaluatePolynomial([1, b, c, 0], x).neg();
         return {
           stem: tex`Find $k$, given that $${formatFactor(root)}$ is a factor of $$p(x) = ${formatPolynomial([1, b, c, 0])} + k$$`,
-          ...createChoices(solveForConstant(root), {
+          ...createOptions(solveForConstant(root), {
             wrongSignSubstituted: solveForConstant(-root),
             constantTakenAsRemainder: 0,
             constantTakenAsFactor: -root,
@@ -133,7 +134,7 @@ export default {
         const p = (x) => evaluatePolynomial(coefficients, x);
         return {
           stem: tex`Find the remainder when $$${formatPolynomial(coefficients)}$$ is divided by $(${formatLinear(2, -b)})$.`,
-          ...createChoices(p(zero), {
+          ...createOptions(p(zero), {
             wrongSignSubstituted: p(zero.neg()),
             divisorCoefficientIgnored: p(b),
             divisorZeroInverted: p(zero.inverse()),
@@ -164,7 +165,7 @@ export default {
           createFraction(value - evaluateKnownTerms(x), x ** 2);
         return {
           stem: tex`When $$x^{3} + ${formatSum('kx^{2}', [b, 'x'], d)}$$ is divided by $${formatFactor(zero)}$, the remainder is $${remainder}$. Find $k$.`,
-          ...createChoices(k, {
+          ...createOptions(k, {
             wrongSignSubstituted: solveForConstant(-zero, remainder),
             remainderTreatedAsZero: solveForConstant(zero, 0),
             remainderSignReversed: solveForConstant(zero, -remainder),
@@ -189,7 +190,7 @@ export default {
         if (remainders.includes(0)) return null;
         return {
           stem: tex`A polynomial leaves remainder $${remainders[0]}$ when divided by $${formatFactor(zeros[0])}$, and remainder $${remainders[1]}$ when divided by $${formatFactor(zeros[1])}$. Find the remainder when it is divided by $${formatPolynomial(expandRoots(zeros))}$.`,
-          ...createChoices(formatLinear(a, b), {
+          ...createOptions(formatLinear(a, b), {
             wrongSignSubstituted: formatLinear(-a, b),
             remaindersMultiplied: remainders[0] * remainders[1],
             remaindersAdded: remainders[0] + remainders[1],

@@ -1,14 +1,13 @@
 import { createFraction, formatPolynomial, formatSum, math, tex } from '#authoring/format.js';
-import { isSameFunction, isSameSet } from '#authoring/numerics.js';
+import { isSameFunction, isSameSet, sortAscending } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
 import {
-  createChoices,
   expandRoots,
   formatExterior,
   formatFactored,
   formatLinear,
   formatQuotient,
-  sortAscending,
 } from '../formatting.js';
 import { createFunctionGraph, describePoint } from '../functionGraphs.js';
 import {
@@ -113,7 +112,7 @@ export default {
         if (poles.includes(zero)) return null;
         return {
           stem: tex`Find all the vertical asymptotes of $$y = ${formatQuotient([1, -zero], expandRoots(poles))}$$`,
-          ...createChoices(
+          ...createOptions(
             poles,
             {
               numeratorAndDenominatorSwapped: [zero],
@@ -145,7 +144,7 @@ export default {
         if (remainder === 0) return null;
         return {
           stem: tex`Find the asymptote that is not vertical. $$y = ${formatQuotient([a, b, c], [1, -pole])}$$`,
-          ...createChoices(
+          ...createOptions(
             [a, intercept],
             {
               leadingTermsOnly: [a, 0],
@@ -181,7 +180,7 @@ export default {
             poles,
             points: [[zero, 0]],
           }),
-          ...createChoices(
+          ...createOptions(
             [numerator, denominator],
             {
               numeratorAndDenominatorSwapped: [denominator, numerator],
@@ -214,7 +213,7 @@ export default {
         return {
           stem: tex`Find the least value of $$y = ${formatQuotient([1, b, c], [1, -pole])}$$ for $x > ${pole}$.`,
 
-          ...createChoices(bounds[1], {
+          ...createOptions(bounds[1], {
             otherBranchUsed: bounds[0],
             turningInputUsed: pole + gap,
             asymptoteCrossingUsed: center,

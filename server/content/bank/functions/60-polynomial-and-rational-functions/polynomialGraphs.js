@@ -6,8 +6,9 @@ import {
   math,
   tex,
 } from '#authoring/format.js';
+import { createOptions } from '#authoring/options.js';
 
-import { createChoices, formatFactor, formatFactored, formatPoint } from '../formatting.js';
+import { formatFactor, formatFactored, formatPoint } from '../formatting.js';
 import { createFunctionGraph } from '../functionGraphs.js';
 import { findTurningPoints, matchesGraph } from '../verifiers.js';
 
@@ -78,7 +79,7 @@ export default {
               [single, 1],
             ]),
           )}$$`,
-          ...createChoices(double, {
+          ...createOptions(double, {
             zeroSignCopied: -double,
             touchAndCrossSwapped: single,
             zeroTakenAsOtherIntercept: -single * double ** 2,
@@ -110,7 +111,7 @@ export default {
             [double, 2],
             [single, 1],
           ])}$$`,
-          ...createChoices(intercept, {
+          ...createOptions(intercept, {
             multiplicityIgnored: a * double * single,
             leadingCoefficientIgnored: intercept / a,
             zerosMultiplied: -intercept,
@@ -148,7 +149,7 @@ export default {
             hasGrid: false,
             yAxis: { step: undefined },
           }),
-          ...createChoices(
+          ...createOptions(
             answer,
             {
               zeroSignCopied: formatFactorPowers(sign, [
@@ -187,7 +188,7 @@ export default {
         if (Math.abs(fitValue()) > 150) return null;
         return {
           stem: tex`The graph of a quartic $f$ touches the $x$-axis at $x = ${double}$, crosses it at $x = ${p}$ and $x = ${q}$, and passes through $${formatPoint([0, intercept])}$. Find $f(${x})$.`,
-          ...createChoices(fitValue(), {
+          ...createOptions(fitValue(), {
             multiplicityIgnored: fitValue(1),
             zeroSignCopied: fitValue(2, -1),
             leadingCoefficientIgnored: evaluateBrackets(x),
@@ -230,7 +231,7 @@ export default {
               [single, 1],
             ],
           )} + k$$ meets the $x$-axis at exactly two points.`,
-          ...createChoices(-f(turn), {
+          ...createOptions(-f(turn), {
             turningPointMidway: createFraction(-8 * f((double + single) / 2), 8),
             shiftDirectionReversed: f(turn),
             positionUsedAsShift: -turn,

@@ -7,9 +7,10 @@ import {
   tex,
 } from '#authoring/format.js';
 import { isClose, sumValues } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
 import { correctsFirstMistake, createFaultyStepVariant } from '../faultySteps.js';
-import { createChoices, expandRoots } from '../formatting.js';
+import { expandRoots } from '../formatting.js';
 import { findZeros, substituteFunction } from '../verifiers.js';
 
 const findStemRoots = (stem, variables) => findZeros(stem.formula.toResidual('x', variables));
@@ -76,7 +77,7 @@ export default {
         const sum = createFraction(-b, a);
         return {
           stem: tex`Find the sum of the roots of $$${formatPolynomial(coefficients)} = 0$$`,
-          ...createChoices(sum, {
+          ...createOptions(sum, {
             sumSignOmitted: sum.neg(),
             leadingCoefficientIgnored: -b,
             sumAndProductSwapped: createFraction(-d, a),
@@ -101,7 +102,7 @@ export default {
         if (coefficients.some((value) => Math.abs(value) > 19)) return null;
         return {
           stem: tex`Find the product of the roots of $$${formatPolynomial(coefficients)} = 0$$`,
-          ...createChoices(product, {
+          ...createOptions(product, {
             productSignWrong: product.neg(),
             leadingCoefficientIgnored: signedConstant,
             sumAndProductSwapped: createFraction(-b, a),
@@ -129,7 +130,7 @@ export default {
         if (b ** 2 - 4 * a * c < 2) return null;
         return {
           stem: tex`The roots of $$${formatPolynomial([a, b, c])} = 0$$ are $\alpha$ and $\beta$. Find $\alpha^{2} + \beta^{2}$.`,
-          ...createChoices(answer, {
+          ...createOptions(answer, {
             squareOfSumUsed: sum.pow(2),
             crossTermAdded: sum.pow(2).add(product.mul(2)),
             leadingCoefficientIgnored: b ** 2 - 2 * c,
@@ -184,7 +185,7 @@ export default {
         const sum = createFraction(-b, a);
         return {
           stem: tex`Let $$f(x) = ${formatPolynomial(coefficients)}$$ Find the sum of the roots of $f(${formatSum('x', -h)}) = 0$.`,
-          ...createChoices(sum.add(3 * h), {
+          ...createOptions(sum.add(3 * h), {
             shiftAddedOnce: sum.add(h),
             shiftReversed: sum.sub(3 * h),
             sumSignOmitted: sum.neg().add(3 * h),
@@ -214,7 +215,7 @@ export default {
         if (d === 0) return null;
         return {
           stem: tex`The three roots of $$${formatSum([a, 'x^{3}'], [b, 'x^{2}'], 'kx', d)} = 0$$ form an arithmetic sequence. Find $k$.`,
-          ...createChoices(k, {
+          ...createOptions(k, {
             sumSignOmitted: solveForConstant(-middle),
             leadingCoefficientIgnored: solveForConstant(a * middle),
             sumTakenAsMiddleRoot: solveForConstant(3 * middle),

@@ -1,9 +1,10 @@
+import { readCurve } from '#authoring/drawnCurves.js';
 import { plotFunction } from '#authoring/figures.js';
 import { formatPolynomial, formatSignificant, math, tex } from '#authoring/format.js';
-import { findRoots } from '#authoring/numerics.js';
+import { findRoots, sortAscending } from '#authoring/numerics.js';
+import { createOptions, formatRoundedOption } from '#authoring/options.js';
 
 import {
-  createChoices,
   expandRoots,
   formatExterior,
   formatFactor,
@@ -11,11 +12,9 @@ import {
   formatInterval,
   formatLinear,
   formatQuotient,
-  formatRoundedOption,
-  sortAscending,
 } from '../formatting.js';
 import { createFunctionGraph, describePoints, markPoints } from '../functionGraphs.js';
-import { describesSet, findZeros, readCurve, solvesStemInequality } from '../verifiers.js';
+import { describesSet, findZeros, solvesStemInequality } from '../verifiers.js';
 
 const drawThreeRoots = (random) =>
   sortAscending(random.drawSample([-4, -3, -2, -1, 1, 2, 3, 4], 3));
@@ -158,7 +157,7 @@ export default {
         return {
           stem: tex`Find the length of the interval on which $$${base}^{x} < ${c} - x^{2}$$`,
 
-          ...createChoices(
+          ...createOptions(
             upper - lower,
             {
               comparedWithAxis: 2 * Math.sqrt(c),

@@ -7,9 +7,9 @@ import {
   tex,
 } from '#authoring/format.js';
 import { isSameSet } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
 import {
-  createChoices,
   formatExterior,
   formatFactored,
   formatInterval,
@@ -141,7 +141,7 @@ export default {
         if (m * center + c <= 0) return null;
         return {
           stem: tex`Solve $$|x - ${center}| = ${formatLinear(m, c)}$$`,
-          ...createChoices(
+          ...createOptions(
             [root],
             {
               extraneousRootKept: [root, extraneous],
@@ -196,7 +196,7 @@ export default {
         const c = a * h ** 2 - depth;
         return {
           stem: tex`Find the value of $k$ for which this equation has exactly three solutions. $$\left|${formatPolynomial([a, -2 * a * h, c])}\right| = k$$`,
-          ...createChoices(depth, {
+          ...createOptions(depth, {
             vertexNotReflected: -depth,
             interceptUsedAsPeak: Math.abs(c),
             vertexPositionUsed: h,

@@ -1,12 +1,13 @@
+import { readCurve } from '#authoring/drawnCurves.js';
 import { createFraction, formatSum, math, tex } from '#authoring/format.js';
+import { createOptions } from '#authoring/options.js';
 
-import { createChoices, formatLinear, formatPoint, formatPointOption } from '../formatting.js';
+import { formatLinear, formatPoint, formatPointOption } from '../formatting.js';
 import { createFunctionGraph, createPolylineGraph, describePoint } from '../functionGraphs.js';
 import {
   findRange,
   findZeros,
   isSamePoint,
-  readCurve,
   readMarkedPoints,
   substituteFunction,
 } from '../verifiers.js';
@@ -98,7 +99,7 @@ export default {
             [x, right],
             [5, 0],
           ]),
-          ...createChoices(answer, {
+          ...createOptions(answer, {
             modulusPositionsSwapped: swapped,
             modulusOnBoth: -right,
             modulusIgnored: left,
@@ -134,7 +135,7 @@ export default {
             description: `A parabola with a ${oldType.toLowerCase()} at ${describePoint([h, k])}.`,
             points: [[h, k]],
           }),
-          ...createChoices(
+          ...createOptions(
             [newType, h, height],
             {
               turningTypeKept: [oldType, h, height],
@@ -166,7 +167,7 @@ export default {
         const [b, x] = [a * random.drawSigned(1, 3), a * random.drawSigned(1, 4)];
         return {
           stem: tex`The graph of $y = f(x)$ has exactly one zero, at $x = ${x}$. Find the zero of $$y = f(${formatLinear(a, b)})$$`,
-          ...createChoices((x - b) / a, {
+          ...createOptions((x - b) / a, {
             horizontalOrderReversed: x / a - b,
             insideAppliedDirectly: a * x + b,
             shiftReversed: (x + b) / a,
@@ -196,7 +197,7 @@ export default {
             [random.drawInteger(2, 3), second],
             [5, -1],
           ]),
-          ...createChoices(depth ** 2 + k, {
+          ...createOptions(depth ** 2 + k, {
             onlyMaximumSquared: peak ** 2 + k,
             squareTakenAsModulus: depth + k,
             squareTakenAsDouble: 2 * peak + k,
@@ -228,7 +229,7 @@ export default {
         return {
           stem: tex`The whole graph of $y = f(x)$ is shown. How many solutions does this equation have? $$\left|f(|x|)\right| = ${level}$$`,
           figure: createPolylineGraph(points),
-          ...createChoices(2 * count, {
+          ...createOptions(2 * count, {
             modulusIgnored: countCrossings(heights, level),
             leftHalfKept: 2 * countBothLevels(heights.slice(0, 3)),
             innerModulusIgnored: countBothLevels(heights),

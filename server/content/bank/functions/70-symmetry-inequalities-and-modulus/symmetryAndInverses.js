@@ -7,14 +7,9 @@ import {
   tex,
 } from '#authoring/format.js';
 import { isClose, isSameFunction, listIntegers } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
-import {
-  createChoices,
-  formatLinear,
-  formatPoint,
-  formatPointOption,
-  formatVertexForm,
-} from '../formatting.js';
+import { formatLinear, formatPoint, formatPointOption, formatVertexForm } from '../formatting.js';
 import { findTurningPoints } from '../verifiers.js';
 
 export default {
@@ -89,7 +84,7 @@ export default {
         ]);
         return {
           stem: tex`The graph of an ${parity} function passes through $${formatPoint([x, y])}$. Which point must also lie on it?`,
-          ...createChoices(
+          ...createOptions(
             [-x, sign * y],
             {
               oddAndEvenSwapped: [-x, -sign * y],
@@ -124,7 +119,7 @@ export default {
         const answer = formatSum('x^{3}', [a, oddTerm]);
         return {
           stem: 'Which function is odd?',
-          ...createChoices(
+          ...createOptions(
             answer,
             {
               oddAndEvenSwapped: formatSum('x^{2}', [b, '\\cos(x)']),
@@ -150,7 +145,7 @@ export default {
         const k = c - h ** 2;
         return {
           stem: tex`The function $$f(x) = ${formatPolynomial([1, -2 * h, c])}$$ has domain $x \ge a$. Find the least value of $a$ for which $f$ has an inverse.`,
-          ...createChoices(h, {
+          ...createOptions(h, {
             vertexHeightUsed: k,
             vertexSignCopied: -h,
             domainAssumedPositive: 0,
@@ -176,7 +171,7 @@ export default {
         const target = k + gap ** 2;
         return {
           stem: tex`Let $$f(x) = ${formatPolynomial([1, -2 * h, h ** 2 + k])}$$ for $x \le ${h}$. Find $f^{-1}(${target})$.`,
-          ...createChoices(h - gap, {
+          ...createOptions(h - gap, {
             wrongBranch: h + gap,
             rootOmitted: h + gap ** 2,
             vertexSignCopied: -h - gap,
@@ -208,7 +203,7 @@ export default {
         const evaluateWithConstant = (d) => createFraction(a * x + b, c * x + d);
         return {
           stem: tex`The function $$f(x) = \frac{${formatLinear(a, b)}}{${c}x + k}$$ is self-inverse. Find $f(${x})$.`,
-          ...createChoices(evaluateWithConstant(-a), {
+          ...createOptions(evaluateWithConstant(-a), {
             asymptoteSignCopied: evaluateWithConstant(a),
             denominatorCoefficientIgnored: evaluateWithConstant(-center),
             takenAsIdentity: x,

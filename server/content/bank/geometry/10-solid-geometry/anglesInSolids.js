@@ -1,11 +1,11 @@
 import { formatSignificant, math, tex } from '#authoring/format.js';
 import { findRoots, isClose } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
 import { measureAngle, measureDistance } from '../coordinates.js';
 import { getArcsine, getArctangent, getSine, getTangent } from '../trigonometry.js';
 import {
   createMeasureOptions,
-  createOptions,
   formatEquality,
   formatUnrounded,
   isRoundedOption,
@@ -81,12 +81,15 @@ export default {
         return {
           stem: tex`${formatCuboid(dimensions)} Which is the angle between ${foot + top} and the base ABCD?`,
           figure: createCuboidDiagram(dimensions, foot + top),
-          ...createOptions((name) => `Angle ${name}`, {
-            answer: top + foot + corner,
-            edgeForDiagonal: top + foot + neighbour,
-            angleWithVertical: foot + top + corner,
-            angleInsideBase: corner + foot + neighbour,
-          }),
+          ...createOptions(
+            top + foot + corner,
+            {
+              edgeForDiagonal: top + foot + neighbour,
+              angleWithVertical: foot + top + corner,
+              angleInsideBase: corner + foot + neighbour,
+            },
+            (name) => `Angle ${name}`,
+          ),
           solution: [
             tex`${top} is directly above ${corner}, so the shadow of ${foot + top} on the base is ${foot + corner}.`,
             tex`The angle between the line and its shadow is angle ${top + foot + corner}.`,

@@ -1,14 +1,9 @@
 import { formatOperand, formatSignificant, formatSum, math, tex } from '#authoring/format.js';
 import { findRoots, integrate, isClose, sumValues } from '#authoring/numerics.js';
+import { createOptions, formatRoundedOption } from '#authoring/options.js';
 
 import { measureDistance } from '../coordinates.js';
-import {
-  createMeasureOptions,
-  createOptions,
-  formatEquality,
-  isRoundedOption,
-} from '../trigonometryAnswers.js';
-import { createPyramidDiagram } from './solidDiagrams.js';
+import { createMeasureOptions, formatEquality, isRoundedOption } from '../trigonometryAnswers.js';
 import {
   addVectors,
   computeSquare,
@@ -17,9 +12,9 @@ import {
   scaleVector,
   subtractVectors,
 } from '../vectors.js';
+import { createPyramidDiagram } from './solidDiagrams.js';
 
 const formatSquares = (values) => values.map((value) => `${formatOperand(value)}^2`).join(' + ');
-const formatDecimal = (value) => math`${formatSignificant(value)}`;
 
 /** Only the midpoint is half the whole distance from each end. */
 const isMidpoint = (middle, ends) =>
@@ -80,12 +75,15 @@ export default {
         const [A, B] = [subtractVectors(middle, step), addVectors(middle, step)];
         return {
           stem: tex`Find the midpoint of the line segment from ${formatPointOption(A)} to ${formatPointOption(B)}.`,
-          ...createOptions(formatPointOption, {
-            answer: middle,
-            differenceHalved: step,
-            sumNotHalved: scaleVector(middle, 2),
-            displacementGiven: scaleVector(step, 2),
-          }),
+          ...createOptions(
+            middle,
+            {
+              differenceHalved: step,
+              sumNotHalved: scaleVector(middle, 2),
+              displacementGiven: scaleVector(step, 2),
+            },
+            formatPointOption,
+          ),
           solution: [
             tex`Add matching coordinates: ${formatPointOption(addVectors(A, B))}.`,
             tex`Halve each one: ${formatPointOption(middle)}.`,
@@ -128,12 +126,15 @@ export default {
         const [A, B] = [subtractVectors(middle, step), addVectors(middle, step)];
         return {
           stem: tex`A sphere has centre ${formatPointOption(middle)}. One end of a diameter is ${formatPointOption(A)}. Find the other end.`,
-          ...createOptions(formatPointOption, {
-            answer: B,
-            midpointAsEnd: addVectors(A, halfStep),
-            sumNotHalved: step,
-            differenceHalved: addVectors(A, scaleVector(middle, 2)),
-          }),
+          ...createOptions(
+            B,
+            {
+              midpointAsEnd: addVectors(A, halfStep),
+              sumNotHalved: step,
+              differenceHalved: addVectors(A, scaleVector(middle, 2)),
+            },
+            formatPointOption,
+          ),
           solution: [
             tex`The centre is the midpoint of the diameter. The step from the given end to the centre is ${formatPointOption(step)}.`,
             tex`The same step from the centre reaches ${formatPointOption(B)}.`,
@@ -155,12 +156,15 @@ export default {
         if (Number.isInteger(Math.sqrt(square))) return null;
         return {
           stem: tex`The distance between ${formatPointOption(A)} and ${formatPointOption([...addVectors(step, A), 'k'])} is $${distance}$. Find the larger possible value of $k$.`,
-          ...createOptions(formatDecimal, {
-            answer: z + Math.sqrt(square),
-            rootOmitted: z + square,
-            squaresAdded: z + Math.sqrt(distance ** 2 + computeSquare(step)),
-            stepsAdded: z + distance - horizontalSum,
-          }),
+          ...createOptions(
+            z + Math.sqrt(square),
+            {
+              rootOmitted: z + square,
+              squaresAdded: z + Math.sqrt(distance ** 2 + computeSquare(step)),
+              stepsAdded: z + distance - horizontalSum,
+            },
+            formatRoundedOption,
+          ),
           solution: [
             math`${formatSquares(step)} + (${formatSum('k', -z)})^2 = ${distance}^2`,
             tex`$(${formatSum('k', -z)})^2 = ${square}$, so $k = ${z} \pm \sqrt{${square}}$.`,

@@ -1,11 +1,11 @@
 import { formatPiMultiple, formatSignificant, math, tex } from '#authoring/format.js';
 import { findRoots, integrate } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
 import { measureDistance } from '../coordinates.js';
 import { PYTHAGOREAN_TRIPLES } from '../trigonometry.js';
 import {
   createMeasureOptions,
-  createOptions,
   formatEquality,
   formatUnrounded,
   isRoundedOption,
@@ -83,13 +83,16 @@ export default {
         const unit = random.drawItem(['cm', 'mm']);
         return {
           stem: tex`A ball has diameter $${2 * r}$ ${unit}. Find its exact volume, in ${unit}³.`,
-          ...createOptions((thirdCount) => math`${formatPiMultiple(thirdCount, 3)}`, {
-            answer: 4 * r ** 3,
-            diameterAsRadius: 32 * r ** 3,
-            formulasSwapped: 12 * r ** 2,
-            thirdOmitted: 12 * r ** 3,
-            radiusSquared: 4 * r ** 2,
-          }),
+          ...createOptions(
+            4 * r ** 3,
+            {
+              diameterAsRadius: 32 * r ** 3,
+              formulasSwapped: 12 * r ** 2,
+              thirdOmitted: 12 * r ** 3,
+              radiusSquared: 4 * r ** 2,
+            },
+            (thirdCount) => math`${formatPiMultiple(thirdCount, 3)}`,
+          ),
           solution: [
             tex`The radius is $${r}$ ${unit}.`,
             math`V = \frac{4}{3}\pi \times ${r}^3 = ${formatPiMultiple(4 * r ** 3, 3)}`,

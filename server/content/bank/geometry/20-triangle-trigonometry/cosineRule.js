@@ -1,22 +1,22 @@
 import { createFraction, formatSignificant, math, tex } from '#authoring/format.js';
 import { findRoots } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
+import {
+  createFaultyStepVariant,
+  isFirstErrorCorrected,
+} from '../../bc-integration/faultySteps.js';
 import { measureAngle, measureArea, measureDistance } from '../coordinates.js';
 import { createTriangleDiagram } from '../triangleDiagrams.js';
 import { getArccosine, getCosine, getSine } from '../trigonometry.js';
 import {
   createMeasureOptions,
-  createOptions,
   formatEquality,
   formatExact,
   formatUnrounded,
   isRoundedOption,
 } from '../trigonometryAnswers.js';
 import { constructFromIncludedAngle, constructFromSides } from './triangleConstructions.js';
-import {
-  createFaultyStepVariant,
-  isFirstErrorCorrected,
-} from '../../bc-integration/faultySteps.js';
 
 /** Returns the cosine of the angle opposite side `a`. */
 const getOppositeCosine = (a, b, c) => (b ** 2 + c ** 2 - a ** 2) / (2 * b * c);
@@ -94,12 +94,15 @@ export default {
             { b, c, A: getArccosine(cosine.valueOf()) },
             { AB: `${c}`, AC: `${b}` },
           ),
-          ...createOptions((value) => math`${value}`, {
-            answer: sum - 2 * product,
-            signReversed: sum + 2 * product,
-            twoOmitted: sum - product,
-            pythagorasUsed: sum,
-          }),
+          ...createOptions(
+            sum - 2 * product,
+            {
+              signReversed: sum + 2 * product,
+              twoOmitted: sum - product,
+              pythagorasUsed: sum,
+            },
+            (value) => math`${value}`,
+          ),
           solution: [
             math`a^2 = b^2 + c^2 - 2bc\cos A`,
             math`= ${b}^2 + ${c}^2 - 2 \times ${b} \times ${c} \times ${cosine} = ${sum - 2 * product}`,

@@ -1,23 +1,12 @@
 import { createDiagram } from '#authoring/figures.js';
 import { formatSignificant, math, tex } from '#authoring/format.js';
-import { isClose } from '#authoring/numerics.js';
+import { isClose, toDegrees } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
 import { getPolarPoint, measureDistance, ORIGIN } from '../coordinates.js';
 import { drawAngle, drawLabel, drawSide } from '../triangleDiagrams.js';
-import {
-  getArccosine,
-  getCosine,
-  getSine,
-  getTangent,
-  normalizeDegrees,
-  toDegrees,
-} from '../trigonometry.js';
-import {
-  createMeasureOptions,
-  createOptions,
-  formatUnrounded,
-  isRoundedOption,
-} from '../trigonometryAnswers.js';
+import { getArccosine, getCosine, getSine, getTangent, normalizeDegrees } from '../trigonometry.js';
+import { createMeasureOptions, formatUnrounded, isRoundedOption } from '../trigonometryAnswers.js';
 import { constructFromAngles } from './triangleConstructions.js';
 
 const padBearing = (degrees) => String(Math.round(normalizeDegrees(degrees))).padStart(3, '0');
@@ -142,12 +131,15 @@ export default {
         return {
           stem: tex`The bearing of B from A is ${formatBearing(bearing)}. Find the bearing of A from B.`,
           figure: createBearingDiagram(bearing),
-          ...createOptions(formatBearing, {
-            answer: bearing + 180,
-            pointsSwapped: bearing,
-            measuredAnticlockwise: 180 - bearing,
-            subtractedFromFullTurn: 360 - bearing,
-          }),
+          ...createOptions(
+            bearing + 180,
+            {
+              pointsSwapped: bearing,
+              measuredAnticlockwise: 180 - bearing,
+              subtractedFromFullTurn: 360 - bearing,
+            },
+            formatBearing,
+          ),
           solution: [
             tex`Facing back along the line is a half turn.`,
             math`${bearing}^\circ + 180^\circ = ${bearing + 180}^\circ`,
@@ -283,13 +275,17 @@ export default {
         if (Math.abs(outward - Math.round(outward)) > 0.4) return null;
         return {
           stem: tex`${text} Find the bearing of A from C, to the nearest degree.`,
-          ...createOptions(formatBearing, {
-            answer: outward + 180,
-            pointsSwapped: outward,
-            measuredAnticlockwise: 180 - outward,
-            subtractedFromFullTurn: 360 - outward,
-            turnAsInteriorAngle: bearing + getAngleAtStart(getThirdSide(first, second, turn)) + 180,
-          }),
+          ...createOptions(
+            outward + 180,
+            {
+              pointsSwapped: outward,
+              measuredAnticlockwise: 180 - outward,
+              subtractedFromFullTurn: 360 - outward,
+              turnAsInteriorAngle:
+                bearing + getAngleAtStart(getThirdSide(first, second, turn)) + 180,
+            },
+            formatBearing,
+          ),
           solution: [
             ...steps,
             tex`$\mathrm{AC} \approx ${formatUnrounded(distance)}$, and the cosine rule gives angle BAC $\approx ${formatSignificant(angle)}^\circ$.`,

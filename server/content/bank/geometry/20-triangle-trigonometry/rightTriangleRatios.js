@@ -1,6 +1,7 @@
 import { createDiagram } from '#authoring/figures.js';
 import { formatSignificant, math, tex } from '#authoring/format.js';
-import { findRoots } from '#authoring/numerics.js';
+import { findRoots, toRadians } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
 import { getPolarPoint, measureAngle, measureDistance, ORIGIN } from '../coordinates.js';
 import { createTriangleDiagram, drawAngle, drawLabel, drawSide } from '../triangleDiagrams.js';
@@ -11,11 +12,9 @@ import {
   getSine,
   getTangent,
   PYTHAGOREAN_TRIPLES,
-  toRadians,
 } from '../trigonometry.js';
 import {
   createMeasureOptions,
-  createOptions,
   formatExact,
   formatExactOption,
   formatFunction,
@@ -118,12 +117,15 @@ export default {
             AC: `${b}`,
             AB: `${c}`,
           }),
-          ...createOptions(formatExactOption, {
-            answer: side / b,
-            sidesSwapped: otherSide / b,
-            ratioInverted: b / side,
-            tangentUsed: a / c,
-          }),
+          ...createOptions(
+            side / b,
+            {
+              sidesSwapped: otherSide / b,
+              ratioInverted: b / side,
+              tangentUsed: a / c,
+            },
+            formatExactOption,
+          ),
           solution: [
             tex`The hypotenuse is $${b}$, and the side ${name === 'sin' ? 'opposite' : 'adjacent to'} $\hat{A}$ is $${side}$.`,
             math`${formatFunction(name)} A = ${side} \div ${b} = ${formatExact(side / b)}`,

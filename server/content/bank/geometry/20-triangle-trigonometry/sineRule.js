@@ -1,5 +1,5 @@
 import { formatSignificant, math, tex } from '#authoring/format.js';
-import { findRoots } from '#authoring/numerics.js';
+import { findRoots, toRadians } from '#authoring/numerics.js';
 
 import {
   getPolarPoint,
@@ -9,14 +9,7 @@ import {
   ORIGIN,
 } from '../coordinates.js';
 import { createTriangleDiagram } from '../triangleDiagrams.js';
-import {
-  getArccosine,
-  getArcsine,
-  getArctangent,
-  getCosine,
-  getSine,
-  toRadians,
-} from '../trigonometry.js';
+import { getArccosine, getArcsine, getArctangent, getCosine, getSine } from '../trigonometry.js';
 import { createMeasureOptions, formatUnrounded, isRoundedOption } from '../trigonometryAnswers.js';
 import { constructFromAngles, constructFromIncludedAngle } from './triangleConstructions.js';
 

@@ -1,6 +1,7 @@
 import { createDiagram } from '#authoring/figures.js';
 import { formatSignificant, math, tex } from '#authoring/format.js';
 import { findRoots, isSameSet, listIntegers } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
 import {
   getPolarPoint,
@@ -11,12 +12,7 @@ import {
 } from '../coordinates.js';
 import { createTriangleDiagram, drawAngle, drawLabel, drawSide } from '../triangleDiagrams.js';
 import { getArcsine, getCosine, getSine } from '../trigonometry.js';
-import {
-  createMeasureOptions,
-  createOptions,
-  formatUnrounded,
-  isRoundedOption,
-} from '../trigonometryAnswers.js';
+import { createMeasureOptions, formatUnrounded, isRoundedOption } from '../trigonometryAnswers.js';
 
 /** Draws an angle `A` and sides `a` and `b` that fit two triangles. `B` is the acute solution. */
 function drawAmbiguousTriangle(random) {
@@ -89,12 +85,15 @@ export default {
         const formatAngles = (angles) => angles.map((value) => math`${value}^\circ`).join(' or ');
         return {
           stem: tex`An angle $B$ of a triangle satisfies $\sin B = \sin ${angle}^\circ$. Find all possible values of $B$.`,
-          ...createOptions(formatAngles, {
-            answer: [angle, 180 - angle],
-            obtuseAngleOmitted: [angle],
-            rightAngleAdded: [angle, 90 + angle],
-            subtractedFromFullTurn: [angle, 360 - angle],
-          }),
+          ...createOptions(
+            [angle, 180 - angle],
+            {
+              obtuseAngleOmitted: [angle],
+              rightAngleAdded: [angle, 90 + angle],
+              subtractedFromFullTurn: [angle, 360 - angle],
+            },
+            formatAngles,
+          ),
           solution: [
             tex`The points at $\theta$ and $180^\circ - \theta$ on the unit circle have the same height.`,
             tex`So $B = ${angle}^\circ$ or $B = 180^\circ - ${angle}^\circ = ${180 - angle}^\circ$.`,
@@ -178,12 +177,15 @@ export default {
         if (countIntegers(height, b) < 2) return null;
         return {
           stem: tex`In triangle ABC, $\hat{A} = ${A}^\circ$, $\mathrm{AC} = ${b}$ and $\mathrm{BC} = k$, where $k$ is a positive integer less than $${maximum}$. For how many values of $k$ are there two possible triangles?`,
-          ...createOptions((count) => math`${count}`, {
-            answer: countIntegers(height, b),
-            heightFromCosine: countIntegers(b * getCosine(A), b),
-            secondTriangleNotChecked: countIntegers(height, maximum),
-            heightNotChecked: countIntegers(0, b),
-          }),
+          ...createOptions(
+            countIntegers(height, b),
+            {
+              heightFromCosine: countIntegers(b * getCosine(A), b),
+              secondTriangleNotChecked: countIntegers(height, maximum),
+              heightNotChecked: countIntegers(0, b),
+            },
+            (count) => math`${count}`,
+          ),
           solution: [
             tex`B lies where a circle of radius $k$ about C crosses the base line from A.`,
             tex`It crosses the line twice when $k > ${b}\sin ${A}^\circ \approx ${formatUnrounded(height)}$.`,

@@ -1,10 +1,10 @@
 import { createDiagram, plotParametric } from '#authoring/figures.js';
 import { formatSignificant, math, tex } from '#authoring/format.js';
-import { findRoots, integrate, listIntegers, sumValues } from '#authoring/numerics.js';
+import { findRoots, integrate, listIntegers, sumValues, toDegrees } from '#authoring/numerics.js';
 
 import { getPolarPoint, measureArea, measureDistance, ORIGIN } from '../coordinates.js';
 import { drawAngle, drawLabel, drawSide } from '../triangleDiagrams.js';
-import { getSine, toDegrees } from '../trigonometry.js';
+import { getSine } from '../trigonometry.js';
 import { createMeasureOptions, formatUnrounded, isRoundedOption } from '../trigonometryAnswers.js';
 
 const ARC_INTERVAL_COUNT = 4000;

@@ -2,20 +2,16 @@ import {
   createFraction,
   formatFixed,
   formatPiMultiple,
+  formatRadians,
   formatSignificant,
   math,
   tex,
 } from '#authoring/format.js';
-import { findRoots, isClose } from '#authoring/numerics.js';
+import { findRoots, isClose, toDegrees, toRadians } from '#authoring/numerics.js';
+import { isValueOfStem } from '#authoring/verifiers.js';
 
-import { normalizeDegrees, SPECIAL_ANGLES, toDegrees, toRadians } from '../trigonometry.js';
-import {
-  createAngleVariant,
-  createMeasureOptions,
-  formatRadians,
-  isAtAngle,
-  isEqualToStem,
-} from '../trigonometryAnswers.js';
+import { normalizeDegrees, SPECIAL_ANGLES } from '../trigonometry.js';
+import { createAngleVariant, createMeasureOptions, isAtAngle } from '../trigonometryAnswers.js';
 
 const isAtStemAngle = (stem, option) => isAtAngle(option, stem.formula.value);
 
@@ -105,7 +101,7 @@ export default {
           ],
         };
       },
-      verify: isEqualToStem,
+      verify: isValueOfStem,
     },
     {
       id: 'radians-to-degrees',

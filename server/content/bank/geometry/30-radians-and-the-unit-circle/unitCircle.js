@@ -3,11 +3,14 @@ import {
   createFraction,
   formatFixed,
   formatOperand,
+  formatRadians,
   formatSum,
   math,
   tex,
 } from '#authoring/format.js';
 import { listIntegers, sumValues } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
+import { isValueOfStem } from '#authoring/verifiers.js';
 
 import { ORIGIN } from '../coordinates.js';
 import { drawAngle, drawSide } from '../triangleDiagrams.js';
@@ -24,14 +27,11 @@ import {
 } from '../trigonometry.js';
 import {
   createAngleVariant,
-  createOptions,
   formatExact,
   formatExactOption,
   formatFunction,
-  formatRadians,
   formatRatio,
   isAtAngle,
-  isEqualToStem,
 } from '../trigonometryAnswers.js';
 
 /** The student places the point by eye when the degree readout is hidden. */
@@ -181,12 +181,15 @@ export default {
         return {
           stem: tex`The point $\mathrm{P}\left(${formatExact(x)}, ${formatExact(y)}\right)$ is at angle $\theta$ on the unit circle. Find $\tan\theta$.`,
           figure: createPointDiagram([x, y]),
-          ...createOptions(formatExactOption, {
-            answer: y / x,
-            tangentInverted: x / y,
-            signIgnored: height / width,
-            tangentAsHeight: y,
-          }),
+          ...createOptions(
+            y / x,
+            {
+              tangentInverted: x / y,
+              signIgnored: height / width,
+              tangentAsHeight: y,
+            },
+            formatExactOption,
+          ),
           solution: [
             math`\tan\theta = \frac{\sin\theta}{\cos\theta} = \frac{y}{x}`,
             math`= ${formatExact(y)} \div ${formatOperand(formatExact(x))} = ${formatExact(y / x)}`,
@@ -208,14 +211,17 @@ export default {
         const value = RATIOS[name](angle);
         return {
           stem: tex`Find the exact value of $$${formatRatio(name, angle)}$$`,
-          ...createOptions(formatExactOption, {
-            answer: value,
-            signIgnored: value < 0 ? -value : null,
-            turnedClockwise: value > 0 && name === 'sin' ? -value : null,
-            startedFromLeft: value > 0 && name === 'cos' ? -value : null,
-            coordinatesSwapped: RATIOS[COFUNCTION_NAMES[name]](angle),
-            exactValuesSwapped: getSwappedValue(name, angle),
-          }),
+          ...createOptions(
+            value,
+            {
+              signIgnored: value < 0 ? -value : null,
+              turnedClockwise: value > 0 && name === 'sin' ? -value : null,
+              startedFromLeft: value > 0 && name === 'cos' ? -value : null,
+              coordinatesSwapped: RATIOS[COFUNCTION_NAMES[name]](angle),
+              exactValuesSwapped: getSwappedValue(name, angle),
+            },
+            formatExactOption,
+          ),
           solution: [
             tex`The point is at $${position}^\circ$, which is $${formatRadians(getReferenceAngle(angle))}$ from the $x$-axis.`,
             math`${formatRatio(name, getReferenceAngle(angle))} = ${formatExact(Math.abs(value))}`,
@@ -223,7 +229,7 @@ export default {
           ],
         };
       },
-      verify: isEqualToStem,
+      verify: isValueOfStem,
     },
     {
       id: 'line-meets-circle',
@@ -268,13 +274,16 @@ export default {
         const values = angles.map(RATIOS[name]);
         return {
           stem: tex`Find the exact value of $$\sum_{k=1}^{${termCount}} ${formatFunction(name)}\left(\frac{k\pi}{${180 / step}}\right)$$`,
-          ...createOptions((terms) => math`${formatExactSum(terms)}`, {
-            answer: values,
-            coordinatesSwapped: angles.map(RATIOS[COFUNCTION_NAMES[name]]),
-            signIgnored: values.map(Math.abs),
-            exactValuesSwapped: angles.map((angle) => getSwappedValue(name, angle)),
-            turnedClockwise: name === 'sin' ? values.map((value) => -value) : null,
-          }),
+          ...createOptions(
+            values,
+            {
+              coordinatesSwapped: angles.map(RATIOS[COFUNCTION_NAMES[name]]),
+              signIgnored: values.map(Math.abs),
+              exactValuesSwapped: angles.map((angle) => getSwappedValue(name, angle)),
+              turnedClockwise: name === 'sin' ? values.map((value) => -value) : null,
+            },
+            (terms) => math`${formatExactSum(terms)}`,
+          ),
           solution: [
             tex`Every $${period}$ terms go once round the circle. Opposite points cancel, so each full turn adds $0$.`,
             tex`$${termCount} = ${turnCount} \times ${period} + ${remainder}$, so only the first $${remainder}$ terms count.`,
@@ -283,7 +292,7 @@ export default {
           ],
         };
       },
-      verify: isEqualToStem,
+      verify: isValueOfStem,
     },
   ],
 };

@@ -1,29 +1,34 @@
 import {
   createFraction,
   formatFixed,
+  formatRadians,
   formatSignificant,
   formatSum,
   math,
   tex,
 } from '#authoring/format.js';
-import { findRoots, isSameSet, listIntegers, sumValues } from '#authoring/numerics.js';
+import {
+  findRoots,
+  isSameSet,
+  listIntegers,
+  sumValues,
+  toDegrees,
+  toRadians,
+} from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
 import {
   getArcsine,
   getArctangent,
   getSecondSolution,
   listExactSolutions,
-  toDegrees,
-  toRadians,
 } from '../trigonometry.js';
 import {
   createMeasureOptions,
-  createOptions,
   formatDegreeOption,
   formatExact,
   formatFunction,
   formatRadianOption,
-  formatRadians,
   formatUnrounded,
   isRoundedOption,
   solveInInterval,
@@ -101,12 +106,15 @@ export default {
         const root = createFraction(q, p);
         return {
           stem: tex`A real number $x$ satisfies $$(${p}${ratio} - ${q})(${ratio} + ${r}) = 0$$ Find all possible values of $${ratio}$.`,
-          ...createOptions((values) => values.map((value) => math`${value}`).join(' or '), {
-            answer: [root],
-            impossibleRootKept: [root, -r],
-            factorSignsKept: [root.neg()],
-            coefficientIgnored: [q],
-          }),
+          ...createOptions(
+            [root],
+            {
+              impossibleRootKept: [root, -r],
+              factorSignsKept: [root.neg()],
+              coefficientIgnored: [q],
+            },
+            (values) => values.map((value) => math`${value}`).join(' or '),
+          ),
           solution: [
             tex`The factors give $${ratio} = ${root}$ or $${ratio} = ${-r}$.`,
             tex`$${ratio}$ lies between $-1$ and $1$, so only $${root}$ is possible.`,
@@ -160,13 +168,16 @@ export default {
           angles.map((value) => math`${formatFixed(value, 0)}^\circ`).join(', ');
         return {
           stem: tex`Solve $$${a}\sin 2x = ${b}\cos x$$ for $0^\circ \le x \le 180^\circ$, to the nearest degree.`,
-          ...createOptions(formatAngles, {
-            answer: [angle, 90, 180 - angle],
-            dividedByRatio: [angle, 180 - angle],
-            'trig-identities.twoOmitted': [wrongAngle, 90, 180 - wrongAngle],
-            [SECOND_SOLUTION_OMITTED]: [angle, 90],
-            'trig-identities.ratioDoubled': [getArctangent(b / (2 * a))],
-          }),
+          ...createOptions(
+            [angle, 90, 180 - angle],
+            {
+              dividedByRatio: [angle, 180 - angle],
+              'trig-identities.twoOmitted': [wrongAngle, 90, 180 - wrongAngle],
+              [SECOND_SOLUTION_OMITTED]: [angle, 90],
+              'trig-identities.ratioDoubled': [getArctangent(b / (2 * a))],
+            },
+            formatAngles,
+          ),
           solution: [
             tex`$\sin 2x = 2\sin x\cos x$, so $\cos x\,(${2 * a}\sin x - ${b}) = 0$.`,
             tex`$\cos x = 0$ gives $90^\circ$.`,
@@ -221,12 +232,15 @@ export default {
           sumValues(values.flatMap((value) => listAngles(value, to)));
         return {
           stem: tex`Find the sum of all the solutions of $$${formatSum('\\cos 2x', [sign * b, ratio], sign * (c + 1))} = 0$$ for $0 \le x \le ${formatRadians(end)}$.`,
-          ...createOptions(formatRadianOption, {
-            answer: sumAngles(roots),
-            factorSignsKept: sumAngles(roots.map((root) => -root)),
-            extremeRootRejected: sumAngles([roots[0]]),
-            firstTurnOnly: sumAngles(roots, 360),
-          }),
+          ...createOptions(
+            sumAngles(roots),
+            {
+              factorSignsKept: sumAngles(roots.map((root) => -root)),
+              extremeRootRejected: sumAngles([roots[0]]),
+              firstTurnOnly: sumAngles(roots, 360),
+            },
+            formatRadianOption,
+          ),
           solution: [
             tex`Use $\cos 2x = ${name === 'cos' ? '2\\cos^2 x - 1' : '1 - 2\\sin^2 x'}$ to get $${formatSum([2, `${formatFunction(name)}^2 x`], [b, ratio], c)} = 0$.`,
             ...roots.map(

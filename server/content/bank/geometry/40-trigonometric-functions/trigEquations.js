@@ -1,5 +1,6 @@
-import { createFraction, formatSum, math, tex } from '#authoring/format.js';
-import { findRoots, isSameSet } from '#authoring/numerics.js';
+import { createFraction, formatRadians, formatSum, math, tex } from '#authoring/format.js';
+import { findRoots, isSameSet, toRadians } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
 import {
   COFUNCTION_NAMES,
@@ -7,15 +8,12 @@ import {
   listExactSolutions,
   RATIOS,
   SPECIAL_ANGLES,
-  toRadians,
 } from '../trigonometry.js';
 import {
   createAngleVariant,
-  createOptions,
   formatExact,
   formatFunction,
   formatRadianOption,
-  formatRadians,
   formatRatio,
   isAtAngle,
   solveInInterval,
@@ -150,25 +148,30 @@ export default {
         const solutions = angles.map((angle) => angle / 2);
         return {
           stem: tex`Solve $$${formatFunction(name)} 2x = ${formatExact(value)}$$ for $0 \le x \le 2\pi$.`,
-          ...createOptions((values) => math`${formatAngles(values)}`, {
-            answer: solutions,
-            intervalNotExtended: solutions.slice(0, 2),
-            multipleNotDivided: angles.slice(0, 2),
-            dividedTooEarly:
-              name === 'tan'
-                ? null
-                : [solutions[0], getSecondSolution(name, solutions[0])].sort(
-                    (first, second) => first - second,
-                  ),
-            signIgnored:
-              value < 0 ? listExactSolutions(name, -value, 0, 720).map((angle) => angle / 2) : null,
-            ratiosSwapped:
-              name === 'tan'
-                ? null
-                : listExactSolutions(COFUNCTION_NAMES[name], value, 0, 720).map(
-                    (angle) => angle / 2,
-                  ),
-          }),
+          ...createOptions(
+            solutions,
+            {
+              intervalNotExtended: solutions.slice(0, 2),
+              multipleNotDivided: angles.slice(0, 2),
+              dividedTooEarly:
+                name === 'tan'
+                  ? null
+                  : [solutions[0], getSecondSolution(name, solutions[0])].sort(
+                      (first, second) => first - second,
+                    ),
+              signIgnored:
+                value < 0
+                  ? listExactSolutions(name, -value, 0, 720).map((angle) => angle / 2)
+                  : null,
+              ratiosSwapped:
+                name === 'tan'
+                  ? null
+                  : listExactSolutions(COFUNCTION_NAMES[name], value, 0, 720).map(
+                      (angle) => angle / 2,
+                    ),
+            },
+            (values) => math`${formatAngles(values)}`,
+          ),
           solution: [
             tex`$2x$ runs from $0$ to $4\pi$.`,
             math`2x = ${formatAngles(angles)}`,
@@ -227,13 +230,16 @@ export default {
         const argument = formatSum(`${n}x`, formatRadians(shift));
         return {
           stem: tex`The equation $$${formatShiftedEquation(name, value, argument)}$$ has exactly $${count}$ solutions for $0 \le x \le k$. Find the least possible value of $k$.`,
-          ...createOptions(formatRadianOption, {
-            answer: createFraction(last - shift, n),
-            secondSolutionOmitted: createFraction(angles[0] + 360 * (count - 1) - shift, n),
-            multipleNotDivided: last - shift,
-            dividedTooEarly: createFraction(last, n).sub(shift),
-            shiftReversed: createFraction(last + shift, n),
-          }),
+          ...createOptions(
+            createFraction(last - shift, n),
+            {
+              secondSolutionOmitted: createFraction(angles[0] + 360 * (count - 1) - shift, n),
+              multipleNotDivided: last - shift,
+              dividedTooEarly: createFraction(last, n).sub(shift),
+              shiftReversed: createFraction(last + shift, n),
+            },
+            formatRadianOption,
+          ),
           solution: [
             tex`The bracket starts at $${formatRadians(shift)}$. Its first $${count}$ solutions are $${formatAngles(angles)}$.`,
             tex`The interval must just reach the last: $${formatSum(`${n}k`, formatRadians(shift))} = ${formatRadians(last)}$.`,

@@ -1,10 +1,10 @@
 import { createGraph, plotFunction } from '#authoring/figures.js';
 import { formatPiMultiple, formatSignificant, formatSum, math, tex } from '#authoring/format.js';
 import { findRoots, isSameFunction, listIntegers } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
 import {
   createMeasureOptions,
-  createOptions,
   formatFunction,
   formatUnrounded,
   isRoundedOption,
@@ -138,12 +138,15 @@ export default {
         return {
           stem: tex`The graph shows a sine wave. Find its amplitude.`,
           figure,
-          ...createOptions((value) => math`${value}`, {
-            answer: a,
-            rangeAsAmplitude: 2 * a,
-            maximumAsAmplitude: d + a,
-            midlineAsAmplitude: d,
-          }),
+          ...createOptions(
+            a,
+            {
+              rangeAsAmplitude: 2 * a,
+              maximumAsAmplitude: d + a,
+              midlineAsAmplitude: d,
+            },
+            (value) => math`${value}`,
+          ),
           solution: [
             tex`The amplitude is half the distance from the minimum to the maximum.`,
             math`(${d + a} - ${d - a}) \div 2 = ${a}`,
@@ -239,12 +242,15 @@ export default {
         return {
           stem: tex`The graph shows $$y = a\sin(b(x - c)) + d$$ where $a$ and $b$ are positive. Find the smallest positive value of $c$.`,
           figure,
-          ...createOptions((value) => math`${value}`, {
-            answer: c,
-            sineStartsAtMaximum: peak,
-            shiftReversed: period - c,
-            halfCycleAsPeriod: peak - period / 8,
-          }),
+          ...createOptions(
+            c,
+            {
+              sineStartsAtMaximum: peak,
+              shiftReversed: period - c,
+              halfCycleAsPeriod: peak - period / 8,
+            },
+            (value) => math`${value}`,
+          ),
           solution: [
             tex`The period is $2(${peak + period / 2} - ${peak}) = ${period}$.`,
             tex`A sine cycle starts a quarter of a period before its maximum.`,

@@ -1,20 +1,19 @@
-import { formatOperand, math, tex } from '#authoring/format.js';
+import { formatOperand, formatRadians, math, tex } from '#authoring/format.js';
 import { findRoots } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
-import { PYTHAGOREAN_TRIPLES, QUADRANTS } from '../trigonometry.js';
-import {
-  createOptions,
-  formatExact,
-  formatExactOption,
-  formatQuadrant,
-  formatRadians,
-  isValueAtSolution,
-  solveInInterval,
-} from '../trigonometryAnswers.js';
 import {
   createFaultyStepVariant,
   isFirstErrorCorrected,
 } from '../../bc-integration/faultySteps.js';
+import { PYTHAGOREAN_TRIPLES, QUADRANTS } from '../trigonometry.js';
+import {
+  formatExact,
+  formatExactOption,
+  formatQuadrant,
+  isValueAtSolution,
+  solveInInterval,
+} from '../trigonometryAnswers.js';
 
 const describeSign = (sign) => (sign > 0 ? 'positive' : 'negative');
 
@@ -74,12 +73,15 @@ export default {
         const value = random.drawInteger(1, 9) / 10;
         return {
           stem: tex`Given that $${given}\theta = ${value}$, find $${required}^2\theta$.`,
-          ...createOptions((result) => math`${result}`, {
-            answer: 1 - value ** 2,
-            squaresDropped: (1 - value) ** 2,
-            givenNotSquared: 1 - value,
-            squareAdded: 1 + value ** 2,
-          }),
+          ...createOptions(
+            1 - value ** 2,
+            {
+              squaresDropped: (1 - value) ** 2,
+              givenNotSquared: 1 - value,
+              squareAdded: 1 + value ** 2,
+            },
+            (result) => math`${result}`,
+          ),
           solution: [
             math`\sin^2\theta + \cos^2\theta = 1`,
             math`${required}^2\theta = 1 - ${value}^2 = ${1 - value ** 2}`,
@@ -102,14 +104,17 @@ export default {
         const square = 1 - value ** 2;
         return {
           stem: tex`Given that $${given}\theta = ${formatExact(value)}$ and $${formatQuadrant(quadrant)}$, find $${required}\theta$.`,
-          ...createOptions(formatExactOption, {
-            answer: sign * Math.sqrt(square),
-            quadrantIgnored: sign < 0 ? Math.sqrt(square) : null,
-            rootOmitted: sign * square,
-            squaresDropped: sign * (1 - Math.abs(value)),
-            givenNotSquared: sign * Math.sqrt(1 - value),
-            squareAdded: sign * Math.sqrt(1 + value ** 2),
-          }),
+          ...createOptions(
+            sign * Math.sqrt(square),
+            {
+              quadrantIgnored: sign < 0 ? Math.sqrt(square) : null,
+              rootOmitted: sign * square,
+              squaresDropped: sign * (1 - Math.abs(value)),
+              givenNotSquared: sign * Math.sqrt(1 - value),
+              squareAdded: sign * Math.sqrt(1 + value ** 2),
+            },
+            formatExactOption,
+          ),
           solution: [
             math`${required}^2\theta = 1 - ${formatExact(value ** 2)} = ${formatExact(square)}`,
             tex`$${required}\theta$ is ${describeSign(sign)} in this quadrant, so it is $${formatExact(sign * Math.sqrt(square))}$.`,
@@ -127,13 +132,16 @@ export default {
         const [cosine, sine] = [(quadrant.xSign * width) / radius, -height / radius];
         return {
           stem: tex`Given that $\cos\theta = ${formatExact(cosine)}$ and $${formatQuadrant(quadrant)}$, find $\sin 2\theta$.`,
-          ...createOptions(formatExactOption, {
-            answer: 2 * sine * cosine,
-            quadrantIgnored: -2 * sine * cosine,
-            ratioDoubled: 2 * sine,
-            twoOmitted: sine * cosine,
-            formulasSwapped: cosine ** 2 - sine ** 2,
-          }),
+          ...createOptions(
+            2 * sine * cosine,
+            {
+              quadrantIgnored: -2 * sine * cosine,
+              ratioDoubled: 2 * sine,
+              twoOmitted: sine * cosine,
+              formulasSwapped: cosine ** 2 - sine ** 2,
+            },
+            formatExactOption,
+          ),
           solution: [
             tex`$\sin^2\theta = 1 - ${formatExact(cosine ** 2)}$ and sine is negative here, so $\sin\theta = ${formatExact(sine)}$.`,
             math`\sin 2\theta = 2 \times ${formatOperand(formatExact(sine))} \times ${formatOperand(formatExact(cosine))} = ${formatExact(2 * sine * cosine)}`,
@@ -183,13 +191,16 @@ export default {
         const tangent = getTangent((1 + value) / 2);
         return {
           stem: tex`Given that $\cos 2\theta = ${formatExact(value)}$ and $${formatQuadrant(quadrant)}$, find $\tan\theta$.`,
-          ...createOptions(formatExactOption, {
-            answer: tangent,
-            quadrantIgnored: sign < 0 ? -tangent : null,
-            rootOmitted: sign * tangent ** 2,
-            differenceReversed: getTangent((1 - value) / 2),
-            ratioDoubled: value * quadrant.xSign > 0 ? getTangent(value ** 2 / 4) : null,
-          }),
+          ...createOptions(
+            tangent,
+            {
+              quadrantIgnored: sign < 0 ? -tangent : null,
+              rootOmitted: sign * tangent ** 2,
+              differenceReversed: getTangent((1 - value) / 2),
+              ratioDoubled: value * quadrant.xSign > 0 ? getTangent(value ** 2 / 4) : null,
+            },
+            formatExactOption,
+          ),
           solution: [
             tex`$2\cos^2\theta - 1 = ${formatExact(value)}$, so $\cos^2\theta = ${formatExact((1 + value) / 2)}$.`,
             tex`Then $\sin^2\theta = ${formatExact((1 - value) / 2)}$, and dividing gives $\tan^2\theta = ${formatExact(tangent ** 2)}$.`,
@@ -213,14 +224,17 @@ export default {
         );
         return {
           stem: tex`Given that $$\sin\theta + \cos\theta = ${formatExact(sum)}$$ and $${from} < \theta < ${to}$, find $\cos 2\theta$.`,
-          ...createOptions(formatExactOption, {
-            answer: cosine,
-            quadrantIgnored: sign < 0 ? -cosine : null,
-            squaresDropped: sign * (1 + sine),
-            formulasSwapped: sine,
-            givenNotSquared: sign * Math.sqrt(1 - sine),
-            squareAdded: sign * Math.sqrt(1 + sine ** 2),
-          }),
+          ...createOptions(
+            cosine,
+            {
+              quadrantIgnored: sign < 0 ? -cosine : null,
+              squaresDropped: sign * (1 + sine),
+              formulasSwapped: sine,
+              givenNotSquared: sign * Math.sqrt(1 - sine),
+              squareAdded: sign * Math.sqrt(1 + sine ** 2),
+            },
+            formatExactOption,
+          ),
           solution: [
             tex`Square both sides: $1 + \sin 2\theta = ${formatExact(sum ** 2)}$, so $\sin 2\theta = ${formatExact(sine)}$.`,
             math`\cos^2 2\theta = 1 - ${formatOperand(formatExact(sine))}^2`,

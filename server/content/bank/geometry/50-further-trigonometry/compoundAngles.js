@@ -1,18 +1,24 @@
 import { createDiagram } from '#authoring/figures.js';
-import { formatOperand, formatSignificant, formatSum, math, tex } from '#authoring/format.js';
+import {
+  formatOperand,
+  formatRadians,
+  formatSignificant,
+  formatSum,
+  math,
+  tex,
+} from '#authoring/format.js';
 import { findRoots } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
+import { isValueOfStem } from '#authoring/verifiers.js';
 
 import { measureAngle, ORIGIN } from '../coordinates.js';
 import { drawAngle, drawLabel, drawSide } from '../triangleDiagrams.js';
 import { getCosine, getSine, getTangent, PYTHAGOREAN_TRIPLES } from '../trigonometry.js';
 import {
   createMeasureOptions,
-  createOptions,
   formatExact,
   formatExactOption,
   formatFunction,
-  formatRadians,
-  isEqualToStem,
   isRoundedOption,
 } from '../trigonometryAnswers.js';
 
@@ -114,10 +120,13 @@ export default {
         const [name, sign] = [random.drawItem(['sin', 'cos']), random.drawItem([-1, 1])];
         return {
           stem: tex`Given that $\sin A = ${formatExact(A.sin)}$, $\cos A = ${formatExact(A.cos)}$, $\sin B = ${formatExact(B.sin)}$ and $\cos B = ${formatExact(B.cos)}$, find $${formatFunction(name)}(A ${formatOperator(sign)} B)$.`,
-          ...createOptions(formatExactOption, {
-            answer: expandRatio(name, A, B, sign),
-            ...listExpansionErrors(name, A, B, sign),
-          }),
+          ...createOptions(
+            expandRatio(name, A, B, sign),
+            {
+              ...listExpansionErrors(name, A, B, sign),
+            },
+            formatExactOption,
+          ),
           solution: listExpansionSteps(name, A, B, sign),
         };
       },
@@ -134,12 +143,15 @@ export default {
         const t = p / q;
         return {
           stem: tex`Given that $\tan A = ${formatExact(t)}$, find $\tan 2A$.`,
-          ...createOptions(formatExactOption, {
-            answer: (2 * t) / (1 - t ** 2),
-            ratioDistributed: 2 * t,
-            denominatorSignReversed: (2 * t) / (1 + t ** 2),
-            tangentNotSquared: (2 * t) / (1 - t),
-          }),
+          ...createOptions(
+            (2 * t) / (1 - t ** 2),
+            {
+              ratioDistributed: 2 * t,
+              denominatorSignReversed: (2 * t) / (1 + t ** 2),
+              tangentNotSquared: (2 * t) / (1 - t),
+            },
+            formatExactOption,
+          ),
           solution: [
             math`\tan 2A = \frac{2\tan A}{1 - \tan^2 A}`,
             math`= ${formatExact(2 * t)} \div \left(1 - ${formatExact(t ** 2)}\right) = ${formatExact((2 * t) / (1 - t ** 2))}`,
@@ -158,12 +170,15 @@ export default {
         const [numerator, denominator] = [s + sign * t, 1 - sign * s * t];
         return {
           stem: tex`Given that $\tan A = ${s}$ and $\tan B = ${t}$, find $\tan(A ${formatOperator(sign)} B)$.`,
-          ...createOptions(formatExactOption, {
-            answer: numerator / denominator,
-            ratioDistributed: numerator,
-            denominatorSignReversed: numerator / (1 + sign * s * t),
-            signReversed: (s - sign * t) / (1 + sign * s * t),
-          }),
+          ...createOptions(
+            numerator / denominator,
+            {
+              ratioDistributed: numerator,
+              denominatorSignReversed: numerator / (1 + sign * s * t),
+              signReversed: (s - sign * t) / (1 + sign * s * t),
+            },
+            formatExactOption,
+          ),
           solution: [
             math`\tan(A ${formatOperator(sign)} B) = \frac{\tan A ${formatOperator(sign)} \tan B}{1 ${formatOperator(-sign)} \tan A\tan B}`,
             math`= \frac{${s} ${formatOperator(sign)} ${t}}{1 ${formatOperator(-sign)} ${s * t}} = ${formatExact(numerator / denominator)}`,
@@ -190,12 +205,15 @@ export default {
         const terms = [sine * factor, cosine * factor];
         return {
           stem: tex`Find the exact value of $\sin ${total}$ by writing the angle as $${first} + ${second}$.`,
-          ...createOptions(formatTerms, {
-            answer: terms,
-            ratioDistributed: [sine, factor],
-            signReversed: [terms[0], -terms[1]],
-            formulasSwapped: [terms[1], -terms[0]],
-          }),
+          ...createOptions(
+            terms,
+            {
+              ratioDistributed: [sine, factor],
+              signReversed: [terms[0], -terms[1]],
+              formulasSwapped: [terms[1], -terms[0]],
+            },
+            formatTerms,
+          ),
           solution: [
             math`\sin ${first}\cos ${second} + \cos ${first}\sin ${second}`,
             math`= ${formatProduct(sine, factor)} + ${formatProduct(cosine, factor)}`,
@@ -203,7 +221,7 @@ export default {
           ],
         };
       },
-      verify: isEqualToStem,
+      verify: isValueOfStem,
     },
     {
       id: 'obtuse-angle',
@@ -214,11 +232,14 @@ export default {
         const sign = random.drawItem([-1, 1]);
         return {
           stem: tex`Angle $A$ is obtuse and angle $B$ is acute. Given that $\sin A = ${formatExact(A.sin)}$ and $\cos B = ${formatExact(B.cos)}$, find $\cos(A ${formatOperator(sign)} B)$.`,
-          ...createOptions(formatExactOption, {
-            answer: expandRatio('cos', A, B, sign),
-            quadrantIgnored: expandRatio('cos', acuteA, B, sign),
-            ...listExpansionErrors('cos', A, B, sign),
-          }),
+          ...createOptions(
+            expandRatio('cos', A, B, sign),
+            {
+              quadrantIgnored: expandRatio('cos', acuteA, B, sign),
+              ...listExpansionErrors('cos', A, B, sign),
+            },
+            formatExactOption,
+          ),
           solution: [
             tex`From $\sin^2 + \cos^2 = 1$ and the quadrants, $\cos A = ${formatExact(A.cos)}$ and $\sin B = ${formatExact(B.sin)}$.`,
             ...listExpansionSteps('cos', A, B, sign),

@@ -1,17 +1,24 @@
 import { createGraph, plotParametric } from '#authoring/figures.js';
-import { createFraction, formatSum, formatSurd, formatTerm, math, tex } from '#authoring/format.js';
+import {
+  createFraction,
+  formatRadians,
+  formatSum,
+  formatSurd,
+  formatTerm,
+  math,
+  tex,
+} from '#authoring/format.js';
 import { findRoots, isSameSet } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
+import { isValueOfStem } from '#authoring/verifiers.js';
 
 import { RATIOS } from '../trigonometry.js';
 import {
-  createOptions,
   formatExact,
   formatExactOption,
   formatFunction,
   formatRadianOption,
-  formatRadians,
   formatRatio,
-  isEqualToStem,
 } from '../trigonometryAnswers.js';
 
 const { PI } = Math;
@@ -111,20 +118,21 @@ export default {
           random.drawItem([30, 45, 60]),
         ];
         const value = -RATIOS[name](angle);
-        const values = listPrincipalValues(name, angle);
+        const { answer, ...distractors } = listPrincipalValues(name, angle);
         return {
           stem: tex`Find the exact value of $$${formatInverse(name)}\left(${formatExact(value)}\right)$$`,
-          ...createOptions(formatRadianOption, {
-            ...values,
-            rangeIgnored: name === 'tan' ? 360 - angle : 180 + angle,
-          }),
+          ...createOptions(
+            answer,
+            { ...distractors, rangeIgnored: name === 'tan' ? 360 - angle : 180 + angle },
+            formatRadianOption,
+          ),
           solution: [
             formatRangeStep(name),
-            tex`In that range, $${formatRatio(name, values.answer)} = ${formatExact(value)}$.`,
+            tex`In that range, $${formatRatio(name, answer)} = ${formatExact(value)}$.`,
           ],
         };
       },
-      verify: isEqualToStem,
+      verify: isValueOfStem,
     },
     {
       id: 'identify-graph',
@@ -144,12 +152,15 @@ export default {
             yAxis: { step: a },
             elements: [plotParametric((t) => [Math[name](t), a * t], plotRange)],
           }),
-          ...createOptions((expression) => math`y = ${expression}`, {
-            answer: formatTerm(a, `${formatInverse(name)} x`),
-            inversesConfused: formatTerm(a, `${formatInverse(otherName)} x`),
-            inverseIgnored: formatTerm(a, `${formatFunction(name)} x`),
-            inverseAsReciprocal: tex`\frac{${a}}{${formatFunction(name)} x}`,
-          }),
+          ...createOptions(
+            formatTerm(a, `${formatInverse(name)} x`),
+            {
+              inversesConfused: formatTerm(a, `${formatInverse(otherName)} x`),
+              inverseIgnored: formatTerm(a, `${formatFunction(name)} x`),
+              inverseAsReciprocal: tex`\frac{${a}}{${formatFunction(name)} x}`,
+            },
+            (expression) => math`y = ${expression}`,
+          ),
           solution: [
             tex`The curve ${shape}.`,
             tex`It is one branch of $y = ${formatFunction(name)} x$ reflected in $y = x$${a > 1 ? `, then stretched vertically by a factor of $${a}$` : ''}.`,
@@ -171,12 +182,15 @@ export default {
         const inner = formatSum([a, 'x'], b);
         return {
           stem: tex`Find the largest possible domain of $$f(x) = ${formatInverse(name)}(${inner})$$`,
-          ...createOptions(([from, to]) => math`${from} \le x \le ${to}`, {
-            answer: bounds,
-            insideIgnored: [-1, 1],
-            boundsSubstituted: [b - a, b + a],
-            inverseIgnored: (name === 'sin' ? [-90, 90] : [0, 180]).map(formatRadians),
-          }),
+          ...createOptions(
+            bounds,
+            {
+              insideIgnored: [-1, 1],
+              boundsSubstituted: [b - a, b + a],
+              inverseIgnored: (name === 'sin' ? [-90, 90] : [0, 180]).map(formatRadians),
+            },
+            ([from, to]) => math`${from} \le x \le ${to}`,
+          ),
           solution: [
             tex`The input of $${formatInverse(name)}$ is a ratio, so $-1 \le ${inner} \le 1$.`,
             math`${-1 - b} \le ${a}x \le ${1 - b}`,
@@ -200,18 +214,18 @@ export default {
         const name = random.drawItem(['sin', 'cos']);
         const referenceAngle = random.drawItem([15, 18, 20, 36, 40, 54, 72, 75, 80]);
         const angle = 180 + referenceAngle;
-        const values = listPrincipalValues(name, referenceAngle);
+        const { answer, ...distractors } = listPrincipalValues(name, referenceAngle);
         return {
           stem: tex`Find the exact value of $$${formatInverse(name)}\left(${formatRatio(name, angle)}\right)$$`,
-          ...createOptions(formatRadianOption, { ...values, rangeIgnored: angle }),
+          ...createOptions(answer, { ...distractors, rangeIgnored: angle }, formatRadianOption),
           solution: [
             tex`$${formatRadians(angle)}$ is in the third quadrant, with reference angle $${formatRadians(referenceAngle)}$, so the ratio is negative.`,
             formatRangeStep(name),
-            tex`The angle in that range with the same ratio is $${formatRadians(values.answer)}$.`,
+            tex`The angle in that range with the same ratio is $${formatRadians(answer)}$.`,
           ],
         };
       },
-      verify: isEqualToStem,
+      verify: isValueOfStem,
     },
     {
       id: 'ratio-of-inverse',
@@ -222,13 +236,16 @@ export default {
         const opposite = Math.sqrt(q ** 2 - p ** 2);
         return {
           stem: tex`Find the exact value of $$\tan\left(\arccos\left(${createFraction(p, q)}\right)\right)$$`,
-          ...createOptions(formatExactOption, {
-            answer: opposite / p,
-            signIgnored: p < 0 ? -opposite / p : null,
-            inversesConfused: p / opposite,
-            'reciprocal-ratios.rootOmitted': opposite ** 2 / (p * q),
-            hypotenuseMisplaced: Math.hypot(p, q) / p,
-          }),
+          ...createOptions(
+            opposite / p,
+            {
+              signIgnored: p < 0 ? -opposite / p : null,
+              inversesConfused: p / opposite,
+              'reciprocal-ratios.rootOmitted': opposite ** 2 / (p * q),
+              hypotenuseMisplaced: Math.hypot(p, q) / p,
+            },
+            formatExactOption,
+          ),
           solution: [
             tex`Let $\cos\theta = ${createFraction(p, q)}$. Arccos gives an angle from $0$ to $\pi$, so $\sin\theta$ is positive.`,
             math`\sin\theta = \sqrt{1 - ${formatExact((p / q) ** 2)}} = ${formatExact(opposite / q)}`,
@@ -236,7 +253,7 @@ export default {
           ],
         };
       },
-      verify: isEqualToStem,
+      verify: isValueOfStem,
     },
     {
       id: 'sum-of-arctangents',
@@ -253,12 +270,18 @@ export default {
           );
         return {
           stem: tex`Solve $$\arctan(${formatTerm(a, 'x')}) + \arctan(${b}x) = \frac{\pi}{4}$$`,
-          ...createOptions((roots) => roots.map((root) => math`${root}`).join(' or '), {
-            answer: [formatRoot(1)],
-            extraneousRootKept: [formatRoot(1), formatRoot(-1)],
-            'compound-angles.ratioDistributed': [createFraction(1, sum)],
-            'compound-angles.denominatorSignReversed': [createFraction(1, b), createFraction(1, a)],
-          }),
+          ...createOptions(
+            [formatRoot(1)],
+            {
+              extraneousRootKept: [formatRoot(1), formatRoot(-1)],
+              'compound-angles.ratioDistributed': [createFraction(1, sum)],
+              'compound-angles.denominatorSignReversed': [
+                createFraction(1, b),
+                createFraction(1, a),
+              ],
+            },
+            (roots) => roots.map((root) => math`${root}`).join(' or '),
+          ),
           solution: [
             tex`Take the tangent of both sides: $\frac{${sum}x}{1 - ${product}x^2} = 1$.`,
             math`${product}x^2 + ${sum}x - 1 = 0`,

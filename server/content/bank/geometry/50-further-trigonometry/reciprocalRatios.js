@@ -1,5 +1,14 @@
-import { createFraction, formatSignificant, formatSum, math, tex } from '#authoring/format.js';
-import { findRoots } from '#authoring/numerics.js';
+import {
+  createFraction,
+  formatRadians,
+  formatSignificant,
+  formatSum,
+  math,
+  tex,
+} from '#authoring/format.js';
+import { findRoots, toDegrees } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
+import { isValueOfStem } from '#authoring/verifiers.js';
 
 import {
   COFUNCTION_NAMES,
@@ -8,19 +17,15 @@ import {
   getReferenceAngle,
   QUADRANTS,
   RATIOS,
-  toDegrees,
 } from '../trigonometry.js';
 import {
   createMeasureOptions,
-  createOptions,
   formatExact,
   formatExactOption,
   formatFunction,
   formatQuadrant,
-  formatRadians,
   formatRatio,
   formatUnrounded,
-  isEqualToStem,
   isRoundedOption,
   isValueAtSolution,
   solveInInterval,
@@ -87,13 +92,16 @@ export default {
         const value = Math[name](x);
         return {
           stem: tex`Working in radians, find $${RECIPROCALS[name]}(${x})$.`,
-          ...createOptions((result) => math`${formatSignificant(result)}`, {
-            answer: 1 / value,
-            partnersSwapped: name === 'tan' ? null : 1 / Math[COFUNCTION_NAMES[name]](x),
-            reciprocalOmitted: value,
-            inverseFunctionUsed: Math[`a${name}`](x),
-            angleInverted: Math[name](1 / x),
-          }),
+          ...createOptions(
+            1 / value,
+            {
+              partnersSwapped: name === 'tan' ? null : 1 / Math[COFUNCTION_NAMES[name]](x),
+              reciprocalOmitted: value,
+              inverseFunctionUsed: Math[`a${name}`](x),
+              angleInverted: Math[name](1 / x),
+            },
+            (result) => math`${formatSignificant(result)}`,
+          ),
           solution: [
             math`${RECIPROCALS[name]} x = \frac{1}{${formatFunction(name)} x}`,
             math`1 \div ${formatUnrounded(value)} \approx ${formatSignificant(1 / value)}`,
@@ -111,20 +119,23 @@ export default {
         const value = RATIOS[name](angle);
         return {
           stem: tex`Find the exact value of $$${RECIPROCALS[name]}\left(${formatRadians(angle)}\right)$$`,
-          ...createOptions(formatExactOption, {
-            answer: 1 / value,
-            partnersSwapped: 1 / RATIOS[COFUNCTION_NAMES[name]](angle),
-            reciprocalOmitted: value,
-            quadrantIgnored: value < 0 ? -1 / value : null,
-            exactValuesSwapped: Math.sign(value) / RATIOS[name](90 - getReferenceAngle(angle)),
-          }),
+          ...createOptions(
+            1 / value,
+            {
+              partnersSwapped: 1 / RATIOS[COFUNCTION_NAMES[name]](angle),
+              reciprocalOmitted: value,
+              quadrantIgnored: value < 0 ? -1 / value : null,
+              exactValuesSwapped: Math.sign(value) / RATIOS[name](90 - getReferenceAngle(angle)),
+            },
+            formatExactOption,
+          ),
           solution: [
             math`${formatRatio(name, angle)} = ${formatExact(value)}`,
             tex`Its reciprocal is $${formatExact(1 / value)}$.`,
           ],
         };
       },
-      verify: isEqualToStem,
+      verify: isValueOfStem,
     },
     {
       id: 'ratio-from-identity',
@@ -138,13 +149,16 @@ export default {
         const square = 1 + value ** 2;
         return {
           stem: tex`Given that $${tangent}\theta = ${formatExact(value)}$ and $${formatQuadrant(quadrant)}$, find $${reciprocal}\theta$.`,
-          ...createOptions(formatExactOption, {
-            answer: sign * Math.sqrt(square),
-            identitySignReversed: sign * Math.sqrt(value ** 2 - 1),
-            quadrantIgnored: sign < 0 ? Math.sqrt(square) : null,
-            rootOmitted: sign * square,
-            reciprocalOmitted: sign / Math.sqrt(square),
-          }),
+          ...createOptions(
+            sign * Math.sqrt(square),
+            {
+              identitySignReversed: sign * Math.sqrt(value ** 2 - 1),
+              quadrantIgnored: sign < 0 ? Math.sqrt(square) : null,
+              rootOmitted: sign * square,
+              reciprocalOmitted: sign / Math.sqrt(square),
+            },
+            formatExactOption,
+          ),
           solution: [
             math`${reciprocal}^2\theta = 1 + ${tangent}^2\theta = ${formatExact(square)}`,
             tex`$${reciprocal}\theta$ is ${sign > 0 ? 'positive' : 'negative'} in this quadrant, so it is $${formatExact(sign * Math.sqrt(square))}$.`,
@@ -200,12 +214,15 @@ export default {
         const value = (k + 1 / k) / 2;
         return {
           stem: tex`Given that $$${reciprocal}\theta + ${tangent}\theta = ${formatExact(k)}$$ find the exact value of $${base}\theta$.`,
-          ...createOptions(formatExactOption, {
-            answer: 1 / value,
-            reciprocalOmitted: value,
-            identitySignReversed: 2 / (k - 1 / k),
-            squaredTermwise: Math.sqrt(2 / (k ** 2 + 1)),
-          }),
+          ...createOptions(
+            1 / value,
+            {
+              reciprocalOmitted: value,
+              identitySignReversed: 2 / (k - 1 / k),
+              squaredTermwise: Math.sqrt(2 / (k ** 2 + 1)),
+            },
+            formatExactOption,
+          ),
           solution: [
             tex`$${reciprocal}^2\theta - ${tangent}^2\theta = 1$ is a difference of two squares, so $${reciprocal}\theta - ${tangent}\theta = ${formatExact(1 / k)}$.`,
             tex`Add the two equations: $2${reciprocal}\theta = ${formatExact(2 * value)}$.`,

@@ -1,15 +1,17 @@
 import { createGraph, plotParametric } from '#authoring/figures.js';
-import { formatSignificant, formatSum, formatTerm, math, tex } from '#authoring/format.js';
+import {
+  formatRadians,
+  formatSignificant,
+  formatSum,
+  formatTerm,
+  math,
+  tex,
+} from '#authoring/format.js';
 import { findRoots, isSameFunction } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
 import { getCosine, PYTHAGOREAN_TRIPLES } from '../trigonometry.js';
-import {
-  createOptions,
-  formatExact,
-  formatExactOption,
-  formatRadians,
-  isRoundedOption,
-} from '../trigonometryAnswers.js';
+import { formatExact, formatExactOption, isRoundedOption } from '../trigonometryAnswers.js';
 
 const { PI } = Math;
 
@@ -80,12 +82,15 @@ export default {
         const angle = formatSum('\\pi', [sign, '\\theta']);
         return {
           stem: tex`Given that $\cos\theta = ${formatExact(cosine)}$ and $\sin\theta = ${formatExact(sine)}$, find $\cos(${angle})$.`,
-          ...createOptions(formatExactOption, {
-            answer: -cosine,
-            signUnchanged: cosine,
-            cofunctionUsed: -sine,
-            ratioDistributed: -1 + sign * cosine,
-          }),
+          ...createOptions(
+            -cosine,
+            {
+              signUnchanged: cosine,
+              cofunctionUsed: -sine,
+              ratioDistributed: -1 + sign * cosine,
+            },
+            formatExactOption,
+          ),
           solution: [
             tex`The point at $${angle}$ is as far to the left as the point at $\theta$ is to the right.`,
             math`\cos(${angle}) = -\cos\theta = ${formatExact(-cosine)}`,
@@ -102,12 +107,15 @@ export default {
         const [cosine, sine] = [width / radius, height / radius];
         return {
           stem: tex`Given that $\cos\theta = ${formatExact(cosine)}$ and $\sin\theta = ${formatExact(sine)}$, find $\cos\left(\frac{\pi}{2} + \theta\right)$.`,
-          ...createOptions(formatExactOption, {
-            answer: -sine,
-            signUnchanged: sine,
-            cofunctionMissed: -cosine,
-            ratioDistributed: cosine,
-          }),
+          ...createOptions(
+            -sine,
+            {
+              signUnchanged: sine,
+              cofunctionMissed: -cosine,
+              ratioDistributed: cosine,
+            },
+            formatExactOption,
+          ),
           solution: [
             tex`A quarter turn anticlockwise takes $(\cos\theta, \sin\theta)$ to $(-\sin\theta, \cos\theta)$.`,
             math`\cos\left(\frac{\pi}{2} + \theta\right) = -\sin\theta = ${formatExact(-sine)}`,
@@ -126,12 +134,15 @@ export default {
           formatSum([first, `${oddRatio}${argument}`], [second, `\\cos${argument}`]);
         return {
           stem: tex`Simplify $$${formatExpression([a, b], '(-x)')}$$`,
-          ...createOptions((coefficients) => math`${formatExpression(coefficients)}`, {
-            answer: [-a, b],
-            oddTreatedAsEven: [a, b],
-            cosineTreatedAsOdd: [-a, -b],
-            paritiesSwapped: [a, -b],
-          }),
+          ...createOptions(
+            [-a, b],
+            {
+              oddTreatedAsEven: [a, b],
+              cosineTreatedAsOdd: [-a, -b],
+              paritiesSwapped: [a, -b],
+            },
+            (coefficients) => math`${formatExpression(coefficients)}`,
+          ),
           solution: [
             tex`$${oddRatio}(-x) = -${oddRatio} x$ and $\cos(-x) = \cos x$.`,
             tex`So the expression is $${formatExpression([-a, b])}$.`,
@@ -148,12 +159,15 @@ export default {
         if (a === b + c) return null;
         return {
           stem: tex`Simplify $${a}\sin(\pi - x) + ${b}\sin(\pi + x) + ${c}\sin(-x)$.`,
-          ...createOptions((coefficient) => math`${formatTerm(coefficient, '\\sin x')}`, {
-            answer: a - b - c,
-            signUnchanged: a + b + c,
-            ratioDistributed: -a + b - c,
-            oddTreatedAsEven: a - b + c,
-          }),
+          ...createOptions(
+            a - b - c,
+            {
+              signUnchanged: a + b + c,
+              ratioDistributed: -a + b - c,
+              oddTreatedAsEven: a - b + c,
+            },
+            (coefficient) => math`${formatTerm(coefficient, '\\sin x')}`,
+          ),
           solution: [
             tex`$\sin(\pi - x) = \sin x$, while $\sin(\pi + x)$ and $\sin(-x)$ both equal $-\sin x$.`,
             math`(${a} - ${b} - ${c})\sin x = ${formatTerm(a - b - c, '\\sin x')}`,
@@ -189,12 +203,15 @@ export default {
               { type: 'point', at: [archEnd - x, y], label: 'Q' },
             ],
           }),
-          ...createOptions((value) => math`${formatSignificant(value)}`, {
-            answer: archEnd - x,
-            halfTurnAsPeriod: archEnd + x,
-            cosineSymmetryUsed: archEnd + PI - x,
-            offsetFromPeak: archEnd - PI / 2 + x,
-          }),
+          ...createOptions(
+            archEnd - x,
+            {
+              halfTurnAsPeriod: archEnd + x,
+              cosineSymmetryUsed: archEnd + PI - x,
+              offsetFromPeak: archEnd - PI / 2 + x,
+            },
+            (value) => math`${formatSignificant(value)}`,
+          ),
           solution: [
             tex`The first arch is symmetric, so it has the same height at $\pi - ${x}$.`,
             tex`Q is a further $${2 * archIndex}\pi$ along.`,
@@ -225,13 +242,16 @@ export default {
         const answer = -oddPart + cosineTerm + d;
         return {
           stem: tex`Let $f(x) = ${formatSum('p\\sin x', 'q\\tan x', [c, '\\cos x'], d)}$, where $p$ and $q$ are constants. Given that $f\left(${formatRadians(angle)}\right) = ${value}$, find $f\left(${formatRadians(turn - angle)}\right)$.`,
-          ...createOptions((result) => math`${result}`, {
+          ...createOptions(
             answer,
-            oddTreatedAsEven: value,
-            cosineTreatedAsOdd: answer - 2 * cosineTerm,
-            paritiesSwapped: value - 2 * cosineTerm,
-            constantNegated: answer - 2 * d,
-          }),
+            {
+              oddTreatedAsEven: value,
+              cosineTreatedAsOdd: answer - 2 * cosineTerm,
+              paritiesSwapped: value - 2 * cosineTerm,
+              constantNegated: answer - 2 * d,
+            },
+            (result) => math`${result}`,
+          ),
           solution: [
             tex`$f$ repeats every $2\pi$, so the required value is $f\left(${formatRadians(-angle)}\right)$.`,
             tex`At $${formatRadians(angle)}$, the even part $${formatSum([c, '\\cos x'], d)}$ is $${cosineTerm + d}$, so the odd part $p\sin x + q\tan x$ is $${oddPart}$.`,

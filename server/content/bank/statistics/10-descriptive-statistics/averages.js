@@ -1,7 +1,14 @@
 import jStat from 'jstat';
 
 import { formatSignificant, formatTable, math, tex } from '#authoring/format.js';
-import { isClose, listIntegers, sumValues } from '#authoring/numerics.js';
+import {
+  isClose,
+  listIntegers,
+  sortAscending,
+  sumProducts,
+  sumValues,
+} from '#authoring/numerics.js';
+import { createOptions, createRoundedOptions } from '#authoring/options.js';
 
 import {
   drawIntegers,
@@ -9,10 +16,7 @@ import {
   formatList,
   formatProducts,
   readTable,
-  sortAscending,
-  sumProducts,
 } from '../dataSets.js';
-import { createExactOptions, createRoundedOptions } from '../options.js';
 
 function drawScores(random) {
   const lowestScore = random.drawInteger(1, 5);
@@ -112,7 +116,7 @@ export default {
         const sorted = sortAscending(values);
         return {
           stem: `Find the median of these values.\n\n${formatList(values)}`,
-          ...createExactOptions(sorted[3], {
+          ...createOptions(sorted[3], {
             dataNotOrdered: values[3],
             meanMedianConfused: sumValues(values) / 7,
             modeMedianConfused: distinctValues[0],
@@ -133,7 +137,7 @@ export default {
         const { scores, frequencies, mode, table } = drawScores(random);
         return {
           stem: `Write down the mode of these scores.${table}`,
-          ...createExactOptions(mode, {
+          ...createOptions(mode, {
             frequenciesAsData: Math.max(...frequencies),
             modeMedianConfused: jStat.median(expandFrequencies(scores, frequencies)),
             largestAsMode: scores.at(-1),
@@ -179,7 +183,7 @@ export default {
         const median = scores[runningTotals.findIndex((total) => total >= position)];
         return {
           stem: `Find the median score.${table}`,
-          ...createExactOptions(median, {
+          ...createOptions(median, {
             frequenciesIgnored: scores[2],
             frequenciesAsData: jStat.median(frequencies),
             positionAsMedian: position,
@@ -242,7 +246,7 @@ export default {
         if (!Number.isInteger(median) || q <= d || swappedQ < d) return null;
         return {
           stem: tex`Six integers, in ascending order, are $$${a},\ ${b},\ ${c},\ p,\ ${d},\ q$$ Their median is $${median}$ and their mean is $${mean}$. Find their range.`,
-          ...createExactOptions(q - a, {
+          ...createOptions(q - a, {
             oneMiddleValue: 6 * mean - knownTotal - median - a,
             largestAsRange: q,
             meanMedianConfused: swappedQ - a,

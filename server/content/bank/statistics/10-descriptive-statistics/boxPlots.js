@@ -1,10 +1,10 @@
 import jStat from 'jstat';
 
 import { math, tex } from '#authoring/format.js';
-import { listIntegers } from '#authoring/numerics.js';
+import { listIntegers, sortAscending } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
-import { formatList, getQuartiles, sortAscending } from '../dataSets.js';
-import { createExactOptions, createOptions } from '../options.js';
+import { formatList, getQuartiles } from '../dataSets.js';
 
 const CLASS_NAMES = ['P', 'Q', 'R', 'S'];
 
@@ -125,7 +125,7 @@ export default {
         return {
           stem: 'The box plot shows the marks in a test. Find the interquartile range.',
           figure: createBoxPlots([summary]),
-          ...createExactOptions(upper - lower, {
+          ...createOptions(upper - lower, {
             'measures-of-spread.rangeForInterquartile': maximum - minimum,
             'measures-of-spread.upperQuartileOnly': upper,
             medianAsSpread: median,
@@ -182,7 +182,7 @@ export default {
         return {
           stem: 'The box plot shows the marks in a test. Using its quartiles, above what value would a mark be an outlier?',
           figure: createBoxPlots([summary]),
-          ...createExactOptions(upper + 1.5 * width, {
+          ...createOptions(upper + 1.5 * width, {
             fenceFromMedian: median + 1.5 * width,
             multiplierOmitted: upper + width,
             quartileNotAdded: 1.5 * width,
@@ -209,7 +209,7 @@ export default {
         const values = [...body, whiskerEnd, Math.ceil(fence) + random.drawInteger(2, 9)];
         return {
           stem: `A box plot is drawn for these values, with any outlier marked by a cross. Where does the upper whisker end?\n\n${formatList(values)}`,
-          ...createExactOptions(whiskerEnd, {
+          ...createOptions(whiskerEnd, {
             whiskerToOutlier: values.at(-1),
             whiskerToFence: fence,
             fenceFromMedian: values.findLast((value) => value <= median + 1.5 * width),
@@ -235,7 +235,7 @@ export default {
         const maximum = lower + 2.5 * width;
         return {
           stem: tex`A data set has smallest value $${minimum}$, largest value $${maximum}$ and interquartile range $${width}$. It has no outliers. Find the least possible value of the lower quartile.`,
-          ...createExactOptions(lower, {
+          ...createOptions(lower, {
             fenceFromFarQuartile: maximum - 1.5 * width,
             multiplierOmitted: maximum - 2 * width,
             wrongFence: minimum + 1.5 * width,

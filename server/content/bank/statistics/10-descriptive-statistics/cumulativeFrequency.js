@@ -1,8 +1,8 @@
 import { formatTable, math, tex } from '#authoring/format.js';
 import { isClose, sumValues } from '#authoring/numerics.js';
+import { createIntegerOptions, createOptions } from '#authoring/options.js';
 
 import { drawIntegers, expandFrequencies, readTable } from '../dataSets.js';
-import { createExactOptions, createIntegerOptions } from '../options.js';
 import {
   drawCumulativeCurve,
   readCountAtTime,
@@ -66,7 +66,7 @@ export default {
             ['Score', 1, 2, 3, 4, 5],
             ['Frequency', ...frequencies],
           ])}`,
-          ...createExactOptions(total, {
+          ...createOptions(total, {
             notAccumulated: included.at(-1),
             lastValueExcluded: total - included.at(-1),
             wrongEnd: sumValues(frequencies.slice(score)),

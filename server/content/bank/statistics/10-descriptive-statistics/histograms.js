@@ -2,16 +2,10 @@ import jStat from 'jstat';
 
 import { createGraph } from '#authoring/figures.js';
 import { formatSignificant, formatTable, math, tex } from '#authoring/format.js';
-import { listIntegers, sumValues } from '#authoring/numerics.js';
+import { listIntegers, sumProducts, sumValues } from '#authoring/numerics.js';
+import { createIntegerOptions, createOptions, createRoundedOptions } from '#authoring/options.js';
 
-import {
-  expandFrequencies,
-  formatList,
-  formatProducts,
-  getWeightedMean,
-  sumProducts,
-} from '../dataSets.js';
-import { createExactOptions, createIntegerOptions, createRoundedOptions } from '../options.js';
+import { expandFrequencies, formatList, formatProducts, getWeightedMean } from '../dataSets.js';
 
 const CLASS_COUNT = 5;
 const INTRODUCTION = tex`The histogram shows journey times, $t$ minutes.`;
@@ -154,7 +148,7 @@ export default {
         return {
           stem: `${INTRODUCTION} Write down the modal class.`,
           figure: createHistogram(classes),
-          ...createExactOptions(modalClass, {
+          ...createOptions(modalClass, {
             middleClassAsModal: formatClass(classes, 2),
             lastClassAsModal: formatClass(classes, 4),
             frequencyAsClass: highestFrequency,
@@ -180,7 +174,7 @@ export default {
         return {
           stem: tex`${INTRODUCTION} How many journeys took more than $${classes.lowerBounds[index]}$ minutes?`,
           figure: createHistogram(classes),
-          ...createExactOptions(count, {
+          ...createOptions(count, {
             oneBarRead: heights[0],
             barsCounted: heights.length,
             wrongSideCounted: sumValues(classes.frequencies) - count,

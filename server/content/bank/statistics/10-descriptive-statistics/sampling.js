@@ -1,8 +1,8 @@
 import { formatTable, math, tex } from '#authoring/format.js';
 import { isClose, sumValues } from '#authoring/numerics.js';
+import { createIntegerOptions } from '#authoring/options.js';
 
 import { drawIntegers, readTable } from '../dataSets.js';
-import { createIntegerOptions } from '../options.js';
 
 const MEASUREMENTS = [
   'The mass of an apple',

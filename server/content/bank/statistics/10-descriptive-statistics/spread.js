@@ -1,7 +1,8 @@
 import jStat from 'jstat';
 
 import { formatSignificant, formatSum, formatTable, math, tex } from '#authoring/format.js';
-import { isClose, listIntegers } from '#authoring/numerics.js';
+import { isClose, listIntegers, sortAscending } from '#authoring/numerics.js';
+import { createOptions, createRoundedOptions } from '#authoring/options.js';
 
 import {
   drawIntegers,
@@ -10,9 +11,7 @@ import {
   getQuartiles,
   getWeightedMean,
   readTable,
-  sortAscending,
 } from '../dataSets.js';
-import { createExactOptions, createRoundedOptions } from '../options.js';
 
 export default {
   id: 'measures-of-spread',
@@ -79,7 +78,7 @@ export default {
         const variance = deviation ** 2;
         return {
           stem: tex`A data set has variance $${variance}$. Find its standard deviation.`,
-          ...createExactOptions(deviation, {
+          ...createOptions(deviation, {
             varianceDeviationConfused: variance,
             varianceSquared: variance ** 2,
             varianceHalved: variance / 2,
@@ -103,7 +102,7 @@ export default {
         const [lower, upper] = [sorted[position - 1], sorted.at(-position)];
         return {
           stem: `Find the interquartile range of these values.\n\n${formatList(values)}`,
-          ...createExactOptions(upper - lower, {
+          ...createOptions(upper - lower, {
             rangeForInterquartile: sorted.at(-1) - sorted[0],
             positionsSubtracted: 2 * position,
             upperQuartileOnly: upper,
@@ -166,7 +165,7 @@ export default {
         const variance = (a * deviation) ** 2;
         return {
           stem: tex`A data set has mean $${mean}$ and standard deviation $${deviation}$. Every value is multiplied by $${a}$, and then $${b}$ is added. Find the new variance.`,
-          ...createExactOptions(variance, {
+          ...createOptions(variance, {
             varianceDeviationConfused: a * deviation,
             varianceScaledLinearly: a * deviation ** 2,
             shiftChangesSpread: (a * deviation + b) ** 2,
@@ -195,7 +194,7 @@ export default {
         const [mark, b] = [mean + offset, newMean - a * mean];
         return {
           stem: tex`Test marks $x$ have mean $${mean}$ and variance $${deviation ** 2}$. They are rescaled by $y = ax + b$, with $a > 0$, to have mean $${newMean}$ and variance $${(a * deviation) ** 2}$. What does a mark of $${mark}$ become?`,
-          ...createExactOptions(newMean + a * offset, {
+          ...createOptions(newMean + a * offset, {
             varianceScaledLinearly: newMean + a ** 2 * offset,
             scalingIgnored: newMean + offset,
             factorFromMeans: (mark * newMean) / mean,

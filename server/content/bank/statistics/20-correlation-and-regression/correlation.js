@@ -1,9 +1,9 @@
 import jStat from 'jstat';
 
 import { formatFixed, formatSignificant, math, tex } from '#authoring/format.js';
+import { createOptions, createRoundedOptions } from '#authoring/options.js';
 
 import { readTable } from '../dataSets.js';
-import { createOptions, createRoundedOptions } from '../options.js';
 import { createScatterPlot, drawPairs, readScatterPlot } from './pairedData.js';
 
 const formatCoefficient = (r) => math`${formatFixed(r)}`;

@@ -2,9 +2,14 @@ import jStat from 'jstat';
 
 import { createGraph } from '#authoring/figures.js';
 import { formatSignificant, formatSum, formatTable } from '#authoring/format.js';
-import { differentiate, isClose, listIntegers, sumValues } from '#authoring/numerics.js';
-
-import { sortAscending, sumProducts } from '../dataSets.js';
+import {
+  differentiate,
+  isClose,
+  listIntegers,
+  sortAscending,
+  sumProducts,
+  sumValues,
+} from '#authoring/numerics.js';
 
 /** Returns the least-squares line of `outputs` on `inputs`, and Pearson's r. */
 export function fitLine(inputs, outputs) {

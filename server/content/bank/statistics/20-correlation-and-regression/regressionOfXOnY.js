@@ -2,9 +2,9 @@ import jStat from 'jstat';
 
 import { formatPolynomial, formatSignificant, formatSum, math, tex } from '#authoring/format.js';
 import { findRoots, isClose } from '#authoring/numerics.js';
+import { createOptions, createRoundedOptions } from '#authoring/options.js';
 
 import { readTable } from '../dataSets.js';
-import { createExactOptions, createOptions, createRoundedOptions } from '../options.js';
 import {
   drawPairs,
   fitLine,
@@ -106,7 +106,7 @@ export default {
         const { c, d, meanX, meanY } = drawLines(random);
         return {
           stem: tex`The regression line of $x$ on $y$ is $$x = ${c}y + d$$ The means are $\bar{x} = ${meanX}$ and $\bar{y} = ${meanY}$. Find $d$.`,
-          ...createExactOptions(d, {
+          ...createOptions(d, {
             valueGivenToX: meanY - c * meanX,
             interceptAsMean: meanX,
             termNotSubtracted: meanX + c * meanY,

@@ -2,9 +2,9 @@ import jStat from 'jstat';
 
 import { formatPolynomial, formatSignificant, math, tex } from '#authoring/format.js';
 import { isClose, listIntegers, sumValues } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
 import { readTable } from '../dataSets.js';
-import { createExactOptions, createOptions } from '../options.js';
 import {
   createScatterPlot,
   drawPairs,
@@ -84,7 +84,7 @@ export default {
         const x = random.drawInteger(10, 20);
         return {
           stem: tex`The regression line of $y$ on $x$ is $$y = ${formatPolynomial([a, b])}$$ Estimate $y$ when $x = ${x}$.`,
-          ...createExactOptions(a * x + b, {
+          ...createOptions(a * x + b, {
             coefficientsSwapped: b * x + a,
             variablesSwapped: (x - b) / a,
             interceptOmitted: a * x,
@@ -106,7 +106,7 @@ export default {
         ];
         return {
           stem: tex`The height, $y$ cm, of a plant after $x$ weeks has the regression line $$y = ${formatPolynomial([a, b])}$$ By how many centimetres is the plant predicted to grow in $${change}$ weeks?`,
-          ...createExactOptions(a * change, {
+          ...createOptions(a * change, {
             valueForChange: a * change + b,
             coefficientsSwapped: b * change,
             variablesSwapped: change / a,
@@ -198,7 +198,7 @@ export default {
         const [meanY, knownTotal] = [a * xs[2] + b, sumValues(ys) - ys[index]];
         return {
           stem: tex`The regression line of $y$ on $x$ for these data is exactly $$y = ${formatPolynomial([a, b])}$$ Find $k$.${formatPairs(xs, ys.with(index, '$k$'))}`,
-          ...createExactOptions(ys[index], {
+          ...createOptions(ys[index], {
             pointAssumedOnLine: a * xs[index] + b,
             meanAsMissingValue: meanY,
             coefficientsSwapped: 5 * (b * xs[2] + a) - knownTotal,

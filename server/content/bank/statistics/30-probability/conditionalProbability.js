@@ -1,9 +1,9 @@
 import { createFraction, formatSignificant, formatTable, math, tex } from '#authoring/format.js';
 import { findRoots, isClose, listIntegers, sumValues } from '#authoring/numerics.js';
+import { createOptions, createRoundedOptions } from '#authoring/options.js';
 
 import { correctsFirstMistake, createFaultyStepVariant } from '../../functions/faultySteps.js';
 import { readTable } from '../dataSets.js';
-import { createExactOptions, createRoundedOptions } from '../options.js';
 import {
   drawEvents,
   evaluateProbability,
@@ -94,7 +94,7 @@ export default {
         ]);
         return {
           stem: `The table shows how students travel to school. One is chosen at random. Given that this student takes the bus, find the probability that they are a junior.${table}`,
-          ...createExactOptions(createFraction(juniorBus, busCount), {
+          ...createOptions(createFraction(juniorBus, busCount), {
             conditionReversed: createFraction(juniorBus, juniorBus + juniorWalk),
             intersectionForConditional: createFraction(juniorBus, total),
             conditionIgnored: createFraction(juniorBus + juniorWalk, total),

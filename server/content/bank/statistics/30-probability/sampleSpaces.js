@@ -1,8 +1,8 @@
 import { createFraction, formatTable, formatTerm, math, tex } from '#authoring/format.js';
 import { isClose, listIntegers, sumValues } from '#authoring/numerics.js';
+import { createIntegerOptions, createOptions } from '#authoring/options.js';
 
 import { drawIntegers, expandFrequencies, formatList, readTable } from '../dataSets.js';
-import { createExactOptions, createIntegerOptions } from '../options.js';
 import { getProportion, listRolls } from './outcomes.js';
 
 export default {
@@ -63,7 +63,7 @@ export default {
         const [others, total] = [blue + green, red + blue + green];
         return {
           stem: tex`A bag holds $${red}$ red, $${blue}$ blue and $${green}$ green counters. One is taken at random. Find the probability that it is not red.`,
-          ...createExactOptions(createFraction(others, total), {
+          ...createOptions(createFraction(others, total), {
             complementConfused: createFraction(red, total),
             oddsForProbability: createFraction(others, red),
             equallyLikelyAssumed: createFraction(2, 3),
@@ -131,7 +131,7 @@ export default {
         if (count > n) return null;
         return {
           stem: tex`A red die is numbered $1$ to $${m}$, and a blue die $1$ to $${n}$. Both are fair, and both are rolled. Find the probability that the total is $${total}$.`,
-          ...createExactOptions(createFraction(count, m * n), {
+          ...createOptions(createFraction(count, m * n), {
             equallyLikelyAssumed: createFraction(1, m + n - 1),
             orderIgnored: createFraction(Math.ceil(count / 2), m * n),
             outcomesAdded: createFraction(count, m + n),
@@ -169,7 +169,7 @@ export default {
         if (red % denominator !== 0 || oddsCount <= 0) return null;
         return {
           stem: tex`A bag holds $${red}$ red and $${blue}$ blue counters. How many red counters must be added to make the probability of drawing red $${probability}$?`,
-          ...createExactOptions(finalCount - red, {
+          ...createOptions(finalCount - red, {
             totalNotUpdated: probability.mul(red + blue).sub(red),
             oddsForProbability: oddsCount,
             finalCountGiven: finalCount,
@@ -208,7 +208,7 @@ export default {
         const count = sumValues(counts);
         return {
           stem: tex`A fair die numbered $1$ to $${m}$ gives $b$. A fair die numbered $1$ to $${n}$ gives $c$. Find the probability that $$x^{2} + bx + ${formatTerm(k, 'c')} = 0$$ has ${requiresDistinct ? 'two distinct real roots' : 'at least one real root'}.`,
-          ...createExactOptions(createFraction(count, m * n), {
+          ...createOptions(createFraction(count, m * n), {
             boundaryMiscounted: createFraction(sumValues(listCounts(!requiresDistinct)), m * n),
             complementConfused: createFraction(m * n - count, m * n),
             oddsForProbability: createFraction(count, m * n - count),

@@ -1,8 +1,8 @@
 import { createFraction, formatSignificant, math, tex } from '#authoring/format.js';
 import { findRoots, listIntegers } from '#authoring/numerics.js';
+import { createOptions, createRoundedOptions } from '#authoring/options.js';
 
 import { expandFrequencies } from '../dataSets.js';
-import { createExactOptions, createRoundedOptions } from '../options.js';
 import { createEventTree, readTreePaths, sumFirstOutcome } from '../treeDiagrams.js';
 import { formatEvent, formatFact } from './events.js';
 import { getProportion, listDraws, listRolls } from './outcomes.js';
@@ -65,7 +65,7 @@ export default {
         return {
           stem: tex`Use the tree diagram to find $${formatEvent('A and B')}$.`,
           figure: createEventTree(a, upper, lower),
-          ...createExactOptions(a * upper, {
+          ...createOptions(a * upper, {
             addedAlongPath: a + upper,
             firstStageIgnored: upper,
             extraPathIncluded: a * upper + (1 - a) * lower,
@@ -88,7 +88,7 @@ export default {
         return {
           stem: tex`Use the tree diagram to find $${formatEvent('B')}$.`,
           figure: createEventTree(a, upper, lower),
-          ...createExactOptions(total, {
+          ...createOptions(total, {
             pathMissed: a * upper,
             firstStageIgnored: upper + lower,
             branchesAveraged: (upper + lower) / 2,
@@ -113,7 +113,7 @@ export default {
         const path = createFraction(red * blue, total * secondTotal);
         return {
           stem: tex`A bag holds $${red}$ red and $${blue}$ blue counters. Two are drawn at random, ${isReplaced ? 'with' : 'without'} replacement. Find the probability that they are different colours.`,
-          ...createExactOptions(path.mul(2), {
+          ...createOptions(path.mul(2), {
             pathMissed: path,
             replacementConfused: createFraction(2 * red * blue, total * otherTotal),
             'sample-spaces.equallyLikelyAssumed': createFraction(1, 3),

@@ -1,8 +1,8 @@
 import { createDiagram } from '#authoring/figures.js';
 import { createFraction, math, tex } from '#authoring/format.js';
 import { isClose, listIntegers, sumValues } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
-import { createExactOptions } from '../options.js';
 import {
   drawEvents,
   evaluateProbability,
@@ -97,7 +97,7 @@ export default {
         return {
           stem: tex`The Venn diagram shows numbers of students. One student is chosen at random. Find $${formatEvent(name)}$.`,
           figure: createVennDiagram(counts),
-          ...createExactOptions(createFraction(count, total), {
+          ...createOptions(createFraction(count, total), {
             wholeSetConfused: createFraction(onlyCount, total),
             outsideIgnored: createFraction(count, total - counts[3]),
             'sample-spaces.oddsForProbability': createFraction(count, total - count),
@@ -123,7 +123,7 @@ export default {
         const { a, b, both, union } = drawEvents(random);
         return {
           stem: tex`${formatFact('A', a)}, ${formatFact('B', b)} and ${formatFact('A and B', both)}. Find $${formatEvent('A or B')}$.`,
-          ...createExactOptions(union, {
+          ...createOptions(union, {
             overlapNotSubtracted: a + b,
             overlapExcluded: union - both,
             independenceAssumed: a + b - a * b,
@@ -144,7 +144,7 @@ export default {
         const { a, b } = drawEvents(random);
         return {
           stem: tex`Two events are mutually exclusive, with ${formatFact('A', a)} and ${formatFact('B', b)}. Find $${formatEvent('A or B')}$.`,
-          ...createExactOptions(a + b, {
+          ...createOptions(a + b, {
             independenceAssumed: a + b - a * b,
             unionIntersectionConfused: 0,
             outsideIgnored: 1,
@@ -174,7 +174,7 @@ export default {
         if (neither >= both) return null;
         return {
           stem: tex`Of $${total}$ students, $${art}$ study art, $${music}$ study music and $${neither}$ study neither. Find the probability that a student chosen at random studies art but not music.`,
-          ...createExactOptions(createFraction(onlyArt, total), {
+          ...createOptions(createFraction(onlyArt, total), {
             wholeSetConfused: createFraction(art, total),
             outsideIgnored: createFraction(total - music, total),
             independenceAssumed: createFraction(art * (total - music), total ** 2),
@@ -196,7 +196,7 @@ export default {
         if (isClose(union, 1 - onlyB) || isClose(union, 1 - b + a * b)) return null;
         return {
           stem: tex`${formatFact('A', a)}, ${formatFact('B', b)} and ${formatFact('A or B', union)}. Find $${formatEvent("A or B'")}$.`,
-          ...createExactOptions(1 - onlyB, {
+          ...createOptions(1 - onlyB, {
             unionIntersectionConfused: onlyA,
             complementOfWhole: 1 - union,
             independenceAssumed: 1 - b + a * b,
@@ -226,7 +226,7 @@ export default {
         const getOnlyA = (sum) => (k * sum) / (k + 1) - both;
         return {
           stem: tex`Event $A$ is $${k}$ times as likely as event $B$. Also, ${formatFact('A and B', both)} and ${formatFact("A' and B'", neither)}. Find $${formatEvent("A and B'")}$.`,
-          ...createExactOptions(k * b - both, {
+          ...createOptions(k * b - both, {
             wholeSetConfused: k * b,
             overlapNotSubtracted: getOnlyA(1 - neither),
             overlapExcluded: getOnlyA(1 - neither + 2 * both),

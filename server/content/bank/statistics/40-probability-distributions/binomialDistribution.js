@@ -2,9 +2,9 @@ import jStat from 'jstat';
 
 import { formatPower, formatSignificant, math, tex } from '#authoring/format.js';
 import { listIntegers, sumValues } from '#authoring/numerics.js';
+import { createOptions, createRoundedOptions } from '#authoring/options.js';
 
 import { getWeightedMean } from '../dataSets.js';
-import { createExactOptions, createRoundedOptions } from '../options.js';
 
 const { pdf: getPointProbability, cdf: getCumulativeProbability } = jStat.binomial;
 
@@ -140,7 +140,7 @@ export default {
         const [n, p] = [10 * random.drawInteger(2, 9), random.drawItem([0.6, 0.7, 0.8, 0.9])];
         return {
           stem: tex`An archer shoots $${n}$ arrows. Each hits the target with probability $${p}$, independently. Find the mean number of hits.`,
-          ...createExactOptions(n * p, {
+          ...createOptions(n * p, {
             meanVarianceConfused: n * p * (1 - p),
             successFailureSwapped: n * (1 - p),
             'sample-spaces.equallyLikelyAssumed': n / 2,
@@ -215,7 +215,7 @@ export default {
         const getNextInteger = (value) => Math.floor(value + 1e-9) + 1;
         return {
           stem: tex`Each ticket wins a prize with probability $${p}$, independently. Find the least number of tickets for which the probability of at least one prize exceeds $${target}$.`,
-          ...createExactOptions(getNextInteger(bound), {
+          ...createOptions(getNextInteger(bound), {
             roundedDown: Math.floor(bound),
             probabilitiesAdded: getNextInteger(target / p),
             successFailureSwapped: getNextInteger(Math.log(1 - target) / Math.log(p)),

@@ -1,16 +1,16 @@
 import jStat from 'jstat';
 
 import { createFraction, math, tex } from '#authoring/format.js';
-import { isClose, listIntegers, sumValues } from '#authoring/numerics.js';
+import { isClose, listIntegers, sumProducts, sumValues } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
-import { expandFrequencies, formatProducts, sumProducts } from '../dataSets.js';
+import { expandFrequencies, formatProducts } from '../dataSets.js';
 import {
   drawDistribution,
   findOutcomesWithMean,
   formatDistribution,
   readOutcomes,
 } from '../discreteDistributions.js';
-import { createExactOptions } from '../options.js';
 
 export default {
   id: 'discrete-random-variables',
@@ -71,7 +71,7 @@ export default {
         const total = sumValues(included);
         return {
           stem: tex`Find $\mathrm{P}(X \ge ${values[index]})$.${formatDistribution(values, probabilities)}`,
-          ...createExactOptions(total, {
+          ...createOptions(total, {
             boundaryMisread: total - included[0],
             singleValueUsed: included[0],
             probabilitiesIgnored: included.length / 4,
@@ -96,7 +96,7 @@ export default {
         const total = (count * (count + 1)) / 2 + count * shift;
         return {
           stem: tex`The random variable $X$ takes the values $${values.join(', ')}$, with $$\mathrm{P}(X = x) = k(x + ${shift})$$ Find $k$.`,
-          ...createExactOptions(createFraction(1, total), {
+          ...createOptions(createFraction(1, total), {
             probabilitiesIgnored: createFraction(1, count),
             singleValueUsed: createFraction(1, count + shift),
             sumNotInverted: total,
@@ -125,7 +125,7 @@ export default {
         );
         return {
           stem: tex`Find $\mathrm{E}(X)$.${formatDistribution(values, probabilities.with(index, '$p$'))}`,
-          ...createExactOptions(mean, {
+          ...createOptions(mean, {
             probabilitiesIgnored: sumValues(values) / 4,
             dividedByValueCount: mean / 4,
             modeAsExpectation: modes.length === 1 ? modes[0] : null,
@@ -150,7 +150,7 @@ export default {
         if (feeOnlyPrize <= 0) return null;
         return {
           stem: tex`A game costs $\$${fee}$ to play, and the fee is never returned. A spinner has $${sectorCount}$ equal sectors: $${smallCount}$ pay $\$${smallPrize}$, one pays $\$k$ and the rest pay nothing. For which $k$ is the game fair?`,
-          ...createExactOptions(prize, {
+          ...createOptions(prize, {
             feeOnlyWhenLosing: feeOnlyPrize,
             outcomeOmitted: fee * sectorCount,
             probabilitiesIgnored: 3 * fee - smallPrize,
@@ -181,7 +181,7 @@ export default {
         const halfProbability = p * q + second * third;
         return {
           stem: tex`A biased spinner scores $X$, where $\mathrm{E}(X) = ${mean}$. It is spun twice. Find the probability that the two scores add up to $5$.${formatDistribution(values, ['$p$', second, third, '$q$'])}`,
-          ...createExactOptions(2 * halfProbability, {
+          ...createOptions(2 * halfProbability, {
             'sample-spaces.orderIgnored': halfProbability,
             probabilitiesIgnored: 0.25,
             unknownsAssumedEqual: 2 * (((p + q) / 2) ** 2 + second * third),

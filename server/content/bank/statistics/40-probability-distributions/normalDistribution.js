@@ -2,8 +2,8 @@ import jStat from 'jstat';
 
 import { formatSignificant, formatTerm, math, tex } from '#authoring/format.js';
 import { isClose } from '#authoring/numerics.js';
+import { createOptions, createRoundedOptions } from '#authoring/options.js';
 
-import { createOptions, createRoundedOptions } from '../options.js';
 import {
   createNormalCurve,
   getLowerTail,

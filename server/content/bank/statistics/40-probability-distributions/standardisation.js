@@ -7,9 +7,9 @@ import {
   tex,
 } from '#authoring/format.js';
 import { isClose } from '#authoring/numerics.js';
+import { createOptions, createRoundedOptions } from '#authoring/options.js';
 
 import { readTable } from '../dataSets.js';
-import { createExactOptions, createOptions, createRoundedOptions } from '../options.js';
 import {
   createNormalCurve,
   integrateNormal,
@@ -71,7 +71,7 @@ export default {
         const x = mean + z * deviation;
         return {
           stem: tex`A normal distribution has mean $${mean}$ and standard deviation $${deviation}$. Find the $z$-score of the value $${x}$.`,
-          ...createExactOptions(z, {
+          ...createOptions(z, {
             subtractionReversed: -z,
             deviationIgnored: x - mean,
             meanNotSubtracted: x / deviation,
@@ -97,7 +97,7 @@ export default {
         ];
         return {
           stem: tex`Marks in a test have mean $${mean}$ and standard deviation $${deviation}$. Noor’s mark has a $z$-score of $${z}$. Find her mark.`,
-          ...createExactOptions(mean + z * deviation, {
+          ...createOptions(mean + z * deviation, {
             subtractionReversed: mean - z * deviation,
             deviationIgnored: mean + z,
             meanNotSubtracted: z * deviation,

@@ -1,8 +1,8 @@
 import { formatSignificant, formatTable, math, tex } from '#authoring/format.js';
-import { findRoots, listIntegers, sumValues } from '#authoring/numerics.js';
+import { findRoots, listIntegers, sumProducts, sumValues } from '#authoring/numerics.js';
+import { createRoundedOptions } from '#authoring/options.js';
 
-import { formatProducts, getWeightedMean, readTable, sumProducts } from '../dataSets.js';
-import { createRoundedOptions } from '../options.js';
+import { formatProducts, getWeightedMean, readTable } from '../dataSets.js';
 import {
   createEventTree,
   createTreeDiagram,

@@ -8,8 +8,8 @@ import {
   tex,
 } from '#authoring/format.js';
 import { differentiate, findRoots } from '#authoring/numerics.js';
+import { createOptions, createRoundedOptions } from '#authoring/options.js';
 
-import { createExactOptions, createRoundedOptions } from '../options.js';
 import {
   createTriangularDensity,
   describeDensity,
@@ -82,7 +82,7 @@ export default {
         return {
           stem: tex`The graph shows the probability density function of $X$. Write down the mode.`,
           figure: createTriangularDensity(peak, end),
-          ...createExactOptions(peak, {
+          ...createOptions(peak, {
             heightAsMode: 2 / end,
             midpointUsed: end / 2,
             meanUsed: createFraction(peak + end, 3),
@@ -105,7 +105,7 @@ export default {
         const density = drawPowerDensity(random);
         return {
           stem: tex`${density.introduction} Find $\mathrm{E}(X)$.`,
-          ...createExactOptions(density.mean, {
+          ...createOptions(density.mean, {
             midpointUsed: createFraction(density.end, 2),
             modeUsed: density.end,
             factorOfXOmitted: 1,
@@ -152,7 +152,7 @@ export default {
         const k = createFraction((n + 1) * (n + 2), end ** (n + 2));
         return {
           stem: `${describeDensity([`kx^{${n}}(${end} - x)`, 0, end])} Find the mode.`,
-          ...createExactOptions(mode, {
+          ...createOptions(mode, {
             midpointUsed: createFraction(end, 2),
             meanUsed: createFraction((n + 1) * end, n + 3),
             heightAsMode: k.mul(mode.pow(n)).mul(mode.neg().add(end)),
@@ -179,7 +179,7 @@ export default {
         const scaledVariance = variance.mul(a ** 2);
         return {
           stem: tex`${density.introduction} Find $\mathrm{Var}(${formatSum([a, 'X'], b)})$.`,
-          ...createExactOptions(scaledVariance, {
+          ...createOptions(scaledVariance, {
             'variance-and-linear-transformations.meanNotSubtracted': meanSquare.mul(a ** 2),
             'variance-and-linear-transformations.meanNotSquared': meanSquare.sub(mean).mul(a ** 2),
             'variance-and-linear-transformations.factorNotSquared': variance.mul(a),

@@ -1,7 +1,7 @@
 import { createFraction, formatPower, math, tex } from '#authoring/format.js';
 import { isClose, listIntegers, sumValues } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 
-import { createExactOptions } from '../options.js';
 import {
   createTriangularDensity,
   describeDensity,
@@ -69,7 +69,7 @@ export default {
         return {
           stem: tex`The graph shows the probability density function of $X$. Find $\mathrm{P}(X < ${x})$.`,
           figure: createTriangularDensity(peak, end),
-          ...createExactOptions(area, {
+          ...createOptions(area, {
             heightAsProbability: height,
             uniformAssumed: createFraction(x, end),
             wrongSide: area.neg().add(1),
@@ -92,7 +92,7 @@ export default {
         const area = createFraction(to ** (n + 1) - from ** (n + 1), n + 1);
         return {
           stem: tex`${describeDensity([`k${formatPower('x', n)}`, from, to])} Find $k$.`,
-          ...createExactOptions(area.inverse(), {
+          ...createOptions(area.inverse(), {
             lowerLimitIgnored: createFraction(n + 1, to ** (n + 1)),
             summedAsDiscrete: createFraction(
               1,
@@ -118,7 +118,7 @@ export default {
         const area = createFraction((end - x) ** 2 * (end + 2 * x), end ** 3);
         return {
           stem: tex`${describeDensity([`kx(${end} - x)`, 0, end])} Find $\mathrm{P}(X > ${x})$.`,
-          ...createExactOptions(area, {
+          ...createOptions(area, {
             heightAsProbability: k.mul(x * (end - x)),
             uniformAssumed: createFraction(end - x, end),
             wrongSide: area.neg().add(1),
@@ -145,7 +145,7 @@ export default {
         const area = firstArea.add(secondArea);
         return {
           stem: tex`${describeDensity([`k${formatPower('x', n)}`, 0, breakpoint], [`${breakpoint ** n}k`, breakpoint, end])} Find $k$.`,
-          ...createExactOptions(area.inverse(), {
+          ...createOptions(area.inverse(), {
             pieceOmitted: firstArea.inverse(),
             firstFormulaExtended: createFraction(n + 1, end ** (n + 1)),
             lowerLimitIgnored: firstArea.add(breakpoint ** n * end).inverse(),
@@ -176,7 +176,7 @@ export default {
         const [between, above] = [high, end].map((x) => getAreaUpTo(x).sub(lowArea));
         return {
           stem: tex`${describeDensity(['kx^{2}', 0, breakpoint], [`${breakpoint ** 2}k`, breakpoint, end])} Find $\mathrm{P}(X < ${high} \mid X > ${low})$.`,
-          ...createExactOptions(between.div(above), {
+          ...createOptions(between.div(above), {
             firstFormulaExtended: createFraction(high ** 3 - low ** 3, end ** 3 - low ** 3),
             'conditional-probability.intersectionForConditional': between.div(getAreaUpTo(end)),
             'conditional-probability.conditionIgnored': getAreaUpTo(high).div(getAreaUpTo(end)),

@@ -1,17 +1,17 @@
 import jStat from 'jstat';
 
 import { formatSignificant, formatSum, math, tex } from '#authoring/format.js';
-import { findRoots, isClose } from '#authoring/numerics.js';
+import { findRoots, isClose, sumProducts } from '#authoring/numerics.js';
+import { createOptions, createRoundedOptions } from '#authoring/options.js';
 
 import { correctsFirstMistake, createFaultyStepVariant } from '../../functions/faultySteps.js';
-import { formatProducts, sumProducts } from '../dataSets.js';
+import { formatProducts } from '../dataSets.js';
 import {
   drawDistribution,
   findOutcomesWithMean,
   formatDistribution,
   readOutcomes,
 } from '../discreteDistributions.js';
-import { createExactOptions, createRoundedOptions } from '../options.js';
 
 function getMoments({ values, probabilities }) {
   const squares = values.map((value) => value ** 2);
@@ -69,7 +69,7 @@ export default {
         const meanSquare = mean ** 2 + deviation ** 2;
         return {
           stem: tex`$\mathrm{E}(X) = ${mean}$ and $\mathrm{E}(X^{2}) = ${meanSquare}$. Find $\mathrm{Var}(X)$.`,
-          ...createExactOptions(deviation ** 2, {
+          ...createOptions(deviation ** 2, {
             meanNotSubtracted: meanSquare,
             meanNotSquared: meanSquare - mean,
             'measures-of-spread.varianceDeviationConfused': deviation,
@@ -97,7 +97,7 @@ export default {
         if (a === variance || variance + b === a * variance) return null;
         return {
           stem: tex`$\mathrm{Var}(X) = ${variance}$. Find $\mathrm{Var}(Y)$, where $$Y = ${formatSum([a, 'X'], b)}$$`,
-          ...createExactOptions(a ** 2 * variance, {
+          ...createOptions(a ** 2 * variance, {
             factorNotSquared: a * variance,
             constantAddedToVariance: a ** 2 * variance + b,
             factorIgnored: variance,
@@ -195,7 +195,7 @@ export default {
         if (b % a !== 0) return null;
         return {
           stem: tex`$X$ has mean $${mean}$ and variance $${variance}$. For a positive constant $a$, $$Y = aX + b$$ has mean $${newMean}$ and variance $${a ** 2 * variance}$. Find $b$.`,
-          ...createExactOptions(b, {
+          ...createOptions(b, {
             factorNotSquared: newMean - a ** 2 * mean,
             factorIgnored: newMean - mean,
             constantMultiplied: b / a,

@@ -1,15 +1,7 @@
-import {
-  formatFixed,
-  formatMultiple,
-  formatTerm,
-  formatValue,
-  math,
-  tex,
-} from '#authoring/format.js';
+import { formatFixed, formatMultiple, formatTerm, formatValue, math, tex } from './format.js';
 
 export const AP_DECIMAL_COUNT = 3;
 
-export const formatInline = (value) => math`${value}`;
 export const formatDecimal = (value) => math`${formatFixed(value, AP_DECIMAL_COUNT)}`;
 export const formatPiValue = (coefficient) => math`${formatMultiple(coefficient, '\\pi')}`;
 export const formatDisplayStyle = (latex) => math`\displaystyle ${latex}`;
@@ -20,15 +12,6 @@ export function formatIntegral(integrand, [from, to], variable = 'x') {
   return tex`\int_{${from}}^{${to}} ${integrand}\,d${variable}`;
 }
 
-/** Returns a variant's `answer` and `distractors`, each formatted by `formatOption`. */
-export function formatOptions(formatOption, answer, distractors) {
-  const entries = Object.entries(distractors).map(([name, value]) => [
-    name,
-    value === null ? null : formatOption(value),
-  ]);
-  return { answer: formatOption(answer), distractors: Object.fromEntries(entries) };
-}
-
 /** Formats `coefficient` times ln(`argument`), where `argument` is a number or a Fraction. */
 export function formatLogarithm(coefficient, argument) {
   const latex = formatValue(argument);
@@ -37,3 +20,12 @@ export function formatLogarithm(coefficient, argument) {
     latex.includes('\\frac') ? tex`\ln\left(${latex}\right)` : tex`\ln(${latex})`,
   );
 }
+
+/** Notation for the templates that a BC concept shares with an IB concept. */
+export const AP_NOTATION = {
+  e: 'e',
+  dx: tex`\,dx`,
+  dy: tex`\,dy`,
+  dyDx: tex`\frac{dy}{dx}`,
+  slopeWord: 'slope',
+};

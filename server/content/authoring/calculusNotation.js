@@ -1,11 +1,4 @@
-import {
-  createFraction,
-  formatSignificant,
-  formatTerm,
-  formatValue,
-  math,
-  tex,
-} from '#authoring/format.js';
+import { createFraction, formatTerm, tex } from './format.js';
 
 export function formatDerivative(dependent, independent) {
   return tex`\frac{\mathrm{d}${dependent}}{\mathrm{d}${independent}}`;
@@ -30,25 +23,4 @@ export function formatQuotient(coefficient, numerator, denominator) {
   const { s: sign, n, d } = createFraction(coefficient);
   const [top, bottom] = [formatTerm(Number(n), numerator), formatTerm(Number(d), denominator)];
   return tex`${sign < 0 ? '-' : ''}\frac{${top}}{${bottom}}`;
-}
-
-/** Returns a variant's `answer` and `distractors`, with `format` applied to each value. */
-export function formatOptions(answer, distractors, format = formatValue) {
-  const formatOption = (value) => (value === null ? null : math`${format(value)}`);
-  return {
-    answer: formatOption(answer),
-    distractors: Object.fromEntries(
-      Object.entries(distractors).map(([name, value]) => [name, formatOption(value)]),
-    ),
-  };
-}
-
-/** Like `formatOptions`, to 3 significant figures. */
-export function formatRoundedOptions(answer, distractors) {
-  return formatOptions(answer, distractors, formatSignificant);
-}
-
-/** Like `formatOptions`, with the constant of integration appended. */
-export function formatAntiderivativeOptions(answer, distractors) {
-  return formatOptions(answer, distractors, (latex) => `${latex} + C`);
 }

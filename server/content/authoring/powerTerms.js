@@ -1,5 +1,5 @@
 // A sum of powers is a list of terms `[coefficient, exponent]`, each a number or a Fraction.
-import { createFraction, formatMonomial, formatSum } from '#authoring/format.js';
+import { createFraction, formatMonomial, formatSum } from './format.js';
 
 export function createPolynomialTerms(coefficients) {
   return coefficients

@@ -1,8 +1,7 @@
-import { formatMonomial, formatPower, math, tex } from '#authoring/format.js';
-import { differentiate, isClose } from '#authoring/numerics.js';
-
-import { readIntegrand } from '../furtherCalculusChecks.js';
-import { formatOptions } from '../furtherCalculusFormat.js';
+import { formatMonomial, formatPower, math, tex } from '../format.js';
+import { differentiate, isClose } from '../numerics.js';
+import { createLatexOptions, createOptions } from '../options.js';
+import { readIntegrand } from '../verifiers.js';
 
 export const SEPARATION_MISCONCEPTIONS = {
   yFactorNotInverted: {
@@ -47,7 +46,7 @@ export function createSeparationTemplate({ dx, dy, dyDx }) {
       const [separated, reciprocal] = [[yFactor, xFactor], tex`\frac{1}{${yFactor}}`];
       return {
         stem: tex`Which results from separating the variables? $$${dyDx} = \frac{${xFactor}}{${yFactor}}$$`,
-        ...formatOptions(
+        ...createLatexOptions(
           separated,
           {
             yFactorNotInverted: [reciprocal, xFactor],
@@ -79,7 +78,7 @@ export function createGeneralSolutionTemplate({ e, dx, dy, dyDx }) {
       const [xFactor, antiderivative] = [formatMonomial(m * (n + 1), n), formatMonomial(m, n + 1)];
       return {
         stem: tex`Find the general solution of $$${dyDx} = ${xFactor}y$$`,
-        ...formatOptions(`y = C${e}^{${antiderivative}}`, {
+        ...createOptions(`y = C${e}^{${antiderivative}}`, {
           constantAddedLast: `y = ${e}^{${antiderivative}} + C`,
           yTreatedAsConstant: `y = ${antiderivative}y + C`,
           yFactorNotInverted: `y^{2} = ${formatMonomial(2 * m, n + 1)} + C`,

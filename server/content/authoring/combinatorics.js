@@ -1,4 +1,4 @@
-import { listIntegers } from '#authoring/numerics.js';
+import { listIntegers } from './numerics.js';
 
 /** Returns n(n - 1)…(n - r + 1). `n` may be negative or fractional. */
 export function computeFallingProduct(n, r) {

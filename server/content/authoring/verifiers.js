@@ -1,12 +1,9 @@
 import { listSamples } from '@secantly/domain/questions/curves.js';
 
-import {
-  differentiate,
-  isClose,
-  isSameFunction,
-  solveDifferentialEquation,
-} from '#authoring/numerics.js';
+import { AP_DECIMAL_COUNT } from './apNotation.js';
+import { differentiate, isClose, isSameFunction, solveDifferentialEquation } from './numerics.js';
 
+const INTEGRAND_PATTERN = /\\int(?:_\{.*?\}\^\{.*?\})? (.*)\\,(?:\\mathrm\{d\}|d)[a-z]/;
 const DERIVATIVE_PATTERN = /\\d?frac\{(?:\\mathrm\{d\}|d)\w\}\{(?:\\mathrm\{d\}|d)\w\}/g;
 
 /** Returns a new formula: `formula` with `pattern` replaced. */
@@ -21,7 +18,7 @@ export function replaceDerivative(formula) {
 
 /** Returns the expression inside a displayed integral. */
 export function readIntegrand(formula) {
-  return rewriteFormula(formula, /^\\int(?:_\{.*?\}\^\{.*?\})?(.*)\\,(?:\\mathrm\{d\}|d)\w$/, '$1');
+  return new formula.constructor(formula.latex.match(INTEGRAND_PATTERN)[1]);
 }
 
 /** Returns the expression inside a displayed limit. */
@@ -62,9 +59,10 @@ export function isDerivativeOfStem(stem, option) {
   return isSameFunction(option.formula.toFunction(), derivative, [0.02, 0.12]);
 }
 
-export function isAntiderivativeOfStem(stem, option) {
+/** Compares the option's numeric derivative with the stem's integrand on `range`. */
+export function isAntiderivativeOfStem(stem, option, range = [0.1, 0.25]) {
   const derivative = differentiate(option.formula.toFunction('x', { C: 0 }), 1e-4);
-  return isSameFunction(derivative, readIntegrand(stem.formula).toFunction(), [0.1, 0.25]);
+  return isSameFunction(derivative, readIntegrand(stem.formula).toFunction(), range);
 }
 
 export function isValueOfStem(stem, option) {
@@ -107,4 +105,9 @@ export function isParticularSolution({ formula, formulas }, option) {
   const f = option.formula.toFunction();
   const [x, y] = formulas.at(-1).numbers;
   return isClose(f(x), y) && isSolution(f, formula, [x, x + 0.1]);
+}
+
+/** Whether the option is `expected` rounded to 3 decimal places. */
+export function isDecimalOf(option, expected) {
+  return Math.abs(option.formula.value - expected) <= 0.501 * 10 ** -AP_DECIMAL_COUNT;
 }

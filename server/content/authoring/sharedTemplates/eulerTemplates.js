@@ -1,8 +1,7 @@
-import { createFraction, formatOperand, formatSum, math, tex } from '#authoring/format.js';
-import { solveDifferentialEquation } from '#authoring/numerics.js';
-
-import { readSlopeFunction } from '../furtherCalculusChecks.js';
-import { formatOptions } from '../furtherCalculusFormat.js';
+import { createFraction, formatOperand, formatSum, math, tex } from '../format.js';
+import { solveDifferentialEquation } from '../numerics.js';
+import { createOptions } from '../options.js';
+import { readSlopeFunction } from '../verifiers.js';
 
 export const EULER_MISCONCEPTIONS = {
   stepSizeOmitted: {
@@ -80,7 +79,7 @@ export function createKnownSlopeTemplate({ slopeWord }) {
       const [slope, step] = [random.drawSigned(2, 8), random.drawItem([0.1, 0.2, 0.5])];
       return {
         stem: tex`A solution curve has ${slopeWord} $${slope}$ at $(${x}, ${y})$. Use Euler's method with step size $${step}$ to estimate $y(${x + step})$.`,
-        ...formatOptions(y + step * slope, {
+        ...createOptions(y + step * slope, {
           stepSizeOmitted: y + slope,
           changeGivenAsValue: step * slope,
           extraStep: y + 2 * step * slope,
@@ -113,7 +112,7 @@ export function createLinearStepsTemplate(notation, { level, stepCount }) {
       return {
         stem: tex`${formatEulerProblem(notation, formatSum([a, 'x'], [b, 'y']), start, step)} Estimate $y(${start[0] + stepCount * step})$.`,
         // A single step has nothing to update, so the two update errors do not apply to it.
-        ...formatOptions(correct, {
+        ...createOptions(correct, {
           ...distractors,
           ...(stepCount === 1 && { derivativeNotUpdated: null, oldYReused: null }),
         }),
@@ -146,7 +145,7 @@ export function createUnknownConstantTemplate(notation, level) {
       const names = ['stepSizeOmitted', 'derivativeNotUpdated', 'newXUsed', 'oldYReused'];
       return {
         stem: tex`${formatEulerProblem(notation, formatSum('kx', [b, 'y']), start, step)} It gives $y(2) \approx ${estimate}$. Find $k$.`,
-        ...formatOptions(k, Object.fromEntries(names.map((name) => [name, solveFor(name)]))),
+        ...createOptions(k, Object.fromEntries(names.map((name) => [name, solveFor(name)]))),
         solution: [
           tex`The first step gives $y(1.5) \approx 0.5k + ${start[1] * (1 + b * step)}$.`,
           tex`The second uses $x = 1.5$ and this $y$: $y(2) \approx ${atOne.correct - atZero.correct}k + ${atZero.correct}$.`,

@@ -1,15 +1,9 @@
 import { listSamples } from '@secantly/domain/questions/curves.js';
 
-import { createGraph, plotFunction, shadeRegion } from '#authoring/figures.js';
-import { findRoots, integrate, sumValues } from '#authoring/numerics.js';
+import { createGraph, padRange, plotFunction, shadeRegion } from './figures.js';
+import { findRoots, integrate, sumValues } from './numerics.js';
 
 const MARGIN_FRACTION = 0.15;
-
-function padRange(values) {
-  const [minimum, maximum] = [Math.min(0, ...values), Math.max(0, ...values)];
-  const margin = (maximum - minimum) * MARGIN_FRACTION;
-  return [minimum - margin, maximum + margin];
-}
 
 /**
  * Shades the region between two `curves`, or between one curve and the axis, over `range`.
@@ -26,9 +20,10 @@ export function createRegionGraph({
   hasScale = true,
 }) {
   const [first, second = () => 0] = curves;
-  const inputRange = padRange(range);
+  const inputRange = padRange(range, MARGIN_FRACTION);
   const outputRange = padRange(
     listSamples(...range, 40).flatMap((input) => [first(input), second(input)]),
+    MARGIN_FRACTION,
   );
   const orientPair = (pair) => (isSideways ? pair.toReversed() : pair);
   const shapes = [
