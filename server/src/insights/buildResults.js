@@ -17,9 +17,9 @@ const getMisconceptionKey = ({ id }) => id ?? '';
 const getCellKey = ({ conceptId, misconceptionId }) => `${conceptId} ${misconceptionId}`;
 
 function countStudents(groups) {
-  const studentIds = new Set();
-  for (const group of groups) for (const id of group.studentIds) studentIds.add(id);
-  return studentIds.size;
+  const indexes = new Set();
+  for (const group of groups) for (const index of group.studentIndexes) indexes.add(index);
+  return indexes.size;
 }
 
 function countMisconceptions(wrongGroups) {
@@ -37,34 +37,28 @@ function countCells(wrongGroups) {
   return sortByStudentCount(cells, getCellKey);
 }
 
-/** Keeps the answers to scored questions by students on the roster, and adds their concept. */
-function filterAnswerGroups({ students, questions }, answerGroups) {
-  const rosterIds = new Set(students.map(({ studentId }) => studentId));
+/** Keeps the answers to scored questions, and adds their concept. */
+function filterAnswerGroups(questions, answerGroups) {
   const questionsById = indexById(questions.filter(isScoredQuestion));
   return answerGroups
     .filter(({ questionId }) => questionsById.has(questionId))
-    .map((group) => ({
-      ...group,
-      conceptId: questionsById.get(group.questionId).conceptId,
-      studentIds: group.studentIds.filter((id) => rosterIds.has(id)),
-    }))
-    .filter(({ studentIds }) => studentIds.length > 0);
+    .map((group) => ({ ...group, conceptId: questionsById.get(group.questionId).conceptId }));
 }
 
 /** `targetCount` counts the answers with the misconception that a follow-up tests. */
 function countStudentAnswers({ assignment, students }, groups) {
   const createCounts = () => ({ scoredCount: 0, correctCount: 0, lateCount: 0, targetCount: 0 });
-  const countsById = new Map(students.map(({ studentId }) => [studentId, createCounts()]));
-  for (const { isLate, correct, misconceptionId, studentIds } of groups) {
+  const countsByIndex = students.map(createCounts);
+  for (const { isLate, correct, misconceptionId, studentIndexes } of groups) {
     const isTarget = misconceptionId === assignment.sourceMisconceptionId;
-    for (const studentId of studentIds) {
-      const counts = countsById.get(studentId);
+    for (const index of studentIndexes) {
+      const counts = countsByIndex[index];
       counts[isLate ? 'lateCount' : 'scoredCount'] += 1;
       if (!isLate && correct) counts.correctCount += 1;
       if (!isLate && isTarget) counts.targetCount += 1;
     }
   }
-  return countsById;
+  return countsByIndex;
 }
 
 function getFollowUpOutcome({ sourceAssignmentId, questionCount }, { scoredCount, targetCount }) {
@@ -81,9 +75,9 @@ function getScorePercent({ type, questionCount }, state, { scoredCount, correctC
 
 function buildStudentResults(snapshot, groups) {
   const { assignment, students, now } = snapshot;
-  const countsById = countStudentAnswers(snapshot, groups);
-  const results = students.map((student) => {
-    const counts = countsById.get(student.studentId);
+  const countsByIndex = countStudentAnswers(snapshot, groups);
+  const results = students.map((student, index) => {
+    const counts = countsByIndex[index];
     const submission = summarizeSubmission(assignment, { ...student, ...counts }, now);
     const { state, answered, correct, lateCount, submittedAt } = submission;
     return {
@@ -103,7 +97,8 @@ function buildStudentResults(snapshot, groups) {
 
 function buildQuestionResults(questions, scoredGroups) {
   const groupsByQuestionId = groupItems(scoredGroups, ({ questionId }) => questionId);
-  const countAnswers = (groups) => groups.reduce((sum, group) => sum + group.studentIds.length, 0);
+  const countAnswers = (groups) =>
+    groups.reduce((sum, group) => sum + group.studentIndexes.length, 0);
   return questions.map((question) => {
     const groups = groupsByQuestionId.get(question.id) ?? [];
     return {
@@ -127,7 +122,7 @@ function getAveragePercent(students) {
  * @param {object[]} answerGroups from `selectAnswerGroups`
  */
 export function buildResults(snapshot, answerGroups) {
-  const groups = filterAnswerGroups(snapshot, answerGroups);
+  const groups = filterAnswerGroups(snapshot.questions, answerGroups);
   const scoredGroups = groups.filter(({ isLate }) => !isLate);
   const wrongGroups = scoredGroups.filter(({ correct }) => !correct);
   const students = buildStudentResults(snapshot, groups);

@@ -16,11 +16,11 @@ const STATE_LABELS = {
 };
 
 /** Returns each student's answers by question id. A scored answer takes priority over a late one. */
-function indexAnswers(students, answerGroups) {
-  const answersByStudentId = new Map(students.map(({ id }) => [id, new Map()]));
+function indexAnswers({ students }, answerGroups) {
+  const answersByStudentId = new Map(students.map(({ studentId }) => [studentId, new Map()]));
   for (const group of answerGroups) {
-    for (const studentId of group.studentIds) {
-      const answers = answersByStudentId.get(studentId);
+    for (const index of group.studentIndexes) {
+      const answers = answersByStudentId.get(students[index].studentId);
       if (!group.isLate || !answers.has(group.questionId)) answers.set(group.questionId, group);
     }
   }
@@ -44,7 +44,7 @@ export async function exportResults(context, teacher, assignmentId) {
   const misconceptionIds = misconceptions.map(({ id }) => id);
   const getLabel = await loadLabelLookup(context.pool, misconceptionIds);
   const questions = snapshot.questions.filter(isScoredQuestion);
-  const answersByStudentId = indexAnswers(students, answerGroups);
+  const answersByStudentId = indexAnswers(snapshot, answerGroups);
   const formatTime = (instant) => format(instant, 'yyyy-MM-dd HH:mm', { in: tz(teacher.timeZone) });
 
   const header = [

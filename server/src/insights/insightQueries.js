@@ -1,13 +1,19 @@
 import { queryRows } from '../database/query.js';
 
-/** One row per outcome of a question: a full class is about 160 rows instead of 12,000. */
-export function selectAnswerGroups(database, assignmentId) {
+/**
+ * Returns one row per outcome of a question, with its students as indexes into `studentIds`.
+ * A full class is then about 160 short rows instead of 12,000.
+ */
+export function selectAnswerGroups(database, assignmentId, studentIds) {
   return queryRows(
     database,
-    `SELECT question_id, is_late, correct, misconception_id, json_agg(student_id) AS student_ids
-     FROM submission_answers WHERE assignment_id = $1
+    `SELECT question_id, is_late, correct, misconception_id,
+       array_to_json(array_agg(ordinality - 1)) AS student_indexes
+     FROM submission_answers JOIN unnest($2::uuid[]) WITH ORDINALITY AS roster (student_id)
+       USING (student_id)
+     WHERE assignment_id = $1
      GROUP BY question_id, is_late, correct, misconception_id`,
-    [assignmentId],
+    [assignmentId, studentIds],
   );
 }
 

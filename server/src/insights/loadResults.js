@@ -25,7 +25,9 @@ export async function loadSnapshot({ database, now }, assignment) {
 }
 
 export async function loadResults({ database }, snapshot) {
-  return buildResults(snapshot, await selectAnswerGroups(database, snapshot.assignment.id));
+  const studentIds = snapshot.students.map(({ studentId }) => studentId);
+  const answerGroups = await selectAnswerGroups(database, snapshot.assignment.id, studentIds);
+  return buildResults(snapshot, answerGroups);
 }
 
 /** Returns a function from a misconception id to its label. A generic widget miss gives null. */
