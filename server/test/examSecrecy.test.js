@@ -15,8 +15,12 @@ import { useTestServer } from './support/useTestServer.js';
 
 const server = useTestServer();
 
-function readStudentEndpoints(student, exam) {
-  return readPaths(student, [
+async function readStudentEndpoints(student, exam) {
+  const boards = await readPaths(student, [
+    '/leaderboard?scope=school',
+    '/leaderboard?scope=inter',
+  ]);
+  const bodies = await readPaths(student, [
     '/me',
     '/me/classes',
     '/me/assignments',
@@ -27,6 +31,7 @@ function readStudentEndpoints(student, exam) {
     '/concepts',
     '/questions?conceptId=chain-rule',
   ]);
+  return [bodies, boards.map(({ currentUserRow: { rank, points } }) => ({ rank, points }))];
 }
 
 describe('a student who answered correctly and one who did not', () => {

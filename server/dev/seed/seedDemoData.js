@@ -6,6 +6,7 @@ import { queryRow } from '../../src/database/query.js';
 import { addSchool } from '../../src/schools/schoolService.js';
 import { createDemoUser, DEMO_LOGINS } from './demoAccounts.js';
 import { seedBackoffice } from './seedBackoffice.js';
+import { seedClass } from './seedClass.js';
 import { seedLeaderboards } from './seedLeaderboards.js';
 import { freezeClock, simulatePractice } from './simulatePractice.js';
 
@@ -60,9 +61,10 @@ export async function seedDemoData(context) {
     ...DEMO_LOGINS.student,
     schoolId: schools[0].id,
   });
-  await createDemoUser(signUpContext, DEMO_LOGINS.teacher);
+  const teacher = await createDemoUser(signUpContext, DEMO_LOGINS.teacher);
   await createDemoUser(signUpContext, DEMO_LOGINS.parent);
 
+  await seedClass(context, { teacher, student });
   await seedStudentHistory(context, student);
   await seedLeaderboards(context, schools);
   await seedBackoffice(context, student);

@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+
+import { addSchool } from '../../src/schools/schoolService.js';
 import {
   answerQuestions,
   closeAssignment,
@@ -30,6 +33,11 @@ function normalizeBody(body) {
  */
 export async function createSecrecyScenario(server, readEndpoints) {
   const classroom = await createClassroom(server, { studentNames: ['Student', 'Student'] });
+  const school = { name: `School ${randomUUID()}`, country: 'GB' };
+  const { id: schoolId } = await addSchool(server.context, school);
+  await Promise.all(
+    classroom.students.map((student) => readBody(student.patch('/me', { schoolId }))),
+  );
   const exam = await createAssignment(classroom, { type: 'exam' });
   const answerResponses = [];
   for (const [index, student] of classroom.students.entries()) {
