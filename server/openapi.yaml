@@ -69,6 +69,13 @@ paths:
   /mistakes: { $ref: './openapi/progress.yaml#/paths/mistakes' }
 
   /leaderboard: { $ref: './openapi/leaderboards.yaml#/paths/leaderboard' }
+
+  /parent-links: { $ref: './openapi/parents.yaml#/paths/parentLinks' }
+  /parent-links/redeem: { $ref: './openapi/parents.yaml#/paths/redeem' }
+  /parents/{parentId}: { $ref: './openapi/parents.yaml#/paths/parent' }
+  /children: { $ref: './openapi/parents.yaml#/paths/children' }
+  /children/{studentId}: { $ref: './openapi/parents.yaml#/paths/child' }
+  /children/{studentId}/progress: { $ref: './openapi/parents.yaml#/paths/childProgress' }
 components:
   securitySchemes:
     bearerAuth:

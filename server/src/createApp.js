@@ -21,6 +21,7 @@ import { validateContract } from './middleware/validateContract.js';
 import { createAssetRouter } from './pages/assetRoutes.js';
 import { configureTemplates } from './pages/configureTemplates.js';
 import { createPublicPageRouter } from './pages/publicPageRoutes.js';
+import { createParentRouter } from './parents/parentRoutes.js';
 import { createPlanRouter } from './plans/planRoutes.js';
 import { createProgressRouter } from './progress/progressRoutes.js';
 import { createReportRouter } from './reports/reportRoutes.js';
@@ -39,6 +40,7 @@ const ROUTER_FACTORIES = [
   createContentRouter,
   createHealthRouter,
   createLeaderboardRouter,
+  createParentRouter,
   createPlanRouter,
   createInsightRouter,
   createProgressRouter,

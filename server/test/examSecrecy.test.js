@@ -11,6 +11,7 @@ import {
   startAssignment,
 } from './support/classes.js';
 import { createSecrecyScenario, readPaths } from './support/examSecrecy.js';
+import { linkParent, signUpParent } from './support/parents.js';
 import { useTestServer } from './support/useTestServer.js';
 
 const server = useTestServer();
@@ -34,11 +35,19 @@ async function readStudentEndpoints(student, exam) {
   return [bodies, boards.map(({ currentUserRow: { rank, points } }) => ({ rank, points }))];
 }
 
-describe('a student who answered correctly and one who did not', () => {
+async function readParentEndpoints(student) {
+  const parent = await linkParent(await signUpParent(server), student);
+  return readPaths(parent, ['/children', `/children/${student.user.id}/progress`]);
+}
+
+describe.each([
+  ['a student who answered correctly and one who did not', readStudentEndpoints],
+  ['the parents of those two students', readParentEndpoints],
+])('%s', (description, readEndpoints) => {
   let scenario;
 
   beforeEach(async () => {
-    scenario = await createSecrecyScenario(server, readStudentEndpoints);
+    scenario = await createSecrecyScenario(server, readEndpoints);
   });
 
   it('read the same during the exam', async () => {
@@ -108,6 +117,11 @@ describe('a missed question that is in a second, open exam', () => {
       { mistakes: [], misconceptions: [] },
       { attempts: [{ correct: null, misconceptionId: null }] },
     ]);
+  });
+
+  it('is hidden from a parent', async () => {
+    const [, childProgress] = await readParentEndpoints(student);
+    expect(childProgress).toMatchObject({ openMistakeCount: 0, mistakes: [] });
   });
 
   it("is hidden from the first exam's review", async () => {

@@ -4,7 +4,7 @@ import { getActiveTier } from '@secantly/domain/rules/plans.js';
 import { ApiError, createFieldError } from '../ApiError.js';
 import { runTransaction } from '../database/query.js';
 import { normalizeEmail, normalizeName } from '../normalizeText.js';
-import { insertEnergyLedger } from '../progress/progressQueries.js';
+import { insertEnergyLedger, lockStudent } from '../progress/progressQueries.js';
 import { getLocalDate } from '../time/localDates.js';
 import { insertUser, updateUserProfile } from './userQueries.js';
 
@@ -62,7 +62,9 @@ export function createUser({ pool, clock }, account, afterInsert) {
 
 export function updateProfile({ pool }, user, profile) {
   const displayName = profile.displayName && normalizeName(profile.displayName);
-  return updateUserProfile(pool, user.id, { ...profile, displayName }).catch(
-    rethrowConstraintError,
-  );
+  return runTransaction(pool, async (client) => {
+    // A change of school locks the ledger too. Deletion takes the locks in this order.
+    await lockStudent(client, user.id);
+    return updateUserProfile(client, user.id, { ...profile, displayName });
+  }).catch(rethrowConstraintError);
 }

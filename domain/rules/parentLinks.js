@@ -1,0 +1,2 @@
+export const LINK_CODE_LENGTH = 8;
+export const LINK_CODE_LIFETIME_HOURS = 24;
