@@ -6,7 +6,9 @@ import { WebView } from 'react-native-webview';
 import { createBugsnagCrashReporter } from '@/adapters/bugsnagCrashReporter';
 import { deviceClock } from '@/adapters/deviceClock';
 import { deviceHaptics } from '@/adapters/deviceHaptics';
+import { deviceLinks } from '@/adapters/deviceLinks';
 import { createDeviceNetwork } from '@/adapters/deviceNetwork';
+import { createDevicePush } from '@/adapters/devicePush';
 import { deviceRandom } from '@/adapters/deviceRandom';
 import { deviceSecureStorage } from '@/adapters/deviceSecureStorage';
 import { deviceSharing } from '@/adapters/deviceSharing';
@@ -23,8 +25,10 @@ const adapters = {
   clock: deviceClock,
   crashReporter: createBugsnagCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
   haptics: deviceHaptics,
+  links: deviceLinks,
   LottieView,
   network: createDeviceNetwork(apiUrl),
+  push: createDevicePush(),
   random: deviceRandom,
   secureStorage: deviceSecureStorage,
   sharing: deviceSharing,

@@ -10,6 +10,7 @@ import { useStore } from 'zustand';
 import { ErrorBoundary } from '@/Components/Common/ErrorBoundary';
 import { ToastHost } from '@/Components/Common/ToastHost';
 import { AdaptersContext } from '@/hooks/useAdapters';
+import { JoinLinkContext, useJoinLinkListener } from '@/hooks/useJoinLink';
 import { SessionContext } from '@/hooks/useSession';
 import { createSessionStore } from '@/stores/sessionStore';
 import { FONT_ASSETS } from '@/theme/typography';
@@ -24,6 +25,7 @@ SplashScreen.preventAutoHideAsync();
 function SessionRoot({ adapters }) {
   const [sessionStore] = useState(() => createSessionStore(adapters));
   const { isRestored, session } = useStore(sessionStore);
+  const joinLink = useJoinLinkListener(session?.user.role);
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
 
   useEffect(() => {
@@ -35,7 +37,7 @@ function SessionRoot({ adapters }) {
   return (
     <SessionContext value={sessionStore}>
       <Provider key={session?.token}>
-        <RootNavigator role={session?.user.role} />
+        <JoinLinkContext value={joinLink}><RootNavigator role={session?.user.role} /></JoinLinkContext>
       </Provider>
     </SessionContext>
   );

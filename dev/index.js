@@ -6,6 +6,7 @@ import { deviceClock } from '@/adapters/deviceClock';
 import { deviceRandom } from '@/adapters/deviceRandom';
 
 import { App } from '../app/App';
+import { createFakePush } from './fakes/createFakePush';
 import { createFakeBilling } from './fakes/createFakeBilling';
 
 // The phone's native modules cannot even be imported in a browser, so each set is required lazily.
@@ -18,6 +19,7 @@ const adapters = {
   billing: createFakeBilling({ clock: deviceClock, random: deviceRandom }),
   clock: deviceClock,
   crashReporter: { reportError: console.error },
+  push: createFakePush(),
   random: deviceRandom,
   storage: AsyncStorage,
   ...platformAdapters,

@@ -3,6 +3,7 @@ import LottieView from 'lottie-react-native';
 import { WebView } from 'react-native-webview';
 
 import { deviceHaptics } from '@/adapters/deviceHaptics';
+import { deviceLinks } from '@/adapters/deviceLinks';
 import { createDeviceNetwork } from '@/adapters/deviceNetwork';
 import { deviceSecureStorage } from '@/adapters/deviceSecureStorage';
 import { deviceSharing } from '@/adapters/deviceSharing';
@@ -14,6 +15,7 @@ const apiUrl = `http://${hostUri.split(':')[0]}:${extra.apiPort}`;
 export const phoneAdapters = {
   apiUrl,
   haptics: deviceHaptics,
+  links: deviceLinks,
   LottieView,
   network: createDeviceNetwork(apiUrl),
   secureStorage: deviceSecureStorage,

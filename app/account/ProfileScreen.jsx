@@ -7,6 +7,7 @@ import { Screen } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
 import { Column, Row } from '@/Components/Common/Stack';
 import { PlanCard } from '@/Components/Plans/PlanCard';
+import { ClassSettings } from '@/Components/StudentWork/ClassSettings';
 import { CURRICULUM_NAMES } from '@/constants/curricula';
 import { useAccount } from '@/hooks/useAccount';
 import { useCurrentUser } from '@/hooks/useSession';
@@ -31,6 +32,7 @@ export function ProfileScreen({ navigation }) {
         </Row>
       </Card>
       {user.role !== 'parent' && <PlanCard onPress={() => navigation.navigate('ManagePlan')} />}
+      {user.role === 'student' && <ClassSettings />}
       {user.role === 'student' && (
         <ListCard
           icon="cloud-download"

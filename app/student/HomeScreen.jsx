@@ -8,6 +8,8 @@ import { RankingCard } from '@/Components/Home/RankingCard';
 import { useStartPractice } from '@/Components/Practice/useStartPractice';
 import { EnergyMeter } from '@/Components/Progress/EnergyMeter';
 import { SyncNotice } from '@/Components/Progress/SyncNotice';
+import { InAppReminder } from '@/Components/Reminders/InAppReminder';
+import { DueSoonSection } from '@/Components/StudentWork/DueSoonSection';
 import { CURRICULUM_NAMES } from '@/constants/curricula';
 import { useAccount } from '@/hooks/useAccount';
 import { useStudentConcepts } from '@/hooks/useConcepts';
@@ -46,8 +48,10 @@ export function HomeScreen({ navigation }) {
       onRefresh={refresh}
     >
       <SyncNotice />
+      <InAppReminder />
       <QueryState query={conceptsQuery}>{renderChapterCard}</QueryState>
       <RankingCard onPress={() => navigation.navigate('Leaderboard', { scope: 'school' })} />
+      <DueSoonSection />
       {energySheet}
     </Screen>
   );

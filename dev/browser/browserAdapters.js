@@ -18,12 +18,16 @@ const browserNetwork = {
   },
 };
 
+/** A page opens a link only by loading it, as in http://localhost:8081/join/ABC234. */
+const browserLinks = { getInitialUrl: async () => window.location.href, subscribe: () => () => {} };
+
 export const browserAdapters = {
   // Browser tests set SECANTLY_API_URL to their own server.
   apiUrl:
     window.SECANTLY_API_URL ??
     `http://${window.location.hostname}:${Constants.expoConfig.extra.apiPort}`,
   haptics: createFakeHaptics(),
+  links: browserLinks,
   LottieView: SvgLottieView,
   network: browserNetwork,
   secureStorage: AsyncStorage,

@@ -108,6 +108,8 @@ export function createAccount({ adapters, sessionStore }) {
       stopPersisting?.();
       connection.stop();
       student?.stop();
+      const isSignedOut = sessionStore.getState().session?.user.id !== user.id;
+      if (isSignedOut) student?.reminderStore.getState().cancelReminders();
     },
   };
 }

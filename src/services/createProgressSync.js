@@ -3,6 +3,9 @@ import { MAX_ATTEMPTS_PER_BATCH } from '@secantly/domain/rules/applyAttempt.js';
 import { createRetryTimer } from './createRetryTimer';
 import { fetchProgress, postAttempts } from './progressService';
 
+/** An exam answer is scored only if the server receives it in time. */
+const MAX_EXAM_RETRY_DELAY_MS = 5000;
+
 /**
  * Sends the attempt queue and refreshes the snapshot, with one request in flight at a time.
  * @param {() => void} options.onSynced runs each time that the server has everything
@@ -16,6 +19,8 @@ export function createProgressSync({
 }) {
   const retryTimer = createRetryTimer(syncProgress, getRandom);
   const hasQueuedAttempts = () => progressStore.getState().entries.length > 0;
+  const hasQueuedExamAnswers = () =>
+    progressStore.getState().entries.some(({ outcome }) => outcome === null);
   let activeSync = null;
   let isRefreshNeeded = false;
   let isStopped = false;
@@ -52,7 +57,7 @@ export function createProgressSync({
       if (!isStopped) onSynced();
     } catch (syncError) {
       progressStore.setState({ syncError });
-      if (!isStopped) retryTimer.schedule();
+      if (!isStopped) retryTimer.schedule(hasQueuedExamAnswers() ? MAX_EXAM_RETRY_DELAY_MS : undefined);
     }
     activeSync = null;
   }
@@ -67,6 +72,14 @@ export function createProgressSync({
 
   return {
     syncProgress,
+
+    /** Resolves once the server has every queued attempt. Rejects with the request's error. */
+    async flushAttemptQueue() {
+      if (!hasQueuedAttempts()) return;
+      await syncProgress();
+      if (hasQueuedAttempts()) throw progressStore.getState().syncError;
+    },
+
     stop() {
       isStopped = true;
       retryTimer.reset();

@@ -1,5 +1,7 @@
 import { createMistakeStore } from '@/stores/mistakeStore';
 import { createProgressStore } from '@/stores/progressStore';
+import { createReminderStore } from '@/stores/reminderStore';
+import { createWorkStore } from '@/stores/workStore';
 
 import { createProgressSync } from './createProgressSync';
 import { createAttemptQueue } from './storage/attemptQueue';
@@ -12,6 +14,8 @@ export function createStudentServices({ adapters, apiClient, userId, onStorageEr
   const attemptQueue = createAttemptQueue(adapters, userId);
   const progressStore = createProgressStore({ adapters, attemptQueue, onStorageError });
   const mistakeStore = createMistakeStore({ adapters, apiClient, userId });
+  const workStore = createWorkStore({ adapters, apiClient, userId, progressStore });
+  const reminderStore = createReminderStore({ adapters, userId });
   const sync = createProgressSync({
     apiClient,
     progressStore,
@@ -25,21 +29,37 @@ export function createStudentServices({ adapters, apiClient, userId, onStorageEr
   return {
     progressStore,
     mistakeStore,
+    workStore,
+    reminderStore,
     chapterCache: createChapterCache(adapters, userId),
     syncProgress: sync.syncProgress,
+    flushAttemptQueue: sync.flushAttemptQueue,
 
     /**
      * Grades an answer on the device, queues it and starts sending. Returns at once.
      * @param {{ question: object, misconceptions: object[] }} item
+     * @returns {{ correct: boolean, misconceptionId: string | null, effects: object }}
      */
     recordAnswer(item, attemptFields) {
-      const result = progressStore.getState().recordAnswer(item.question, attemptFields);
-      if (result.effects.mistake) mistakeStore.getState().saveItem(item);
+      const { entry, effects } = progressStore.getState().recordAnswer(item.question, attemptFields);
+      if (effects.mistake) mistakeStore.getState().saveItem(item);
+      if (attemptFields.assignmentId) workStore.getState().addLocalAnswer(entry);
       sync.syncProgress();
-      return result;
+      const { correct, misconceptionId } = entry.outcome;
+      return { correct, misconceptionId, effects };
     },
 
-    load: () => Promise.all([progressStore.getState().load(), mistakeStore.getState().load()]),
+    /** Queues an exam answer, which only the server can grade, and starts sending. */
+    recordExamAnswer(question, attemptFields) {
+      const { entry } = progressStore.getState().recordUngradedAnswer(question, attemptFields);
+      workStore.getState().addLocalAnswer(entry);
+      sync.syncProgress();
+    },
+
+    load: () =>
+      Promise.all(
+        [progressStore, mistakeStore, workStore, reminderStore].map((store) => store.getState().load()),
+      ),
 
     start() {
       clockTimer = setInterval(progressStore.getState().refreshClock, CLOCK_REFRESH_INTERVAL_MS);

@@ -8,9 +8,12 @@ const RECENT_QUESTION_COUNT = 200;
 
 const EMPTY_CHECKPOINT = { snapshot: null, lastAcknowledgedSequenceNumber: 0, clockOffsetMs: 0 };
 
-/** An entry holds the request's `attempt`, and the `outcome` that replays it without its chapter. */
+/**
+ * An entry holds the request's `attempt`, and the `outcome` that replays it without its chapter.
+ * An exam answer is not graded on the device, so its `outcome` is null and it changes nothing.
+ */
 const applyEntry = (progress, { attempt, outcome }) =>
-  applyAttempt(progress, { ...attempt, ...outcome });
+  outcome ? applyAttempt(progress, { ...attempt, ...outcome }) : { progress };
 
 function replayEntries(snapshot, entries) {
   return (
@@ -26,8 +29,21 @@ export function createProgressStore({ adapters: { clock, random }, attemptQueue,
       get().refreshClock();
     }
 
-    function createEntry(question, { durationMs, ...attemptFields }) {
-      const { checkpoint, entries, localDate, isUnlimited, getNow } = get();
+    const getClockOffsetMs = (serverTime) => Date.parse(serverTime) - clock.getNow().getTime();
+
+    function gradeOutcome(question, answer) {
+      const { localDate, isUnlimited } = get();
+      return {
+        ...gradeAnswer(question, answer),
+        conceptId: question.conceptId,
+        level: question.level,
+        localDate,
+        isFree: isUnlimited,
+      };
+    }
+
+    function createEntry(question, { durationMs, ...attemptFields }, outcome) {
+      const { checkpoint, entries, getNow } = get();
       const lastSequenceNumber =
         entries.at(-1)?.sequenceNumber ?? checkpoint.lastAcknowledgedSequenceNumber;
       return {
@@ -40,14 +56,20 @@ export function createProgressStore({ adapters: { clock, random }, attemptQueue,
           durationMs: Math.min(Math.max(0, Math.round(durationMs)), MAX_DURATION_MS),
           timeZone: clock.getTimeZone(),
         },
-        outcome: {
-          ...gradeAnswer(question, attemptFields.answer),
-          conceptId: question.conceptId,
-          level: question.level,
-          localDate,
-          isFree: isUnlimited,
-        },
+        outcome,
       };
+    }
+
+    function queueAnswer(question, attemptFields, outcome) {
+      const entry = createEntry(question, attemptFields, outcome);
+      const { progress, effects } = applyEntry(get().progress, entry);
+      set(({ entries, recentQuestionIds }) => ({
+        progress,
+        entries: [...entries, entry],
+        recentQuestionIds: [...recentQuestionIds.slice(-RECENT_QUESTION_COUNT), question.id],
+      }));
+      attemptQueue.appendEntry(entry).catch(onStorageError);
+      return { entry, effects };
     }
 
     return {
@@ -77,23 +99,18 @@ export function createProgressStore({ adapters: { clock, random }, attemptQueue,
 
       /**
        * @param {{ answer: object, source: string, durationMs: number }} attemptFields
-       * @returns {{ correct: boolean, misconceptionId: string | null, effects: object }}
+       * @returns {{ entry: object, effects: object }}
        */
       recordAnswer(question, attemptFields) {
         get().refreshClock();
-        const entry = createEntry(question, attemptFields);
-        const { progress, effects } = applyEntry(get().progress, entry);
-        set(({ entries, recentQuestionIds }) => ({
-          progress,
-          entries: [...entries, entry],
-          recentQuestionIds: [...recentQuestionIds.slice(-RECENT_QUESTION_COUNT), question.id],
-        }));
-        attemptQueue.appendEntry(entry).catch(onStorageError);
-        return {
-          correct: entry.outcome.correct,
-          misconceptionId: entry.outcome.misconceptionId,
-          effects,
-        };
+        return queueAnswer(question, attemptFields, gradeOutcome(question, attemptFields.answer));
+      },
+
+      recordUngradedAnswer: (question, attemptFields) => queueAnswer(question, attemptFields, null),
+
+      /** Corrects `getNow` by a response's `serverTime`. The next snapshot stores the offset. */
+      setServerTime(serverTime) {
+        set({ checkpoint: { ...get().checkpoint, clockOffsetMs: getClockOffsetMs(serverTime) } });
       },
 
       /** `acknowledgedEntries` are the first entries of the queue, which `snapshot` includes. */
@@ -103,7 +120,7 @@ export function createProgressStore({ adapters: { clock, random }, attemptQueue,
           snapshot: snapshot.revision < previous.snapshot?.revision ? previous.snapshot : snapshot,
           lastAcknowledgedSequenceNumber:
             acknowledgedEntries.at(-1)?.sequenceNumber ?? previous.lastAcknowledgedSequenceNumber,
-          clockOffsetMs: Date.parse(snapshot.serverTime) - clock.getNow().getTime(),
+          clockOffsetMs: getClockOffsetMs(snapshot.serverTime),
         };
         setQueueState(checkpoint, entries.slice(acknowledgedEntries.length));
         // If this fails, a restart sends the entries again and the server reports duplicates.

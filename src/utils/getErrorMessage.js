@@ -12,6 +12,10 @@ const MESSAGES_BY_CODE = {
   receipt_in_use: 'That purchase belongs to another Secantly account.',
   nothing_to_restore: 'We found no purchase to restore.',
 
+  class_code_not_found: 'Code not found',
+  join_needs_student: 'Sign in as a student to join a class.',
+  class_full: 'This class is full. Let your teacher know.',
+
   email_taken: 'This e-mail address already has an account. Sign in instead.',
   invalid_credentials: 'That e-mail address and password don’t match.',
 };

@@ -5,7 +5,9 @@ import { View } from 'react-native';
 import { createFakeBilling } from '../../dev/fakes/createFakeBilling';
 import { createFakeHaptics } from '../../dev/fakes/createFakeHaptics';
 import { createFakeSharing } from '../../dev/fakes/createFakeSharing';
+import { createFakePush } from '../../dev/fakes/createFakePush';
 import { createFakeClock } from '../fakes/createFakeClock';
+import { createFakeLinks } from '../fakes/createFakeLinks';
 import { createFakeNetwork } from '../fakes/createFakeNetwork';
 import { createFakeStorage } from '../fakes/createFakeStorage';
 import { FakeWebView } from '../fakes/FakeWebView';
@@ -18,6 +20,7 @@ export function createTestAdapters(overrides) {
     clock,
     crashReporter: { reportError: jest.fn() },
     haptics: createFakeHaptics(),
+    links: createFakeLinks(),
     LottieView: () => <View testID="lottie" />,
     network: createFakeNetwork(),
     random,

@@ -17,14 +17,14 @@ import { ReportButton } from './ReportButton';
 
 const MAX_TEXT_HEIGHT_SHARE = 0.42;
 
-function SheetHeading({ misconception }) {
+function SheetHeading({ misconception, caption }) {
   const tone = misconception ? 'danger' : 'success';
   return (
     <Row accessible>
       <IconTile icon="bulb" tone={tone} />
       <Column isFlexible>
         <AppText variant="caption" color={tone}>
-          {misconception ? 'What went wrong' : 'You got it'}
+          {caption ?? (misconception ? 'What went wrong' : 'You got it')}
         </AppText>
         <AppText variant="heading" role="heading" maxFontSizeMultiplier={1.4}>
           {misconception?.label ?? 'How it works'}
@@ -36,7 +36,8 @@ function SheetHeading({ misconception }) {
 
 /**
  * Explains an answer. It stays mounted while closed, so that its WebView is ready for the first tap.
- * @param {{ question: object, misconception: object | null } | null} props.content null closes it
+ * @param {{ question: object, misconception: object | null, caption?: string } | null} props.content
+ *   null closes it
  */
 export function ExplanationSheet({ content, onDismiss, onContinue }) {
   const sheetRef = useRef(null);
@@ -75,7 +76,7 @@ export function ExplanationSheet({ content, onDismiss, onContinue }) {
           onAccessibilityEscape={onDismiss}
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
         >
-          <SheetHeading misconception={misconception} />
+          <SheetHeading misconception={misconception} caption={shownContent?.caption} />
           <MathView
             label="Explanation"
             maxHeight={windowHeight * MAX_TEXT_HEIGHT_SHARE}

@@ -29,8 +29,9 @@ function useExplanation({ question, result }) {
  * Shows a `useQuizSession`: the question, its feedback, and the summary when the student leaves or
  * the session has no question left.
  * @param {(onClose: () => void) => React.ReactNode} props.renderHeader
+ * @param {object} [props.summaryProps] more props for `SessionSummary`
  */
-export function QuizPlayer({ title, session, renderHeader }) {
+export function QuizPlayer({ title, session, renderHeader, summaryProps }) {
   const navigation = useNavigation();
   const [isFinished, setIsFinished] = useState(false);
   const { question, result, results, showNextQuestion } = session;
@@ -41,7 +42,7 @@ export function QuizPlayer({ title, session, renderHeader }) {
   useAndroidBack(useIsFocused() && !showsSummary, finishSession);
 
   if (showsSummary)
-    return <SessionSummary title={title} results={results} onDone={navigation.goBack} />;
+    return <SessionSummary title={title} results={results} onDone={navigation.goBack} {...summaryProps} />;
 
   const showsFeedback = result && !explanation.content && !isMastered;
   return (

@@ -10,10 +10,12 @@ import { SectionHeader } from '@/Components/Common/SectionHeader';
 import { Column, Row } from '@/Components/Common/Stack';
 import { StatTile } from '@/Components/Common/StatTile';
 import { SyncNotice } from '@/Components/Progress/SyncNotice';
+import { ReminderPrompt } from '@/Components/Reminders/ReminderPrompt';
 import { SPACING } from '@/theme/tokens';
 import { groupBy } from '@/utils/groupBy';
 
-export function SessionSummary({ title, results, onDone }) {
+/** `extraStat` holds the props of a `StatTile` that replaces the points. */
+export function SessionSummary({ heading = 'Session complete', title, results, extraStat, onDone }) {
   const countResults = (isCounted) => results.filter(isCounted).length;
   const points = results.reduce((sum, { effects }) => sum + effects.points, 0);
   const clearedCount = countResults(({ effects }) => effects.isMistakeCleared);
@@ -22,13 +24,22 @@ export function SessionSummary({ title, results, onDone }) {
     ({ misconception }) => misconception.label,
   );
 
+  const rewardStat =
+    clearedCount > 0 ? { value: clearedCount, label: 'cleared' } : { value: points, label: 'points' };
+  const footer = (
+    <>
+      {results.length > 0 && <ReminderPrompt />}
+      <Button label="Done" onPress={onDone} />
+    </>
+  );
+
   return (
-    <Screen footer={<Button label="Done" onPress={onDone} />}>
+    <Screen footer={footer}>
       <Column gap="lg" isCentered style={styles.hero}>
         <Illustration name="success" />
         <Column gap="xs">
           <AppText variant="title" role="heading" isCentered>
-            Session complete
+            {heading}
           </AppText>
           <AppText color="textMuted" isCentered>
             {title}
@@ -38,11 +49,7 @@ export function SessionSummary({ title, results, onDone }) {
       <Row gap="sm">
         <StatTile tone="info" value={results.length} label="answered" />
         <StatTile tone="success" value={countResults(({ correct }) => correct)} label="correct" />
-        {clearedCount > 0 ? (
-          <StatTile tone="energy" value={clearedCount} label="cleared" />
-        ) : (
-          <StatTile tone="energy" value={points} label="points" />
-        )}
+        <StatTile tone="energy" {...(extraStat ?? rewardStat)} />
       </Row>
       <SyncNotice />
       {misconceptions.length > 0 && <SectionHeader title="Watch out for" />}

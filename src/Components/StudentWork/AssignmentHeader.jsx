@@ -1,0 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { ScreenHeader } from '@/Components/Common/ScreenHeader';
+
+export function AssignmentHeader({ assignment }) {
+  const navigation = useNavigation();
+  return (
+    <ScreenHeader
+      caption={assignment?.className}
+      title={assignment?.title}
+      onClose={navigation.goBack}
+    />
+  );
+}

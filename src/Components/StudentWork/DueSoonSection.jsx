@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from '@/Components/Common/Button';
+import { ListCard } from '@/Components/Common/ListCard';
+import { QueryState } from '@/Components/Common/LoadState';
+import { SectionHeader } from '@/Components/Common/SectionHeader';
+import { useJoinedClasses } from '@/hooks/useJoinedClasses';
+import { useNow } from '@/hooks/useServerTime';
+import { useStudentAssignments } from '@/hooks/useStudentAssignments';
+import { listToDo } from '@/utils/studentWork';
+
+import { StudentAssignmentCard } from './StudentAssignmentCard';
+
+const MAX_CARD_COUNT = 3;
+
+function NothingDueCard() {
+  const hasNoClass = useJoinedClasses().data?.length === 0;
+  return hasNoClass ? (
+    <ListCard
+      icon="people"
+      tone="info"
+      title="Got a class code?"
+      subtitle="Join, and your teacher’s work shows up here."
+    />
+  ) : (
+    <ListCard icon="checkmark-done" tone="success" title="Nothing due" subtitle="You’re all caught up." />
+  );
+}
+
+export function DueSoonSection() {
+  const navigation = useNavigation();
+  const now = useNow();
+  const assignmentsQuery = useStudentAssignments();
+
+  function renderAssignments(assignments) {
+    const dueAssignments = listToDo(assignments, now);
+    const hiddenCount = dueAssignments.length - MAX_CARD_COUNT;
+    return (
+      <>
+        {dueAssignments.length === 0 && <NothingDueCard />}
+        {dueAssignments.slice(0, MAX_CARD_COUNT).map((assignment) => (
+          <StudentAssignmentCard key={assignment.id} assignment={assignment} now={now} />
+        ))}
+        {assignments.length > 0 && (
+          <Button
+            label={hiddenCount > 0 ? `All assignments (${hiddenCount} more due)` : 'All assignments'}
+            variant="link"
+            onPress={() => navigation.navigate('Assignments')}
+          />
+        )}
+      </>
+    );
+  }
+
+  const joinButton = (
+    <Button label="Join a class" variant="link" onPress={() => navigation.navigate('JoinClass')} />
+  );
+  return (
+    <>
+      <SectionHeader title="Due soon" action={joinButton} />
+      <QueryState query={assignmentsQuery}>{renderAssignments}</QueryState>
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/Components/Common/AppText';
+import { Button } from '@/Components/Common/Button';
+import { ScreenFrame } from '@/Components/Common/Screen';
+import { ScreenHeader } from '@/Components/Common/ScreenHeader';
+import { QuestionView } from '@/Components/Question/QuestionView';
+import { ExplanationSheet } from '@/Components/Quiz/ExplanationSheet';
+import { findMisconception } from '@/constants/misconceptions';
+import { TONES } from '@/theme/tokens';
+
+import { describeOutcome } from './AssignmentResults';
+import { QuestionPager } from './QuestionPager';
+
+/** Pages through `items` from `listReviewItems`, with each answer beside the correct one. */
+export function ReviewPlayer({ work: { questions, misconceptions }, items, initialQuestionId }) {
+  const navigation = useNavigation();
+  const [questionId, setQuestionId] = useState(initialQuestionId);
+  const [explanation, setExplanation] = useState(null);
+  const index = Math.max(
+    0,
+    items.findIndex(({ question }) => question.id === questionId),
+  );
+  const { question, number, savedAnswer } = items[index];
+  const { title, tone } = describeOutcome(savedAnswer, misconceptions);
+  const isWrong = savedAnswer?.correct === false;
+  const closeExplanation = () => setExplanation(null);
+  const openExplanation = () =>
+    setExplanation({
+      question,
+      misconception: isWrong ? findMisconception(misconceptions, savedAnswer.misconceptionId) : null,
+      caption: savedAnswer ? undefined : title,
+    });
+
+  const header = (
+    <ScreenHeader title={`Question ${number} of ${questions.length}`} onBack={navigation.goBack}>
+      <AppText variant="label" color={TONES[tone].foreground}>
+        {title}
+      </AppText>
+    </ScreenHeader>
+  );
+  const footer = (
+    <QuestionPager
+      index={index}
+      count={items.length}
+      onIndexChange={(newIndex) => setQuestionId(items[newIndex].question.id)}
+    >
+      <Button label={isWrong ? 'Explanation' : 'Solution'} icon="bulb" onPress={openExplanation} />
+    </QuestionPager>
+  );
+  return (
+    <View style={styles.flexible}>
+      <ScreenFrame header={header} footer={!explanation && footer}>
+        <QuestionView
+          question={question}
+          turnKey={question.id}
+          answer={savedAnswer?.answer ?? null}
+          isRevealed
+          showsAllOptions
+        />
+      </ScreenFrame>
+      <ExplanationSheet content={explanation} onDismiss={closeExplanation} onContinue={closeExplanation} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+});

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Badge } from '@/Components/Common/Badge';
+import { ListCard } from '@/Components/Common/ListCard';
+import { ASSIGNMENT_TYPES } from '@/constants/assignmentTypes';
+import { countDaysLeft, formatDeadline, formatDeadlineDay } from '@/utils/formatDeadlines';
+import { formatCount } from '@/utils/formatText';
+import { isExam, isExamRunning, isOpen, isSubmitted, isToDo } from '@/utils/studentWork';
+
+function describeProgress({ submission: { answered }, questionCount }) {
+  return answered > 0
+    ? `${answered} of ${questionCount} done`
+    : formatCount(questionCount, 'question');
+}
+
+function getBadgeProps(assignment, now) {
+  const { submission, questionCount, dueAt } = assignment;
+  if (isExamRunning(assignment, now)) return { tone: 'danger', label: 'Running' };
+  if (isToDo(assignment, now)) {
+    const tone = countDaysLeft(dueAt, now) === 0 ? 'danger' : 'neutral';
+    return { tone, label: formatDeadlineDay(dueAt, now) };
+  }
+  if (submission.state === 'not_started') return { tone: 'danger', label: 'Missed' };
+  if (isExam(assignment) && isOpen(assignment)) return { tone: 'info', label: 'Sent' };
+  if (!isExam(assignment)) {
+    if (!isSubmitted(assignment)) return { tone: 'energy', label: 'Overdue' };
+    if (submission.lateCount > 0) return { tone: 'energy', label: 'Late' };
+  }
+  return { tone: 'success', label: `${submission.correct}/${questionCount}` };
+}
+
+/** `showsDetails` adds the class and the exact due time. */
+export function StudentAssignmentCard({ assignment, now, showsDetails }) {
+  const navigation = useNavigation();
+  const { label, icon, tone } = ASSIGNMENT_TYPES[assignment.type];
+  const summary = `${label} · ${describeProgress(assignment)}`;
+  return (
+    <ListCard
+      icon={icon}
+      tone={tone}
+      caption={showsDetails && assignment.className}
+      title={assignment.title}
+      subtitle={showsDetails ? `${summary}\nDue ${formatDeadline(assignment.dueAt, now)}` : summary}
+      trailing={<Badge {...getBadgeProps(assignment, now)} />}
+      onPress={() => navigation.navigate('Assignment', { assignmentId: assignment.id })}
+    />
+  );
+}

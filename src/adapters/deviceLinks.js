@@ -1,0 +1,10 @@
+import { addEventListener, getInitialURL } from 'expo-linking';
+
+/** `subscribe(listener)` calls `listener(url)` and returns the function that unsubscribes. */
+export const deviceLinks = {
+  getInitialUrl: getInitialURL,
+  subscribe(listener) {
+    const subscription = addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
+};
