@@ -23,6 +23,7 @@ export function createTestAdapters(overrides) {
     links: createFakeLinks(),
     LottieView: () => <View testID="lottie" />,
     network: createFakeNetwork(),
+    push: createFakePush(),
     random,
     secureStorage: createFakeStorage(),
     sharing: createFakeSharing(),
