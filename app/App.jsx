@@ -37,7 +37,9 @@ function SessionRoot({ adapters }) {
   return (
     <SessionContext value={sessionStore}>
       <Provider key={session?.token}>
-        <JoinLinkContext value={joinLink}><RootNavigator role={session?.user.role} /></JoinLinkContext>
+        <JoinLinkContext value={joinLink}>
+          <RootNavigator role={session?.user.role} />
+        </JoinLinkContext>
       </Provider>
     </SessionContext>
   );

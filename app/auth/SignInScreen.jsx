@@ -12,6 +12,7 @@ import { Button } from '@/Components/Common/Button';
 import { Logo } from '@/Components/Common/Logo';
 import { Notice } from '@/Components/Common/Notice';
 import { Column } from '@/Components/Common/Stack';
+import { JoinLinkNotice } from '@/Components/StudentWork/JoinLinkNotice';
 import { useSignIn } from '@/hooks/useAuth';
 import { useSession } from '@/hooks/useSession';
 import { CONTENT_COLUMN, RADII, SPACING } from '@/theme/tokens';
@@ -70,6 +71,7 @@ export function SignInScreen({ navigation }) {
             <AppText variant="title" role="heading">
               Sign in
             </AppText>
+            <JoinLinkNotice />
             {hasSessionExpired && (
               <Notice tone="info">
                 You’ve been signed out. Sign in again to carry on: nothing has been lost.

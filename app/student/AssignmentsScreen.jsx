@@ -18,7 +18,11 @@ const SEGMENTS = [
 ];
 
 const EMPTY_STATES = {
-  toDo: { illustration: 'success', title: 'Nothing due', message: 'New work from your teachers shows up here.' },
+  toDo: {
+    illustration: 'success',
+    title: 'Nothing due',
+    message: 'New work from your teachers shows up here.',
+  },
   past: { title: 'Nothing here yet', message: 'Work you finish stays here for you to review.' },
 };
 
@@ -29,7 +33,11 @@ export function AssignmentsScreen({ navigation }) {
   const assignments = assignmentsQuery.data ?? [];
 
   const classesButton = (
-    <IconButton icon="people-outline" label="My classes" onPress={() => navigation.navigate('JoinedClasses')} />
+    <IconButton
+      icon="people-outline"
+      label="My classes"
+      onPress={() => navigation.navigate('JoinedClasses')}
+    />
   );
   return (
     <ListScreen
@@ -40,7 +48,11 @@ export function AssignmentsScreen({ navigation }) {
           <OfflineNotice query={assignmentsQuery} />
         </>
       }
-      data={segment === 'toDo' ? listToDo(assignments, now) : assignments.filter((item) => !isToDo(item, now))}
+      data={
+        segment === 'toDo'
+          ? listToDo(assignments, now)
+          : assignments.filter((item) => !isToDo(item, now))
+      }
       renderItem={({ item }) => <StudentAssignmentCard assignment={item} now={now} showsDetails />}
       ListEmptyComponent={
         <QueryState query={assignmentsQuery}>

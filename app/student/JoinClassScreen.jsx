@@ -78,5 +78,11 @@ export function JoinClassScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  code: { minHeight: 64, fontFamily: FONTS.heading, fontSize: 28, letterSpacing: 6, textAlign: 'center' },
+  code: {
+    minHeight: 64,
+    fontFamily: FONTS.heading,
+    fontSize: 28,
+    letterSpacing: 6,
+    textAlign: 'center',
+  },
 });

@@ -44,7 +44,12 @@ export function JoinedClassesScreen({ navigation }) {
       title={item.name}
       subtitle={describeEnrollment(item)}
       trailing={
-        <Button label="Leave" aria-label={`Leave ${item.name}`} variant="link" onPress={() => setClassToLeave(item)} />
+        <Button
+          label="Leave"
+          aria-label={`Leave ${item.name}`}
+          variant="link"
+          onPress={() => setClassToLeave(item)}
+        />
       }
     />
   );
@@ -57,17 +62,30 @@ export function JoinedClassesScreen({ navigation }) {
             <OfflineNotice query={classesQuery} />
           </>
         }
-        footer={<Button label="Join a class" icon="add" onPress={() => navigation.navigate('JoinClass')} />}
+        footer={
+          <Button
+            label="Join a class"
+            icon="add"
+            onPress={() => navigation.navigate('JoinClass')}
+          />
+        }
         data={classesQuery.data}
         renderItem={renderClass}
         ListEmptyComponent={
           <QueryState query={classesQuery}>
-            {() => <EmptyState title="No classes yet" message="Ask your teacher for a class code or link." />}
+            {() => (
+              <EmptyState
+                title="No classes yet"
+                message="Ask your teacher for a class code or link."
+              />
+            )}
           </QueryState>
         }
         onRefresh={classesQuery.refetch}
       />
-      {classToLeave && <LeaveClassSheet joinedClass={classToLeave} onClose={() => setClassToLeave(null)} />}
+      {classToLeave && (
+        <LeaveClassSheet joinedClass={classToLeave} onClose={() => setClassToLeave(null)} />
+      )}
     </>
   );
 }

@@ -57,7 +57,8 @@ export function createProgressSync({
       if (!isStopped) onSynced();
     } catch (syncError) {
       progressStore.setState({ syncError });
-      if (!isStopped) retryTimer.schedule(hasQueuedExamAnswers() ? MAX_EXAM_RETRY_DELAY_MS : undefined);
+      if (!isStopped)
+        retryTimer.schedule(hasQueuedExamAnswers() ? MAX_EXAM_RETRY_DELAY_MS : undefined);
     }
     activeSync = null;
   }

@@ -41,7 +41,9 @@ export function createStudentServices({ adapters, apiClient, userId, onStorageEr
      * @returns {{ correct: boolean, misconceptionId: string | null, effects: object }}
      */
     recordAnswer(item, attemptFields) {
-      const { entry, effects } = progressStore.getState().recordAnswer(item.question, attemptFields);
+      const { entry, effects } = progressStore
+        .getState()
+        .recordAnswer(item.question, attemptFields);
       if (effects.mistake) mistakeStore.getState().saveItem(item);
       if (attemptFields.assignmentId) workStore.getState().addLocalAnswer(entry);
       sync.syncProgress();
@@ -58,7 +60,9 @@ export function createStudentServices({ adapters, apiClient, userId, onStorageEr
 
     load: () =>
       Promise.all(
-        [progressStore, mistakeStore, workStore, reminderStore].map((store) => store.getState().load()),
+        [progressStore, mistakeStore, workStore, reminderStore].map((store) =>
+          store.getState().load(),
+        ),
       ),
 
     start() {

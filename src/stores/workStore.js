@@ -2,7 +2,11 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
 import { createWorkCache } from '@/services/storage/workCache';
-import { fetchStudentWork, postStartAssignment, postSubmitExam } from '@/services/submissionService';
+import {
+  fetchStudentWork,
+  postStartAssignment,
+  postSubmitExam,
+} from '@/services/submissionService';
 import { isExam, isOpen } from '@/utils/studentWork';
 
 const MAX_PREFETCH_COUNT = 20;

@@ -53,5 +53,8 @@ export function listReminders(assignments, now, clockOffsetMs) {
     .filter(({ time }) => time > now && !isQuietTime(time))
     .sort((first, second) => first.time - second.time)
     .slice(0, MAX_REMINDER_COUNT)
-    .map(({ time, ...fields }) => ({ ...fields, at: new Date(time - clockOffsetMs).toISOString() }));
+    .map(({ time, ...fields }) => ({
+      ...fields,
+      at: new Date(time - clockOffsetMs).toISOString(),
+    }));
 }

@@ -4,7 +4,13 @@ import { DOUBLE_TAP_WINDOW_MS } from '@/hooks/useDoubleTapGuard';
 
 import * as classes from '../../server/test/support/classes';
 import { launchAppAs, pressButton } from '../support/device';
-import { answerQuestion, answerQuestions, finishQuiz, setEnergy, waitForAttempts } from '../support/quiz';
+import {
+  answerQuestion,
+  answerQuestions,
+  finishQuiz,
+  setEnergy,
+  waitForAttempts,
+} from '../support/quiz';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { openAssignment, openPastAssignment, waitForDownload } from '../support/studentWork';
 

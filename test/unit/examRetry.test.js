@@ -13,8 +13,14 @@ it('retries an exam answer at least every 5 seconds, however often sending fails
       throw new Error('The server is unreachable');
     },
   };
-  const student = createStudentServices({ adapters: createTestAdapters(), apiClient, userId: 'user' });
-  student.progressStore.getState().recordUngradedAnswer({ id: 'question' }, { answer: {}, durationMs: 0 });
+  const student = createStudentServices({
+    adapters: createTestAdapters(),
+    apiClient,
+    userId: 'user',
+  });
+  student.progressStore
+    .getState()
+    .recordUngradedAnswer({ id: 'question' }, { answer: {}, durationMs: 0 });
 
   student.syncProgress();
   await jest.advanceTimersByTimeAsync(120_000);

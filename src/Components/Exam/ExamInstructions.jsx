@@ -40,8 +40,16 @@ export function ExamInstructions({ assignment }) {
   return (
     <Screen header={<AssignmentHeader assignment={assignment} />} footer={footer}>
       <Row gap="sm">
-        <StatTile tone="primary" value={Number(timeLimitMin.toFixed(1))} label={timeLimitMin === 1 ? 'minute' : 'minutes'} />
-        <StatTile tone="info" value={questionCount} label={questionCount === 1 ? 'question' : 'questions'} />
+        <StatTile
+          tone="primary"
+          value={Number(timeLimitMin.toFixed(1))}
+          label={timeLimitMin === 1 ? 'minute' : 'minutes'}
+        />
+        <StatTile
+          tone="info"
+          value={questionCount}
+          label={questionCount === 1 ? 'question' : 'questions'}
+        />
       </Row>
       <AppText color="textMuted">{`Set by ${teacherName}. Finish ${formatDeadline(dueAt, now)} at the latest.`}</AppText>
       <Notice tone="success" icon="add-circle">

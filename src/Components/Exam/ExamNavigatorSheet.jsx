@@ -23,7 +23,11 @@ function QuestionTile({ number, isAnswered, isCurrent, onPress }) {
       <AppText variant="subheading" color={isAnswered ? 'info' : 'text'}>
         {number}
       </AppText>
-      <Icon name={isAnswered ? 'pencil' : 'ellipse-outline'} size={12} color={isAnswered ? 'info' : 'textMuted'} />
+      <Icon
+        name={isAnswered ? 'pencil' : 'ellipse-outline'}
+        size={12}
+        color={isAnswered ? 'info' : 'textMuted'}
+      />
     </PressableSurface>
   );
 }
@@ -50,5 +54,11 @@ export function ExamNavigatorSheet({ work, currentIndex, onSelect, onSubmit, onC
 }
 
 const styles = StyleSheet.create({
-  tile: { minWidth: 49, minHeight: 52, padding: SPACING.xs, alignItems: 'center', justifyContent: 'center' },
+  tile: {
+    minWidth: 49,
+    minHeight: 52,
+    padding: SPACING.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -48,7 +48,11 @@ export function ExamPlayer({ work }) {
     <QuestionPager index={index} count={questions.length} onIndexChange={showQuestion}>
       <Button
         label={isLastQuestion ? 'Finish' : `${answeredCount}/${questions.length} done`}
-        aria-label={isLastQuestion ? 'Finish' : `${answeredCount}/${questions.length} done. Show all questions`}
+        aria-label={
+          isLastQuestion
+            ? 'Finish'
+            : `${answeredCount}/${questions.length} done. Show all questions`
+        }
         icon="grid"
         variant={isLastQuestion || answeredCount === questions.length ? 'primary' : 'secondary'}
         onPress={() => setSheetName('navigator')}

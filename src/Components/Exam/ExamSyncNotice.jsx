@@ -11,7 +11,8 @@ export function ExamSyncNotice({ assignmentId }) {
   });
   return (
     <Notice tone="energy" icon="cloud-offline-outline">
-      {unsentCount > 0 && `${formatCount(unsentCount, 'answer')} not sent yet. Check your connection.`}
+      {unsentCount > 0 &&
+        `${formatCount(unsentCount, 'answer')} not sent yet. Check your connection.`}
     </Notice>
   );
 }

@@ -12,7 +12,10 @@ import { formatCount } from '@/utils/formatText';
 
 import { ExamSyncNotice } from './ExamSyncNotice';
 
-function describeEnding({ submission: { startedAt, submittedAt, deadlineAt, answered }, questionCount }) {
+function describeEnding({
+  submission: { startedAt, submittedAt, deadlineAt, answered },
+  questionCount,
+}) {
   if (!startedAt) return { title: 'This exam has ended', detail: 'It’s too late to start it.' };
   const detail = `You answered ${answered} of ${questionCount}.`;
   return submittedAt && Date.parse(submittedAt) < Date.parse(deadlineAt)
@@ -33,7 +36,11 @@ export function ExamWaiting({ assignment, onRefresh }) {
     </>
   );
   return (
-    <Screen header={<AssignmentHeader assignment={assignment} />} footer={footer} onRefresh={onRefresh}>
+    <Screen
+      header={<AssignmentHeader assignment={assignment} />}
+      footer={footer}
+      onRefresh={onRefresh}
+    >
       <ExamSyncNotice assignmentId={assignment.id} />
       <Notice tone="energy">
         {lateCount > 0 && `${formatCount(lateCount, 'answer')} reached us too late to count.`}

@@ -42,7 +42,14 @@ export function QuizPlayer({ title, session, renderHeader, summaryProps }) {
   useAndroidBack(useIsFocused() && !showsSummary, finishSession);
 
   if (showsSummary)
-    return <SessionSummary title={title} results={results} onDone={navigation.goBack} {...summaryProps} />;
+    return (
+      <SessionSummary
+        title={title}
+        results={results}
+        onDone={navigation.goBack}
+        {...summaryProps}
+      />
+    );
 
   const showsFeedback = result && !explanation.content && !isMastered;
   return (

@@ -15,7 +15,13 @@ import { SPACING } from '@/theme/tokens';
 import { groupBy } from '@/utils/groupBy';
 
 /** `extraStat` holds the props of a `StatTile` that replaces the points. */
-export function SessionSummary({ heading = 'Session complete', title, results, extraStat, onDone }) {
+export function SessionSummary({
+  heading = 'Session complete',
+  title,
+  results,
+  extraStat,
+  onDone,
+}) {
   const countResults = (isCounted) => results.filter(isCounted).length;
   const points = results.reduce((sum, { effects }) => sum + effects.points, 0);
   const clearedCount = countResults(({ effects }) => effects.isMistakeCleared);
@@ -25,7 +31,9 @@ export function SessionSummary({ heading = 'Session complete', title, results, e
   );
 
   const rewardStat =
-    clearedCount > 0 ? { value: clearedCount, label: 'cleared' } : { value: points, label: 'points' };
+    clearedCount > 0
+      ? { value: clearedCount, label: 'cleared' }
+      : { value: points, label: 'points' };
   const footer = (
     <>
       {results.length > 0 && <ReminderPrompt />}

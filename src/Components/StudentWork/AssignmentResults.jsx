@@ -27,7 +27,11 @@ function ResultsSummary({ work: { assignment, hiddenQuestionCount }, notice }) {
   return (
     <>
       <Row gap="sm">
-        <StatTile tone="success" value={`${submission.correct}/${questionCount}`} label="your score" />
+        <StatTile
+          tone="success"
+          value={`${submission.correct}/${questionCount}`}
+          label="your score"
+        />
         <StatTile tone="info" value={submission.answered} label="answered" />
       </Row>
       <SyncNotice />

@@ -23,7 +23,12 @@ function NothingDueCard() {
       subtitle="Join, and your teacher’s work shows up here."
     />
   ) : (
-    <ListCard icon="checkmark-done" tone="success" title="Nothing due" subtitle="You’re all caught up." />
+    <ListCard
+      icon="checkmark-done"
+      tone="success"
+      title="Nothing due"
+      subtitle="You’re all caught up."
+    />
   );
 }
 
@@ -43,7 +48,9 @@ export function DueSoonSection() {
         ))}
         {assignments.length > 0 && (
           <Button
-            label={hiddenCount > 0 ? `All assignments (${hiddenCount} more due)` : 'All assignments'}
+            label={
+              hiddenCount > 0 ? `All assignments (${hiddenCount} more due)` : 'All assignments'
+            }
             variant="link"
             onPress={() => navigation.navigate('Assignments')}
           />

@@ -25,7 +25,9 @@ function HomeworkPlayer({ work, isClosed }) {
       <QuizHeader
         title={assignment.title}
         status={`Question ${questionNumber} of ${questions.length}`}
-        action={isClosed ? <Badge tone="energy" label="Late" /> : <Badge tone={tone} label={label} />}
+        action={
+          isClosed ? <Badge tone="energy" label="Late" /> : <Badge tone={tone} label={label} />
+        }
         onClose={onClose}
       />
       <ProgressBar parts={[{ share: 1 - remainingCount / questions.length, color: 'success' }]} />
@@ -55,7 +57,11 @@ export function HomeworkView({ work, onRefresh }) {
   return (
     <AssignmentResults
       work={work}
-      notice={canFinish && isClosed && 'This has closed. You can still finish it, and your teacher will see those answers as late.'}
+      notice={
+        canFinish &&
+        isClosed &&
+        'This has closed. You can still finish it, and your teacher will see those answers as late.'
+      }
       footer={
         canFinish && (
           <Button

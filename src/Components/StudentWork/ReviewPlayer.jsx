@@ -30,7 +30,9 @@ export function ReviewPlayer({ work: { questions, misconceptions }, items, initi
   const openExplanation = () =>
     setExplanation({
       question,
-      misconception: isWrong ? findMisconception(misconceptions, savedAnswer.misconceptionId) : null,
+      misconception: isWrong
+        ? findMisconception(misconceptions, savedAnswer.misconceptionId)
+        : null,
       caption: savedAnswer ? undefined : title,
     });
 
@@ -61,7 +63,11 @@ export function ReviewPlayer({ work: { questions, misconceptions }, items, initi
           showsAllOptions
         />
       </ScreenFrame>
-      <ExplanationSheet content={explanation} onDismiss={closeExplanation} onContinue={closeExplanation} />
+      <ExplanationSheet
+        content={explanation}
+        onDismiss={closeExplanation}
+        onContinue={closeExplanation}
+      />
     </View>
   );
 }
