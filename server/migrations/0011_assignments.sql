@@ -75,6 +75,9 @@ CREATE TABLE submission_answers (
   FOREIGN KEY (assignment_id, student_id) REFERENCES submissions ON DELETE CASCADE,
   FOREIGN KEY (assignment_id, question_id) REFERENCES assignment_questions ON DELETE CASCADE
 );
+-- Insights reads this index alone, already in the order that it groups by.
+CREATE INDEX ON submission_answers (assignment_id, question_id, is_late, correct, misconception_id)
+  INCLUDE (student_id);
 
 -- An exam attempt is stored ungraded until the exam closes, so no reader of attempts can leak it.
 ALTER TABLE attempts

@@ -2,19 +2,29 @@ import { queryRows } from '../database/query.js';
 
 /**
  * Returns one row per outcome of a question, with its students as indexes into `studentIds`.
- * A full class is then about 160 short rows instead of 12,000.
+ * A full class is then about 160 rows instead of 12,000.
  */
-export function selectAnswerGroups(database, assignmentId, studentIds) {
-  return queryRows(
+export async function selectAnswerGroups(database, assignmentId, studentIds) {
+  const rows = await queryRows(
     database,
     `SELECT question_id, is_late, correct, misconception_id,
-       array_to_json(array_agg(ordinality - 1)) AS student_indexes
-     FROM submission_answers JOIN unnest($2::uuid[]) WITH ORDINALITY AS roster (student_id)
-       USING (student_id)
-     WHERE assignment_id = $1
+       string_agg(student_id::text, ' ') AS student_id_list
+     FROM submission_answers WHERE assignment_id = $1
      GROUP BY question_id, is_late, correct, misconception_id`,
-    [assignmentId, studentIds],
+    [assignmentId],
   );
+  const indexesById = new Map(studentIds.map((id, index) => [id, index]));
+  const listIndexes = (idList) =>
+    idList
+      .split(' ')
+      .map((id) => indexesById.get(id))
+      .filter(Number.isInteger);
+  return rows
+    .map(({ studentIdList, ...group }) => ({
+      ...group,
+      studentIndexes: listIndexes(studentIdList),
+    }))
+    .filter(({ studentIndexes }) => studentIndexes.length > 0);
 }
 
 /** A null `misconceptionId` selects the generic widget misses. */
