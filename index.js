@@ -4,6 +4,7 @@ import LottieView from 'lottie-react-native';
 import { WebView } from 'react-native-webview';
 
 import { createBugsnagCrashReporter } from '@/adapters/bugsnagCrashReporter';
+import { deviceAuthBrowser } from '@/adapters/deviceAuthBrowser';
 import { deviceClock } from '@/adapters/deviceClock';
 import { deviceHaptics } from '@/adapters/deviceHaptics';
 import { deviceLinks } from '@/adapters/deviceLinks';
@@ -21,6 +22,7 @@ if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle w
 
 const adapters = {
   apiUrl,
+  authBrowser: deviceAuthBrowser,
   billing: unavailableBilling,
   clock: deviceClock,
   crashReporter: createBugsnagCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),

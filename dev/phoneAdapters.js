@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import LottieView from 'lottie-react-native';
 import { WebView } from 'react-native-webview';
 
+import { deviceAuthBrowser } from '@/adapters/deviceAuthBrowser';
 import { deviceHaptics } from '@/adapters/deviceHaptics';
 import { deviceLinks } from '@/adapters/deviceLinks';
 import { createDeviceNetwork } from '@/adapters/deviceNetwork';
@@ -14,6 +15,7 @@ const apiUrl = `http://${hostUri.split(':')[0]}:${extra.apiPort}`;
 
 export const phoneAdapters = {
   apiUrl,
+  authBrowser: deviceAuthBrowser,
   haptics: deviceHaptics,
   links: deviceLinks,
   LottieView,

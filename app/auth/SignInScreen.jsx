@@ -7,6 +7,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmailField, PasswordField } from '@/Components/Account/AccountFields';
+import { ProviderSignInButton } from '@/Components/Account/ProviderSignInButton';
 import { AppText } from '@/Components/Common/AppText';
 import { Button } from '@/Components/Common/Button';
 import { Logo } from '@/Components/Common/Logo';
@@ -84,8 +85,17 @@ export function SignInScreen({ navigation }) {
               onSubmitEditing={() => form.setFocus('password')}
             />
             <PasswordField form={form} returnKeyType="go" onSubmitEditing={submitForm} />
+            <Button
+              label="Forgot your password?"
+              variant="link"
+              style={styles.forgotLink}
+              onPress={() =>
+                navigation.navigate('ForgotPassword', { email: form.getValues('email') })
+              }
+            />
             <Notice tone="danger">{form.formState.errors.root?.message}</Notice>
             <Button label="Sign in" isLoading={signIn.isPending} onPress={submitForm} />
+            <ProviderSignInButton />
             <Button
               label="Create an account"
               variant="secondary"
@@ -106,6 +116,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   column: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.xxl },
   header: { flexGrow: 1, justifyContent: 'flex-end', paddingBottom: RADII.sheet + SPACING.xxl },
+  forgotLink: { alignSelf: 'flex-end', marginVertical: -SPACING.md },
   brandText: { color: BRAND_COLORS.foreground },
   form: {
     marginTop: -RADII.sheet,

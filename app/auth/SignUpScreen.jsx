@@ -2,8 +2,14 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { DisplayNameField, EmailField, PasswordField } from '@/Components/Account/AccountFields';
+import {
+  DisplayNameField,
+  EmailField,
+  NAME_HINTS,
+  PasswordField,
+} from '@/Components/Account/AccountFields';
 import { CurriculumPicker } from '@/Components/Account/CurriculumPicker';
+import { LeaderboardSwitch } from '@/Components/Account/LeaderboardSwitch';
 import { RolePicker } from '@/Components/Account/RolePicker';
 import { SchoolPicker } from '@/Components/Account/SchoolPicker';
 import { AppText } from '@/Components/Common/AppText';
@@ -12,7 +18,6 @@ import { Notice } from '@/Components/Common/Notice';
 import { ProgressBar } from '@/Components/Common/ProgressBar';
 import { Screen } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
-import { SwitchCard } from '@/Components/Common/SwitchCard';
 import { useSignUp } from '@/hooks/useAuth';
 import { setRequestError } from '@/utils/formRules';
 
@@ -26,21 +31,57 @@ const STUDENT_STEPS = ['role', 'account', 'curriculum', 'school'];
 const ADULT_STEPS = ['role', 'account'];
 const ACCOUNT_FIELDS = ['displayName', 'email', 'password'];
 
-const NAME_HINTS = {
-  student: 'Students at your school see this on the leaderboard. A nickname is fine.',
-  teacher: 'Your students see this.',
-  parent: 'Your child sees this when you link to them.',
-};
-
 const DEFAULT_VALUES = {
   role: 'student',
   displayName: '',
-  email: '',
-  password: '',
   curriculum: 'AA_HL',
   school: null,
   isOnLeaderboards: true,
 };
+
+/** After a provider sign-in, `identity` replaces the e-mail address and password. */
+function getDefaultValues(identity) {
+  if (!identity) return { ...DEFAULT_VALUES, email: '', password: '' };
+  const { displayName, providerProof } = identity;
+  return { ...DEFAULT_VALUES, displayName, providerProof };
+}
+
+function AccountStep({ form, role, identity, onSubmit }) {
+  if (identity) {
+    return (
+      <>
+        <DisplayNameField
+          form={form}
+          hint={NAME_HINTS[role]}
+          returnKeyType="done"
+          onSubmitEditing={onSubmit}
+        />
+        <Notice
+          tone="success"
+          icon="checkmark-circle"
+        >{`You’re signing up as ${identity.email}. You don’t need a password.`}</Notice>
+      </>
+    );
+  }
+  return (
+    <>
+      <DisplayNameField
+        form={form}
+        hint={NAME_HINTS[role]}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <EmailField
+        form={form}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField form={form} isNew returnKeyType="done" onSubmitEditing={onSubmit} />
+    </>
+  );
+}
 
 function createAccountRequest({ school, curriculum, isOnLeaderboards, ...account }) {
   return account.role === 'student'
@@ -48,9 +89,10 @@ function createAccountRequest({ school, curriculum, isOnLeaderboards, ...account
     : account;
 }
 
-export function SignUpScreen({ navigation }) {
+export function SignUpScreen({ navigation, route }) {
+  const identity = route.params?.identity;
   const signUp = useSignUp();
-  const form = useForm({ defaultValues: DEFAULT_VALUES });
+  const form = useForm({ defaultValues: getDefaultValues(identity) });
   const { role, curriculum, school, isOnLeaderboards } = useWatch({ control: form.control });
   const [stepIndex, setStepIndex] = useState(0);
   const steps = role === 'student' ? STUDENT_STEPS : ADULT_STEPS;
@@ -101,22 +143,7 @@ export function SignUpScreen({ navigation }) {
       </AppText>
       {step === 'role' && <RolePicker value={role} onChange={createSetter('role')} />}
       {step === 'account' && (
-        <>
-          <DisplayNameField
-            form={form}
-            hint={NAME_HINTS[role]}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('email')}
-          />
-          <EmailField
-            form={form}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('password')}
-          />
-          <PasswordField form={form} isNew returnKeyType="done" onSubmitEditing={submitStep} />
-        </>
+        <AccountStep form={form} role={role} identity={identity} onSubmit={submitStep} />
       )}
       {step === 'curriculum' && (
         <CurriculumPicker value={curriculum} onChange={createSetter('curriculum')} />
@@ -124,12 +151,7 @@ export function SignUpScreen({ navigation }) {
       {step === 'school' && (
         <>
           <SchoolPicker value={school} onChange={createSetter('school')} />
-          <SwitchCard
-            title="Show me on leaderboards"
-            subtitle="Only your display name and points appear."
-            isOn={isOnLeaderboards}
-            onChange={createSetter('isOnLeaderboards')}
-          />
+          <LeaderboardSwitch isOn={isOnLeaderboards} onChange={createSetter('isOnLeaderboards')} />
         </>
       )}
     </Screen>

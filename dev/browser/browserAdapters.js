@@ -7,6 +7,7 @@ import Constants from 'expo-constants';
 import { createFakeHaptics } from '../fakes/createFakeHaptics';
 import { browserSharing } from './browserSharing';
 import { IframeWebView } from './IframeWebView';
+import { popupAuthBrowser } from './popupAuthBrowser';
 import { SvgLottieView } from './SvgLottieView';
 
 const browserNetwork = {
@@ -26,6 +27,7 @@ export const browserAdapters = {
   apiUrl:
     window.SECANTLY_API_URL ??
     `http://${window.location.hostname}:${Constants.expoConfig.extra.apiPort}`,
+  authBrowser: popupAuthBrowser,
   haptics: createFakeHaptics(),
   links: browserLinks,
   LottieView: SvgLottieView,

@@ -14,4 +14,5 @@ export const browserSharing = {
   shareText: (text) => shareTextFile({ fileName: 'message.txt', mimeType: 'text/plain', text }),
   shareFile: async ({ uri, mimeType }) => downloadFile(uri, `secantly.${mimeType.split('/')[1]}`),
   shareTextFile,
+  removeSharedFiles: async () => {},
 };

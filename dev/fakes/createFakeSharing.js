@@ -14,5 +14,6 @@ export function createFakeSharing() {
     shareText: createRecorder(sharedTexts),
     shareFile: createRecorder(sharedFiles),
     shareTextFile: createRecorder(sharedFiles),
+    removeSharedFiles: async () => sharedFiles.splice(0),
   };
 }

@@ -4,12 +4,13 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 
-import { showErrorToast } from '@/utils/showToast';
+import { showErrorToast, showSuccessToast } from '@/utils/showToast';
 
 import { createApiClient } from './apiClient';
 import { createConnectionMonitor } from './createConnectionMonitor';
 import { createStudentServices } from './createStudentServices';
 import { isRenewal, postReceipt } from './planService';
+import { createErasableStorage } from './storage/createErasableStorage';
 import { createQueryPersister } from './storage/createQueryPersister';
 import { fetchCurrentUser, patchCurrentUser } from './userService';
 
@@ -30,8 +31,10 @@ const shouldDehydrateQuery = ({ meta, state }) =>
   Boolean(meta?.isPersisted) && state.data !== undefined;
 
 /** Builds everything that belongs to one signed-in user. Nothing in it outlives the session. */
-export function createAccount({ adapters, sessionStore }) {
+export function createAccount({ adapters: deviceAdapters, sessionStore }) {
   const { token, user } = sessionStore.getState().session;
+  const storage = createErasableStorage(deviceAdapters.storage, user.id);
+  const adapters = { ...deviceAdapters, storage };
   const queryClient = createQueryClient();
   const persistence = {
     queryClient,
@@ -96,6 +99,16 @@ export function createAccount({ adapters, sessionStore }) {
     /** Reads the device only. An unreadable query cache is discarded. */
     load: () =>
       Promise.all([student?.load(), persistQueryClientRestore(persistence).catch(() => {})]),
+
+    /** Signs out and removes the user's data from the device, once the server has deleted them. */
+    async erase() {
+      await Promise.all([
+        sessionStore.getState().endSession(),
+        storage.erase(),
+        adapters.sharing.removeSharedFiles(),
+      ]);
+      showSuccessToast('Your account has been deleted');
+    },
 
     start() {
       stopPersisting = persistQueryClientSubscribe(persistence);

@@ -43,15 +43,14 @@ export function createSessionStore({ storage, secureStorage }) {
     },
 
     /** The user's queue, snapshot and cache stay on the device for their next sign-in. */
-    async endSession() {
-      set({ session: null });
+    async endSession({ hasExpired = false } = {}) {
+      set({ session: null, hasExpired });
       await secureStorage.removeItem(CREDENTIALS_KEY);
     },
 
     async expireSession(token) {
       if (get().session?.token !== token) return;
-      set({ hasExpired: true });
-      await get().endSession();
+      await get().endSession({ hasExpired: true });
     },
   }));
 }

@@ -10,7 +10,19 @@ export function addConceptProgress(concepts, conceptProgress) {
   }));
 }
 
+const countLevelUps = (concepts) => concepts.reduce((sum, { level }) => sum + level - 1, 0);
+
 export const isMastered = ({ level }) => level === MASTERED_LEVEL;
+
+export function summarizeMastery(concepts) {
+  const masteredCount = concepts.filter(isMastered).length;
+  const startedCount = concepts.filter(({ lastPracticedAt }) => lastPracticedAt).length;
+  return {
+    masteredCount,
+    inProgressCount: startedCount - masteredCount,
+    levelUpCount: countLevelUps(concepts),
+  };
+}
 
 export function listChapters(concepts) {
   return groupBy(concepts, ({ chapterId }) => chapterId).map(([id, chapterConcepts]) => ({
@@ -28,9 +40,7 @@ export function listTopics(concepts) {
     conceptCount: topicConcepts.length,
     masteredCount: topicConcepts.filter(isMastered).length,
     isStarted: topicConcepts.some(({ lastPracticedAt }) => lastPracticedAt),
-    share:
-      topicConcepts.reduce((sum, { level }) => sum + level - 1, 0) /
-      (topicConcepts.length * (MASTERED_LEVEL - 1)),
+    share: countLevelUps(topicConcepts) / (topicConcepts.length * (MASTERED_LEVEL - 1)),
   }));
 }
 

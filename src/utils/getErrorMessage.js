@@ -18,6 +18,14 @@ const MESSAGES_BY_CODE = {
 
   email_taken: 'This e-mail address already has an account. Sign in instead.',
   invalid_credentials: 'That e-mail address and password don’t match.',
+  wrong_password: 'That password isn’t right.',
+  invalid_sign_in_code: 'That code is wrong, used or expired. Check it, or send a new one.',
+  codes_unavailable:
+    'Sign-in codes are unavailable, because this Secantly service can’t send e-mail. Ask whoever runs it for help.',
+  provider_denied: 'The sign-in was declined.',
+  provider_failed: 'That sign-in service isn’t working just now. Try again later.',
+  provider_flow_expired: 'That sign-in has expired. Please start it again.',
+  provider_mismatch: 'That sign-in belongs to a different account.',
 };
 
 /** Turns any error into text for the user. */

@@ -6,6 +6,7 @@ import { createFakeBilling } from '../../dev/fakes/createFakeBilling';
 import { createFakeHaptics } from '../../dev/fakes/createFakeHaptics';
 import { createFakeSharing } from '../../dev/fakes/createFakeSharing';
 import { createFakePush } from '../../dev/fakes/createFakePush';
+import { createFakeAuthBrowser } from '../fakes/createFakeAuthBrowser';
 import { createFakeClock } from '../fakes/createFakeClock';
 import { createFakeLinks } from '../fakes/createFakeLinks';
 import { createFakeNetwork } from '../fakes/createFakeNetwork';
@@ -16,6 +17,7 @@ export function createTestAdapters(overrides) {
   const clock = createFakeClock();
   const random = { createUuid: randomUUID, getRandom: Math.random };
   return {
+    authBrowser: createFakeAuthBrowser(),
     billing: createFakeBilling({ clock, random }),
     clock,
     crashReporter: { reportError: jest.fn() },

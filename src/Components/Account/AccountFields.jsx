@@ -6,7 +6,18 @@ import {
 } from '@secantly/domain/rules/accountLimits.js';
 
 import { FormField } from '@/Components/Common/FormField';
-import { EMAIL_RULES, NEW_PASSWORD_RULES, requireText } from '@/utils/formRules';
+import {
+  EMAIL_RULES,
+  NEW_PASSWORD_RULES,
+  requireText,
+  SIGN_IN_CODE_RULES,
+} from '@/utils/formRules';
+
+export const NAME_HINTS = {
+  student: 'Students at your school see this on the leaderboard. A nickname is fine.',
+  teacher: 'Your students see this.',
+  parent: 'Your child sees this when you link to them.',
+};
 
 export function DisplayNameField(props) {
   return (
@@ -52,6 +63,21 @@ export function PasswordField({ isNew = false, ...props }) {
       maxLength={MAX_PASSWORD_LENGTH}
       autoComplete={isNew ? 'new-password' : 'current-password'}
       autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
+
+export function SignInCodeField(props) {
+  return (
+    <FormField
+      name="signInCode"
+      label="Code"
+      icon="key-outline"
+      rules={SIGN_IN_CODE_RULES}
+      autoComplete="one-time-code"
+      autoCapitalize="characters"
       autoCorrect={false}
       {...props}
     />
