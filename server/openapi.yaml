@@ -25,6 +25,7 @@ paths:
   /auth/provider/link: { $ref: './openapi/provider.yaml#/paths/link' }
 
   /me: { $ref: './openapi/users.yaml#/paths/me' }
+  /me/export: { $ref: './openapi/users.yaml#/paths/export' }
   /me/password: { $ref: './openapi/users.yaml#/paths/password' }
 
   /receipts: { $ref: './openapi/plans.yaml#/paths/receipts' }

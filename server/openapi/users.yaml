@@ -47,6 +47,18 @@ paths:
       responses:
         '204': { description: The account no longer exists. }
         default: { $ref: './common.yaml#/responses/Error' }
+  export:
+    get:
+      operationId: exportCurrentUser
+      summary: Returns everything that the database holds about the caller, except secrets
+      security: [{ bearerAuth: [student, teacher, parent] }]
+      responses:
+        '200':
+          description: The results of an open exam are left out until it closes.
+          content:
+            application/json:
+              schema: { $ref: '#/schemas/DataExport' }
+        default: { $ref: './common.yaml#/responses/Error' }
   password:
     put:
       operationId: changePassword
@@ -76,6 +88,14 @@ responses:
       application/json:
         schema: { $ref: '#/schemas/User' }
 schemas:
+  DataExport:
+    type: object
+    description: Every other property is a list of records, such as `attempts` or `classes`.
+    required: [exportedAt, user]
+    properties:
+      exportedAt: { $ref: './common.yaml#/schemas/Instant' }
+      user: { $ref: '#/schemas/User' }
+    additionalProperties: { type: array, items: { type: object } }
   User:
     type: object
     additionalProperties: false

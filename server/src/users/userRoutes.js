@@ -2,10 +2,15 @@ import { Router } from 'express';
 
 import { createOwnerVerifier } from '../auth/createOwnerVerifier.js';
 import { changePassword } from '../auth/credentialService.js';
+import { createRateLimiter } from '../createRateLimiter.js';
 import { deleteAccount } from './deleteAccount.js';
+import { exportUserData } from './exportUserData.js';
 import { serializeUser, updateProfile } from './userService.js';
 
+const EXPORT_LIMIT_PER_USER = { name: 'export', limit: 10, windowSeconds: 900 };
+
 export function createUserRouter(context) {
+  const exportLimiter = createRateLimiter(context.pool, EXPORT_LIMIT_PER_USER);
   const verifyOwner = createOwnerVerifier(context);
 
   return Router()
@@ -20,6 +25,10 @@ export function createUserRouter(context) {
       await verifyOwner(request.user, request.body);
       await deleteAccount(context, request.user);
       response.status(204).end();
+    })
+    .get('/me/export', async (request, response) => {
+      await exportLimiter.consume(request.user.id);
+      response.set('Cache-Control', 'no-store').json(await exportUserData(context, request.user));
     })
     .put('/me/password', async ({ user, token, body }, response) => {
       const { newPassword, ...proof } = body;
