@@ -1,6 +1,6 @@
+import { createFaultyStepVariant, isFirstErrorCorrected } from '#authoring/faultySteps.js';
 import { formatPolynomial, formatSum, formatSurd, math, tex } from '#authoring/format.js';
 
-import { createFaultyStepVariant, createFaultyStepVerifier } from '../faultyStep.js';
 import { createSolutionVerifier, hasStemValue } from '../stemVerifiers.js';
 
 export default {
@@ -141,25 +141,26 @@ export default {
             'logarithmTreatedAsLinear',
             'logarithmsDivided',
           ],
-          listLines(isCoefficientMultiplied, areInsidesAdded, areLogarithmsDivided) {
+          listLines([isCoefficientMultiplied, areInsidesAdded, areLogarithmsDivided]) {
             const first = isCoefficientMultiplied ? n * a : a ** n;
             const combined = areInsidesAdded ? first + b : first * b;
             return [
-              math`\ln(${first}) + \ln(${b}) - \ln(${c})`,
-              math`\ln(${combined}) - \ln(${c})`,
+              tex`\ln(${first}) + \ln(${b}) - \ln(${c})`,
+              tex`\ln(${combined}) - \ln(${c})`,
               areLogarithmsDivided
-                ? math`\dfrac{\ln(${combined})}{\ln(${c})}`
-                : math`\ln(${combined / c})`,
+                ? tex`\dfrac{\ln(${combined})}{\ln(${c})}`
+                : tex`\ln(${combined / c})`,
             ];
           },
           reasons: [
-            'The coefficient becomes an exponent:',
-            'Adding logarithms multiplies the insides:',
-            'Subtracting logarithms divides the insides:',
+            'The coefficient becomes an exponent',
+            'Adding logarithms multiplies the insides',
+            'Subtracting logarithms divides the insides',
           ],
         });
       },
-      verify: createFaultyStepVerifier(hasStemValue),
+      verify: (stem, option) =>
+        isFirstErrorCorrected(stem, option, (line) => hasStemValue(stem, { formula: line })),
     },
     {
       id: 'change-base',

@@ -5,6 +5,12 @@ import {
   measureEnclosedArea,
 } from '#authoring/enclosedRegions.js';
 import {
+  evaluateLine,
+  EVALUATION_MISCONCEPTIONS,
+  listEvaluationLines,
+} from '#authoring/evaluationLines.js';
+import { createFaultyStepVariant, isFirstErrorCorrected } from '#authoring/faultySteps.js';
+import {
   createFraction,
   formatMonomial,
   formatPolynomial,
@@ -21,13 +27,6 @@ import {
 } from '#authoring/powerTerms.js';
 import { isDecimalOf } from '#authoring/verifiers.js';
 
-import {
-  createFaultyStepVariant,
-  evaluateLine,
-  EVALUATION_MISCONCEPTIONS,
-  isFirstErrorCorrected,
-  listEvaluationLines,
-} from '../../bc-integration/faultySteps.js';
 import { createGapFunction, formatDecimalDigits } from './integralQuestions.js';
 
 export default {

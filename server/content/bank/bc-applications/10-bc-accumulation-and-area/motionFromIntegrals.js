@@ -1,5 +1,11 @@
 import { formatDecimal, formatIntegral } from '#authoring/apNotation.js';
 import { integrateMagnitude } from '#authoring/enclosedRegions.js';
+import {
+  evaluateLine,
+  EVALUATION_MISCONCEPTIONS,
+  listEvaluationLines,
+} from '#authoring/evaluationLines.js';
+import { createFaultyStepVariant, isFirstErrorCorrected } from '#authoring/faultySteps.js';
 import { formatPolynomial, formatSum, math, tex } from '#authoring/format.js';
 import {
   integrate,
@@ -9,13 +15,6 @@ import {
 } from '#authoring/numerics.js';
 import { isDecimalOf } from '#authoring/verifiers.js';
 
-import {
-  createFaultyStepVariant,
-  evaluateLine,
-  EVALUATION_MISCONCEPTIONS,
-  isFirstErrorCorrected,
-  listEvaluationLines,
-} from '../../bc-integration/faultySteps.js';
 import {
   createSegmentGraph,
   formatDecimalDigits,

@@ -1,4 +1,5 @@
 import { AP_NOTATION } from '#authoring/apNotation.js';
+import { createFaultyStepVariant, isFirstErrorCorrected } from '#authoring/faultySteps.js';
 import { formatOperand, formatSum, formatTable, math, tex } from '#authoring/format.js';
 import { isClose, solveDifferentialEquation, sumValues } from '#authoring/numerics.js';
 import { createOptions } from '#authoring/options.js';
@@ -13,8 +14,6 @@ import {
   readEulerEstimate,
 } from '#authoring/sharedTemplates/eulerTemplates.js';
 import { estimateHigherDerivative, readSlopeFunction } from '#authoring/verifiers.js';
-
-import { createFaultyStepVariant, isFirstCorrection } from '../../calculus/faultySteps.js';
 
 export default {
   id: 'bc-eulers-method',
@@ -79,18 +78,18 @@ export default {
           const slope = getSlope(1 + step, isOldYReused ? startY : middleY);
           return [middleY, slope, (isChangeGiven ? 0 : middleY) + step * slope];
         };
-        const [middleY, slope, endY] = listValues([]);
+        const [middleY, slope] = listValues([]);
         return createFaultyStepVariant(random, {
-          problem: `${formatEulerProblem(AP_NOTATION, formatSum([a, 'x'], [b, 'y']), [1, startY], step)} A student writes:`,
-          errorNames: ['stepSizeOmitted', 'oldYReused', 'changeGivenAsValue'],
-          formatLines: (hasError) =>
-            listValues(hasError).map(
+          task: `${formatEulerProblem(AP_NOTATION, formatSum([a, 'x'], [b, 'y']), [1, startY], step)} A student writes:`,
+          misconceptions: ['stepSizeOmitted', 'oldYReused', 'changeGivenAsValue'],
+          listLines: (errorFlags) =>
+            listValues(errorFlags).map(
               (value, index) => tex`${['y(1.5)', "y'(1.5)", 'y(2)'][index]} \approx ${value}`,
             ),
-          solution: [
-            math`y(1.5) \approx ${startY} + ${step} \times ${formatOperand(getSlope(1, startY))} = ${middleY}`,
-            tex`At $(1.5, ${middleY})$ the slope is $${slope}$.`,
-            math`y(2) \approx ${middleY} + ${step} \times ${formatOperand(slope)} = ${endY}`,
+          reasons: [
+            tex`Add $${step} \times ${formatOperand(getSlope(1, startY))}$ to $${startY}$`,
+            tex`Find the slope at $(1.5, ${middleY})$`,
+            tex`Add $${step} \times ${formatOperand(slope)}$ to $${middleY}$`,
           ],
         });
       },
@@ -100,7 +99,8 @@ export default {
         const isEstimate = (line) => line.isEqualTo(estimateY(line.numbers[0]));
         const isSlope = ({ numbers: [x], value }) =>
           isClose(value, readSlopeFunction(equation)(x, estimateY(x)));
-        return isFirstCorrection(stem, option, [isEstimate, isSlope, isEstimate]);
+        const lineChecks = [isEstimate, isSlope, isEstimate];
+        return isFirstErrorCorrected(stem, option, (line, index) => lineChecks[index](line));
       },
     },
     {

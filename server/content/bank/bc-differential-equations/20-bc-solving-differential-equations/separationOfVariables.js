@@ -1,5 +1,6 @@
 import { AP_NOTATION } from '#authoring/apNotation.js';
 import { formatExponential } from '#authoring/calculusNotation.js';
+import { createFaultyStepVariant, isFirstErrorCorrected } from '#authoring/faultySteps.js';
 import {
   createFraction,
   formatMonomial,
@@ -21,8 +22,6 @@ import {
   isSolution,
   solveInitialValueProblem,
 } from '#authoring/verifiers.js';
-
-import { createFaultyStepVariant, isFirstCorrection } from '../../calculus/faultySteps.js';
 
 const formatSolution = (latex) => `y = ${latex}`;
 
@@ -92,7 +91,7 @@ export default {
       level: 3,
       generate(random) {
         const [a, start] = [random.drawInteger(1, 4), -random.drawInteger(5, 9)];
-        const formatLines = ([isNotIntegrated, isXTermIgnored, isRootPositive]) => {
+        const listLines = ([isNotIntegrated, isXTermIgnored, isRootPositive]) => {
           const [coefficient, exponent] = isNotIntegrated ? [6 * a, 2] : [2 * a, 3];
           const xTerm = formatMonomial(coefficient, exponent);
           const constant = start ** 2 - (isXTermIgnored ? 0 : coefficient);
@@ -102,26 +101,26 @@ export default {
             tex`y = ${isRootPositive ? '' : '-'}\sqrt{${formatSum(xTerm, constant)}}`,
           ];
         };
-        const [generalLine, constantLine, particularLine] = formatLines([]);
         return createFaultyStepVariant(random, {
-          problem: tex`A student solves $$\frac{dy}{dx} = \frac{${3 * a}x^{2}}{y}$$ with $y(1) = ${start}$.`,
-          errorNames: ['xSideNotIntegrated', 'xTermIgnoredInConstant', 'wrongBranch'],
-          formatLines,
-          solution: [
-            tex`$\int y\,dy = \int ${3 * a}x^{2}\,dx$. Integrating and doubling gives $${generalLine}$.`,
-            tex`At $x = 1$, $${start ** 2} = ${2 * a} + C$, so $${constantLine}$.`,
-            tex`$y$ starts negative, so $${particularLine}$.`,
+          task: tex`A student solves $$\frac{dy}{dx} = \frac{${3 * a}x^{2}}{y}$$ with $y(1) = ${start}$.`,
+          misconceptions: ['xSideNotIntegrated', 'xTermIgnoredInConstant', 'wrongBranch'],
+          listLines,
+          reasons: [
+            tex`Integrate $y\,dy = ${3 * a}x^{2}\,dx$ and double both sides`,
+            tex`At $x = 1$, $${start ** 2} = ${2 * a} + C$`,
+            tex`$y$ starts negative, so take the negative root`,
           ],
         });
       },
       verify(stem, option) {
         const [equation, initialValue, generalLine] = stem.formulas;
         const [x, y] = initialValue.numbers;
-        return isFirstCorrection(stem, option, [
+        const lineChecks = [
           (line) => isSolution((input) => Math.sqrt(line.evaluate({ x: input, C: 5 })), equation),
           (line) => generalLine.isSatisfiedBy({ x, y, C: line.value }),
           (line) => isClose(line.evaluate({ x }), y) && isSolution(line.toFunction(), equation),
-        ]);
+        ];
+        return isFirstErrorCorrected(stem, option, (line, index) => lineChecks[index](line));
       },
     },
     {

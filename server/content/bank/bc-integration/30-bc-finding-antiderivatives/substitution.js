@@ -5,6 +5,12 @@ import {
   formatIntegral,
 } from '#authoring/apNotation.js';
 import {
+  evaluateLine,
+  EVALUATION_MISCONCEPTIONS,
+  listEvaluationLines,
+} from '#authoring/evaluationLines.js';
+import { createFaultyStepVariant, isFirstErrorCorrected } from '#authoring/faultySteps.js';
+import {
   createFraction,
   formatMonomial,
   formatPolynomial,
@@ -17,13 +23,6 @@ import { differentiate, isClose, isSameFunction } from '#authoring/numerics.js';
 import { createOptions } from '#authoring/options.js';
 import { isAntiderivativeOfStem, isValueOfStem, readIntegrand } from '#authoring/verifiers.js';
 
-import {
-  createFaultyStepVariant,
-  evaluateLine,
-  EVALUATION_MISCONCEPTIONS,
-  isFirstErrorCorrected,
-  listEvaluationLines,
-} from '../faultySteps.js';
 import { isValueForFittedLine } from '../integralChecks.js';
 
 export default {

@@ -4,6 +4,7 @@ import {
   formatIntegral,
   formatLogarithm,
 } from '#authoring/apNotation.js';
+import { createFaultyStepVariant, isFirstErrorCorrected } from '#authoring/faultySteps.js';
 import {
   createFraction,
   formatInline,
@@ -19,7 +20,6 @@ import { differentiate, integrate, isSameFunction, listIntegers } from '#authori
 import { createOptions } from '#authoring/options.js';
 import { isAntiderivativeOfStem, isValueOfStem, readIntegrand } from '#authoring/verifiers.js';
 
-import { createFaultyStepVariant, isFirstErrorCorrected } from '../faultySteps.js';
 import { fitCubic } from '../integralChecks.js';
 
 const formatParts = ([u, dv]) => tex`$u = ${u}$, $dv = ${dv}\,dx$`;

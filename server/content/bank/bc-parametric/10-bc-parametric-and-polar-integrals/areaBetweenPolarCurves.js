@@ -1,4 +1,4 @@
-import { formatDecimal } from '#authoring/apNotation.js';
+import { formatDecimal, formatIntegral } from '#authoring/apNotation.js';
 import {
   createFraction,
   formatFixed,
@@ -13,7 +13,6 @@ import { isDecimalOf } from '#authoring/verifiers.js';
 import {
   COSINE,
   createCurveGraph,
-  formatIntegral,
   integrateHalfSquare,
   measureSweptArea,
   plotPolar,
@@ -179,7 +178,7 @@ export default {
           },
           solution: [
             shapes.crossingStep,
-            math`\frac{1}{2}${formatIntegral(tex`-\alpha`, tex`\alpha`, tex`\left((${limacon})^{2} - ${c * c}\right)`, THETA)}`,
+            math`\frac{1}{2}${formatIntegral(tex`\left((${limacon})^{2} - ${c * c}\right)`, [tex`-\alpha`, tex`\alpha`], THETA)}`,
             tex`The area is ${formatDecimal(area)}.`,
           ],
         };
@@ -216,7 +215,7 @@ export default {
           solution: [
             shapes.crossingStep,
             tex`The circle is nearer the pole from $0$ to $\alpha$, and the limaçon from $\alpha$ to $\pi$. Doubling for symmetry cancels the $\frac{1}{2}$.`,
-            math`${formatIntegral(0, tex`\alpha`, c * c, THETA)} + ${formatIntegral(tex`\alpha`, tex`\pi`, `(${limacon})^{2}`, THETA)}`,
+            math`${formatIntegral(c * c, [0, tex`\alpha`], THETA)} + ${formatIntegral(`(${limacon})^{2}`, [tex`\alpha`, tex`\pi`], THETA)}`,
             tex`The area is ${formatDecimal(area)}.`,
           ],
         };
@@ -267,7 +266,7 @@ export default {
           },
           solution: [
             shapes.crossingStep,
-            tex`Let $A(k) = \frac{1}{2}${formatIntegral(0, 'k', tex`\left((${limacon})^{2} - ${c * c}\right)`, THETA)}$.`,
+            tex`Let $A(k) = \frac{1}{2}${formatIntegral(tex`\left((${limacon})^{2} - ${c * c}\right)`, [0, 'k'], THETA)}$.`,
             tex`The whole area is $A(\alpha) \approx ${formatFixed(area, 4)}$. Solve $A(k) = ${formatFixed(area / 2, 4)}$ to get ${answer}.`,
           ],
         };

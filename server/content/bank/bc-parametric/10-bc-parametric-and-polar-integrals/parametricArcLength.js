@@ -1,4 +1,5 @@
-import { formatDecimal } from '#authoring/apNotation.js';
+import { formatDecimal, formatIntegral } from '#authoring/apNotation.js';
+import { createFaultyStepVariant, isFirstErrorCorrected } from '#authoring/faultySteps.js';
 import { plotParametric } from '#authoring/figures.js';
 import {
   createFraction,
@@ -14,13 +15,7 @@ import {
 import { findRoots, integrate } from '#authoring/numerics.js';
 import { isDecimalOf } from '#authoring/verifiers.js';
 
-import { createFaultyStepVariant, createFaultyStepVerifier } from '../../algebra/faultyStep.js';
-import {
-  createCurveGraph,
-  formatIntegral,
-  measureLength,
-  toVectorFunction,
-} from './planeCurves.js';
+import { createCurveGraph, measureLength, toVectorFunction } from './planeCurves.js';
 
 /** Reads x(t), y(t) and the interval of t from the first three formulas of the stem. */
 function measureStemCurve({ formulas: [x, y, interval] }) {
@@ -80,7 +75,7 @@ export default {
           random.drawInteger(2, 4),
           random.drawInteger(2, 4),
         ];
-        const formatOption = (integrand) => math`${formatIntegral(0, end, integrand)}`;
+        const formatOption = (integrand) => math`${formatIntegral(integrand, [0, end], 't')}`;
         const squares = tex`${4 * a * a}t^{2} + ${9 * b * b}t^{4}`;
         return {
           stem: tex`Which integral gives the length of ${describeCurve(`${a}t^{2}`, `${b}t^{3}`, 0, end)}?`,
@@ -119,7 +114,7 @@ export default {
           },
           solution: [
             tex`$x'(t) = ${a}$ and $y'(t) = ${b}$.`,
-            math`${formatIntegral(0, duration, tex`\sqrt{${a * a} + ${b * b}}`)} = ${formatSurd(square, duration)}`,
+            math`${formatIntegral(tex`\sqrt{${a * a} + ${b * b}}`, [0, duration], 't')} = ${formatSurd(square, duration)}`,
           ],
         };
       },
@@ -151,7 +146,7 @@ export default {
           },
           solution: [
             tex`$x'(t) = ${2 * a}t$ and $y'(t) = ${b}\cos(t)$.`,
-            math`${formatIntegral(0, end, tex`\sqrt{${4 * a * a}t^{2} + ${b * b}\cos^{2}(t)}`)} \approx ${formatFixed(length, 3)}`,
+            math`${formatIntegral(tex`\sqrt{${4 * a * a}t^{2} + ${b * b}\cos^{2}(t)}`, [0, end], 't')} \approx ${formatFixed(length, 3)}`,
           ],
         };
       },
@@ -173,25 +168,26 @@ export default {
         return createFaultyStepVariant(random, {
           task: tex`A student finds the length of ${describeCurve(formatPowerOfT(a, n), formatPowerOfT(b, n), 1, end)}.`,
           misconceptions: ['notDifferentiated', 'rootTakenTermByTerm', 'lowerLimitIgnored'],
-          listLines(areCoordinatesUsed, isRootSplit, isLowerLimitIgnored) {
+          listLines([areCoordinatesUsed, isRootSplit, isLowerLimitIgnored]) {
             const [factor, exponent] = areCoordinatesUsed ? [1, n] : [n, n - 1];
             const [x, y] = [a, b].map((value) => formatPowerOfT(factor * value, exponent));
             const coefficient = factor * (isRootSplit ? a + b : hypotenuse);
             const change = end ** (exponent + 1) - (isLowerLimitIgnored ? 0 : 1);
             return [
-              math`${formatIntegral(1, end, tex`\sqrt{(${x})^{2} + (${y})^{2}}`)}`,
-              math`${formatIntegral(1, end, formatPowerOfT(coefficient, exponent))}`,
-              math`${createFraction(coefficient * change, exponent + 1)}`,
+              formatIntegral(tex`\sqrt{(${x})^{2} + (${y})^{2}}`, [1, end], 't'),
+              formatIntegral(formatPowerOfT(coefficient, exponent), [1, end], 't'),
+              tex`${createFraction(coefficient * change, exponent + 1)}`,
             ];
           },
           reasons: [
-            tex`Put $x'(t)$ and $y'(t)$ in the length formula:`,
-            'Add the squares before taking the root:',
-            tex`Subtract the values of $${formatPowerOfT(hypotenuse, n)}$ at the two limits:`,
+            tex`Put $x'(t)$ and $y'(t)$ in the length formula`,
+            'Add the squares before taking the root',
+            tex`Subtract the values of $${formatPowerOfT(hypotenuse, n)}$ at the two limits`,
           ],
         });
       },
-      verify: createFaultyStepVerifier(isLengthOfStemCurve),
+      verify: (stem, option) =>
+        isFirstErrorCorrected(stem, option, (line) => isLengthOfStemCurve(stem, { formula: line })),
     },
     {
       id: 'exact-length',
@@ -245,7 +241,7 @@ export default {
           },
           solution: [
             tex`$y = 0$ at $t = 0$ and $t = \pm ${formatSurd(c)}$. The last two give the same point, $(${a * c}, 0)$.`,
-            math`${formatIntegral(formatSurd(c, -1), formatSurd(c), tex`\sqrt{(${formatTerm(2 * a, 't')})^{2} + (${formatSum('3t^{2}', -c)})^{2}}`)}`,
+            math`${formatIntegral(tex`\sqrt{(${formatTerm(2 * a, 't')})^{2} + (${formatSum('3t^{2}', -c)})^{2}}`, [formatSurd(c, -1), formatSurd(c)], 't')}`,
             tex`The length is ${formatDecimal(length)}.`,
           ],
         };

@@ -1,4 +1,4 @@
-import { formatDecimal } from '#authoring/apNotation.js';
+import { formatDecimal, formatIntegral } from '#authoring/apNotation.js';
 import { createGraph } from '#authoring/figures.js';
 import { formatFixed, formatMonomial, formatSum, math, tex } from '#authoring/format.js';
 import {
@@ -11,7 +11,6 @@ import {
 import { isDecimalOf } from '#authoring/verifiers.js';
 
 import {
-  formatIntegral,
   formatVector,
   formatVectorOption,
   integrateComponents,
@@ -88,14 +87,14 @@ export default {
           random.drawInteger(2, 5),
           random.drawInteger(2, 5),
         ];
-        const answer = math`${formatIntegral(0, end, tex`\sqrt{${a * a} + ${b * b}t^{2}}`)}`;
+        const answer = math`${formatIntegral(tex`\sqrt{${a * a} + ${b * b}t^{2}}`, [0, end], 't')}`;
         return {
           stem: tex`A particle has velocity $${formatVector(a, `${b}t`)}$. Which expression gives the distance it travels from $t = 0$ to $t = ${end}$?`,
           answer,
           distractors: {
             displacementAsDistance: math`\sqrt{${a * end}^{2} + ${(b * end * end) / 2}^{2}}`,
             speedAsDistance: math`\sqrt{${a}^{2} + ${b * end}^{2}}`,
-            speedAsSum: math`${formatIntegral(0, end, `(${a} + ${b}t)`)}`,
+            speedAsSum: math`${formatIntegral(`(${a} + ${b}t)`, [0, end], 't')}`,
           },
           solution: [
             tex`The speed is $\sqrt{${a}^{2} + (${b}t)^{2}}$.`,
@@ -209,7 +208,7 @@ export default {
           },
           solution: [
             'Integrate the speed.',
-            math`${formatIntegral(0, end, tex`\sqrt{${a * a}\cos^{2}(t^{2}) + (${b} - t^{2})^{2}}`)}`,
+            math`${formatIntegral(tex`\sqrt{${a * a}\cos^{2}(t^{2}) + (${b} - t^{2})^{2}}`, [0, end], 't')}`,
             tex`The distance is ${formatDecimal(distance)}.`,
           ],
         };
@@ -235,7 +234,7 @@ export default {
           },
           solution: [
             tex`$y'(t)$ changes from positive to negative when $e^{t} = ${b}$, at $t = \ln(${b})$.`,
-            math`${formatIntegral(0, tex`\ln(${b})`, tex`\sqrt{${a * a}\cos^{2}(t) + (${b} - e^{t})^{2}}`)}`,
+            math`${formatIntegral(tex`\sqrt{${a * a}\cos^{2}(t) + (${b} - e^{t})^{2}}`, [0, tex`\ln(${b})`], 't')}`,
             tex`The distance is $${formatFixed(distance, 3)}$.`,
           ],
         };

@@ -13,9 +13,6 @@ export const SINE = tex`\sin(\theta)`;
 export const formatVector = (x, y) => tex`\left\langle ${x}, ${y}\right\rangle`;
 export const formatVectorOption = (x, y) => math`${formatVector(x, y)}`;
 
-export const formatIntegral = (from, to, integrand, variable = 't') =>
-  tex`\int_{${from}}^{${to}}${integrand}\,d${variable}`;
-
 /** Returns a function from t to the values of `formulas`. */
 export const toVectorFunction = (formulas, variables) => (t) =>
   formulas.map((formula) => formula.evaluate({ ...variables, t }));

@@ -1,4 +1,5 @@
-import { formatDecimal } from '#authoring/apNotation.js';
+import { formatDecimal, formatIntegral } from '#authoring/apNotation.js';
+import { createFaultyStepVariant, isFirstErrorCorrected } from '#authoring/faultySteps.js';
 import {
   createFraction,
   formatFixed,
@@ -13,11 +14,9 @@ import {
 import { findRoots, integrate, isClose } from '#authoring/numerics.js';
 import { isDecimalOf } from '#authoring/verifiers.js';
 
-import { createFaultyStepVariant, createFaultyStepVerifier } from '../../algebra/faultyStep.js';
 import {
   COSINE,
   createCurveGraph,
-  formatIntegral,
   integrateHalfSquare,
   measureSweptArea,
   plotPolar,
@@ -88,7 +87,7 @@ export default {
         ];
         const radius = formatSum(a, [b, ratio]);
         const formatOption = (factor, power) =>
-          math`${factor}${formatIntegral(0, end, `(${radius})${power}`, THETA)}`;
+          math`${factor}${formatIntegral(`(${radius})${power}`, [0, end], THETA)}`;
         return {
           stem: tex`Which expression gives the area swept out by $r = ${radius}$ for $0 \le \theta \le ${end}$?`,
           answer: formatOption(tex`\frac{1}{2}`, '^{2}'),
@@ -127,7 +126,7 @@ export default {
             cartesianFormulaUsed: math`${formatArea(createFraction(a, 2), 2)}`,
           },
           solution: [
-            tex`The area is $\frac{1}{2}${formatIntegral(0, formatPiMultiple(end), tex`${a * a}\theta^{2}`, THETA)}$.`,
+            tex`The area is $\frac{1}{2}${formatIntegral(tex`${a * a}\theta^{2}`, [0, formatPiMultiple(end)], THETA)}$.`,
             math`\left[${formatTerm(createFraction(a * a, 6), tex`\theta^{3}`)}\right]_{0}^{${formatPiMultiple(end)}} = ${area}`,
           ],
         };
@@ -162,7 +161,7 @@ export default {
           },
           solution: [
             tex`Integrate $\frac{1}{2}r^{2}$ with the calculator in radians.`,
-            math`\frac{1}{2}${formatIntegral(0, formatPiMultiple(sixths, 6), `(${radius})^{2}`, THETA)} \approx ${formatFixed(area, 3)}`,
+            math`\frac{1}{2}${formatIntegral(`(${radius})^{2}`, [0, formatPiMultiple(sixths, 6)], THETA)} \approx ${formatFixed(area, 3)}`,
           ],
         };
       },
@@ -185,7 +184,7 @@ export default {
             'squaredTermByTerm',
             'bc-vector-function-integrals.notDivided',
           ],
-          listLines(isHalfOmitted, isSquaredTermByTerm, isDivisionOmitted) {
+          listLines([isHalfOmitted, isSquaredTermByTerm, isDivisionOmitted]) {
             const factor = createFraction(1, isHalfOmitted ? 1 : 2);
             const coefficients = [a * a, isSquaredTermByTerm ? 0 : 2 * a * b, b * b];
             const formatTerms = (values, lowestExponent) =>
@@ -198,24 +197,25 @@ export default {
               createFraction(value, isDivisionOmitted ? 1 : index + 1),
             );
             return [
-              formatIntegral(0, end, `(${radius})^{2}`, THETA),
-              formatIntegral(0, end, `(${formatTerms(coefficients, 0)})`, THETA),
+              formatIntegral(`(${radius})^{2}`, [0, end], THETA),
+              formatIntegral(`(${formatTerms(coefficients, 0)})`, [0, end], THETA),
               tex`\left[${formatTerms(antiderivative, 1)}\right]_{0}^{${end}}`,
-            ].map((latex) => math`${formatTerm(factor, latex)}`);
+            ].map((latex) => formatTerm(factor, latex));
           },
           reasons: [
-            tex`A thin sector has area $\frac{1}{2}r^{2}\,d\theta$:`,
-            'The square of the sum has a middle term:',
-            'Raise each power by one and divide by the new power:',
+            tex`A thin sector has area $\frac{1}{2}r^{2}\,d\theta$`,
+            'The square of the sum has a middle term',
+            'Raise each power by one and divide by the new power',
           ],
         });
       },
-      verify: createFaultyStepVerifier((stem, { formula }) => {
-        // Every antiderivative shown is 0 at the lower limit, so only the upper limit is substituted.
-        const latex = formula.latex.replace('\\left[', '(').replace(/\\right\].*/, ')');
-        const value = new formula.constructor(latex).evaluate({ theta: stem.formulas[1].value });
-        return isClose(value, measureStemRegion(stem));
-      }),
+      verify: (stem, option) =>
+        isFirstErrorCorrected(stem, option, (formula) => {
+          // Every antiderivative shown is 0 at the lower limit, so only the upper limit is substituted.
+          const latex = formula.latex.replace('\\left[', '(').replace(/\\right\].*/, ')');
+          const value = new formula.constructor(latex).evaluate({ theta: stem.formulas[1].value });
+          return isClose(value, measureStemRegion(stem));
+        }),
     },
     {
       id: 'rose-petal',
@@ -274,7 +274,7 @@ export default {
           solution: [
             tex`$r = 0$ when $\cos(\theta) = ${createFraction(-a, b)}$, at $\alpha \approx ${formatFixed(range[0], 4)}$ and $\beta \approx ${formatFixed(range[1], 4)}$.`,
             tex`Between these angles $r$ is negative and traces the inner loop.`,
-            math`\frac{1}{2}${formatIntegral(tex`\alpha`, tex`\beta`, `(${a} + ${b}${COSINE})^{2}`, THETA)} \approx ${formatFixed(area, 3)}`,
+            math`\frac{1}{2}${formatIntegral(`(${a} + ${b}${COSINE})^{2}`, [tex`\alpha`, tex`\beta`], THETA)} \approx ${formatFixed(area, 3)}`,
           ],
         };
       },

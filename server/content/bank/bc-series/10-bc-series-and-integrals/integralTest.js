@@ -1,3 +1,4 @@
+import { createFaultyStepVariant, isFirstErrorCorrected } from '#authoring/faultySteps.js';
 import {
   createFraction,
   formatMonomial,
@@ -16,7 +17,6 @@ import {
   listIntegers,
 } from '#authoring/numerics.js';
 
-import { createFaultyStepVariant, createFaultyStepVerifier } from '../../algebra/faultyStep.js';
 import { formatSeries, readGeneralTerm } from './series.js';
 
 const DIVERGENT_CONCLUSION = 'Diverges: the integral is infinite';
@@ -231,31 +231,30 @@ export default {
         return createFaultyStepVariant(random, {
           task: tex`A student applies the integral test on $[1, \infty)$ to $$${formatSeries(1, tex`\frac{${coefficient}}{(${k}n + ${shift})^{2}}`)}$$`,
           misconceptions: ['constantFactorLost', 'lowerLimitNotSubtracted', 'integralAsSum'],
-          listLines(isFactorLost, isSubtractionOmitted, isIntegralTakenAsSum) {
+          listLines([isFactorLost, isSubtractionOmitted, isIntegralTakenAsSum]) {
             const numerator = isFactorLost ? coefficient : a;
             const value = createFraction(isSubtractionOmitted ? -numerator : numerator, k + shift);
             return [
-              tex`An antiderivative is $-\frac{${numerator}}{${k}x + ${shift}}$.`,
-              tex`The integral is $${value}$.`,
-              isIntegralTakenAsSum
-                ? tex`The series converges to $${value}$.`
-                : 'The series converges.',
+              tex`\text{Antiderivative} = -\frac{${numerator}}{${k}x + ${shift}}`,
+              tex`\text{Integral} = ${value}`,
+              isIntegralTakenAsSum ? tex`\text{Converges to } ${value}` : tex`\text{Converges}`,
             ];
           },
           reasons: [
-            tex`Divide by the new power, $-1$, and by the inner derivative, $${k}$.`,
-            tex`It tends to $0$ as $x \to \infty$, so subtract its value at $x = 1$ from $0$.`,
-            'The test gives convergence, but not the sum.',
+            tex`Divide by the new power, $-1$, and by the inner derivative, $${k}$`,
+            tex`It tends to $0$ as $x \to \infty$, so subtract its value at $x = 1$ from $0$`,
+            'The test gives convergence, but not the sum',
           ],
         });
       },
-      verify: createFaultyStepVerifier(({ formula }, line, index) => {
-        const f = readGeneralTerm(formula).toFunction('n');
-        if (index === 0) return isSameFunction(differentiate(line.formula.toFunction()), f);
-        if (index === 1) return line.formula.isEqualTo(integrate(f, 1, Infinity));
-        // The sum of decreasing terms exceeds the integral, so line 3 must state no value.
-        return !line.formula;
-      }),
+      verify: (stem, option) =>
+        isFirstErrorCorrected(stem, option, (line, index) => {
+          const f = readGeneralTerm(stem.formula).toFunction('n');
+          if (index === 0) return isSameFunction(differentiate(line.toFunction()), f);
+          if (index === 1) return line.isEqualTo(integrate(f, 1, Infinity));
+          // The sum of decreasing terms exceeds the integral, so line 3 must state no value.
+          return line.numbers.length === 0;
+        }),
     },
     {
       id: 'logarithmic-series',

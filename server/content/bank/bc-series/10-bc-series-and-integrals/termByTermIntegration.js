@@ -1,3 +1,4 @@
+import { createFaultyStepVariant, isFirstErrorCorrected } from '#authoring/faultySteps.js';
 import {
   createFraction,
   formatMonomial,
@@ -15,7 +16,6 @@ import {
 } from '#authoring/numerics.js';
 import { differentiateTerms, formatTerms, integrateTerms } from '#authoring/powerTerms.js';
 
-import { createFaultyStepVariant, createFaultyStepVerifier } from '../../algebra/faultyStep.js';
 import {
   ALTERNATING_FUNCTIONS,
   formatSeries,
@@ -185,7 +185,7 @@ export default {
         return createFaultyStepVariant(random, {
           task: tex`Given that $g(0) = ${start}$, a student finds the first terms of the Maclaurin series for $g$ from $$g'(x) = ${outer.format(formatMonomial(a, k))}$$`,
           misconceptions: ['coefficientNotRaised', 'notDivided', 'constantOmitted'],
-          listLines(isCoefficientUnraised, isDivisionOmitted, isConstantOmitted) {
+          listLines([isCoefficientUnraised, isDivisionOmitted, isConstantOmitted]) {
             const terms = isCoefficientUnraised
               ? listMaclaurinTerms(outer, [1, k], 2).map(([value, exponent]) => [
                   exponent === 0 ? value : value.mul(a),
@@ -196,24 +196,26 @@ export default {
               isDivisionOmitted ? raiseExponents(terms) : integrateTerms(terms),
             );
             return [
-              math`g'(x) \approx ${formatTerms(terms)}`,
-              math`g(x) \approx C + ${integral}`,
-              math`g(x) \approx ${formatSum(isConstantOmitted ? 0 : start, integral)}`,
+              tex`g'(x) \approx ${formatTerms(terms)}`,
+              tex`g(x) \approx C + ${integral}`,
+              tex`g(x) \approx ${formatSum(isConstantOmitted ? 0 : start, integral)}`,
             ];
           },
           reasons: [
-            tex`Put $u = ${a}x^{${k}}$ in the series for $${outer.format('u')}$:`,
-            'Raise each power by one and divide by the new power:',
-            tex`At $x = 0$ only $C$ remains, so $C = ${start}$:`,
+            tex`Put $u = ${a}x^{${k}}$ in the series for $${outer.format('u')}$`,
+            'Raise each power by one and divide by the new power',
+            tex`At $x = 0$ only $C$ remains, so $C = ${start}$`,
           ],
         });
       },
-      verify: createFaultyStepVerifier(({ formula, formulas: [start] }, line, index) => {
-        const terms = measureMaclaurinTerms(formula, 'x', 9).slice(0, 2);
-        const getRate = (x) => sumValues(terms.map(([value, exponent]) => value * x ** exponent));
-        const expected = index === 0 ? getRate : (x) => start.value + integrate(getRate, 0, x);
-        return isSameFunction(line.formula.toFunction('x', { C: start.value }), expected);
-      }),
+      verify: (stem, option) =>
+        isFirstErrorCorrected(stem, option, (line, index) => {
+          const terms = measureMaclaurinTerms(stem.formula, 'x', 9).slice(0, 2);
+          const [start] = stem.formulas;
+          const getRate = (x) => sumValues(terms.map(([value, exponent]) => value * x ** exponent));
+          const expected = index === 0 ? getRate : (x) => start.value + integrate(getRate, 0, x);
+          return isSameFunction(line.toFunction('x', { C: start.value }), expected);
+        }),
     },
     {
       id: 'coefficient-of-antiderivative',

@@ -1,7 +1,6 @@
+import { createFaultyStepVariant, isFirstErrorCorrected } from '#authoring/faultySteps.js';
 import { createFraction, formatPolynomial, formatSum, math, tex } from '#authoring/format.js';
 import { differentiate, isClose, isSameFunction } from '#authoring/numerics.js';
-
-import { createFaultyStepVariant, isFirstCorrection } from '../faultySteps.js';
 
 function formatLine(gradient, x, y) {
   return math`y = ${formatPolynomial([gradient, createFraction(y).sub(createFraction(gradient).mul(x))])}`;
@@ -131,7 +130,7 @@ export default {
         ];
         const [y, gradient] = [x ** 2 + b * x + c, 2 * x + b];
         if (Math.abs(y) < 2 || Math.abs(gradient) < 2) return null;
-        const formatLines = ([isHeightUsed, isSignKept, isSwapped]) => {
+        const listLines = ([isHeightUsed, isSignKept, isSwapped]) => {
           const tangentGradient = isHeightUsed ? y : gradient;
           const normalGradient = createFraction(isSignKept ? 1 : -1, tangentGradient);
           const [x1, y1] = isSwapped ? [y, x] : [x, y];
@@ -142,24 +141,25 @@ export default {
           ];
         };
         return createFaultyStepVariant(random, {
-          problem: tex`A student finds the normal to $$y = ${formatPolynomial([1, b, c])}$$ at $(${x}, ${y})$.`,
-          errorNames: ['heightAsGradient', 'reciprocalOnly', 'coordinatesSwapped'],
-          formatLines,
-          solution: [
-            tex`The tangent's gradient is $${formatPolynomial([2, b])} = ${gradient}$ at $x = ${x}$.`,
-            tex`The normal's gradient is the negative reciprocal, $${createFraction(-1, gradient)}$.`,
-            tex`The normal is $${formatLines([]).at(-1)}$.`,
+          task: tex`A student finds the normal to $$y = ${formatPolynomial([1, b, c])}$$ at $(${x}, ${y})$.`,
+          misconceptions: ['heightAsGradient', 'reciprocalOnly', 'coordinatesSwapped'],
+          listLines,
+          reasons: [
+            tex`Put $x = ${x}$ in the derivative, $${formatPolynomial([2, b])}$`,
+            'Take the negative reciprocal',
+            tex`Use $y - y_1 = m(x - x_1)$`,
           ],
         });
       },
       verify(stem, option) {
         const [f, [x]] = [stem.formula.toFunction(), stem.formulas[1].values];
         const normal = createNormal(f, x);
-        return isFirstCorrection(stem, option, [
+        const lineChecks = [
           (line) => line.isEqualTo(differentiate(f)(x)),
           (line) => line.isEqualTo(differentiate(normal)(x)),
           (line) => [7, 9].every((input) => line.isSatisfiedBy({ x: input, y: normal(input) })),
-        ]);
+        ];
+        return isFirstErrorCorrected(stem, option, (line, index) => lineChecks[index](line));
       },
     },
     {

@@ -1,4 +1,5 @@
 import { DX, formatDerivative } from '#authoring/calculusNotation.js';
+import { createFaultyStepVariant, isFirstErrorCorrected } from '#authoring/faultySteps.js';
 import {
   createFraction,
   formatMultiple,
@@ -13,8 +14,6 @@ import {
 import { differentiate, isClose } from '#authoring/numerics.js';
 import { createAntiderivativeOptions, createOptions } from '#authoring/options.js';
 import { isAntiderivativeOfStem, isValueOfStem, rewriteFormula } from '#authoring/verifiers.js';
-
-import { createFaultyStepVariant, isFirstCorrection } from '../faultySteps.js';
 
 const DU = tex`\,\mathrm{d}u`;
 
@@ -155,7 +154,7 @@ export default {
           random.drawInteger(2, 5),
           random.drawInteger(3, 5),
         ];
-        const formatLines = ([isSignKept, isInverted, areLimitsKept]) => {
+        const listLines = ([isSignKept, isInverted, areLimitsKept]) => {
           const numerator = formatSum('u', isSignKept ? b : -b);
           const factor = isInverted ? createFraction(a) : createFraction(1, a);
           const [from, to] = areLimitsKept ? [0, 1] : [b, a + b];
@@ -165,26 +164,26 @@ export default {
             `I = ${formatTerm(factor.div(a), tex`\int_{${from}}^{${to}} \left(${numerator}\right)u^{${n}}${DU}`)}`,
           ];
         };
-        const [xLine, differentialLine, integralLine] = formatLines([]);
         return createFaultyStepVariant(random, {
-          problem: tex`A student uses $u = ${a}x + ${b}$ to rewrite $$I = \int_{0}^{1} x(${a}x + ${b})^{${n}}${DX}$$`,
-          errorNames: ['rearrangementSignWrong', 'differentialInverted', 'limitsUnchanged'],
-          formatLines,
-          solution: [
-            tex`Rearranging gives $${xLine}$, so $${differentialLine}$.`,
-            tex`When $x = 0$, $u = ${b}$, and when $x = 1$, $u = ${a + b}$.`,
-            math`${integralLine}`,
+          task: tex`A student uses $u = ${a}x + ${b}$ to rewrite $$I = \int_{0}^{1} x(${a}x + ${b})^{${n}}${DX}$$`,
+          misconceptions: ['rearrangementSignWrong', 'differentialInverted', 'limitsUnchanged'],
+          listLines,
+          reasons: [
+            tex`Make $x$ the subject`,
+            'Differentiate',
+            tex`The limits $x = 0$ and $x = 1$ become $u = ${b}$ and $u = ${a + b}$`,
           ],
         });
       },
       verify(stem, option) {
         const getU = stem.formulas[0].toFunction();
         const readFactor = (line) => rewriteFormula(line, DU, '').value;
-        return isFirstCorrection(stem, option, [
+        const lineChecks = [
           (line) => line.isSatisfiedBy({ x: 0.7, u: getU(0.7) }),
           (line) => isClose(readFactor(line) * differentiate(getU)(0.7), 1),
           (line) => line.isEqualTo(stem.formula.value),
-        ]);
+        ];
+        return isFirstErrorCorrected(stem, option, (line, index) => lineChecks[index](line));
       },
     },
     {

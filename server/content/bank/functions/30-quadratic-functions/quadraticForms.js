@@ -1,3 +1,4 @@
+import { createFaultyStepVariant, isFirstErrorCorrected } from '#authoring/faultySteps.js';
 import {
   createFraction,
   formatOperand,
@@ -9,7 +10,6 @@ import {
 import { isClose, isSameFunction } from '#authoring/numerics.js';
 import { createOptions } from '#authoring/options.js';
 
-import { correctsFirstMistake, createFaultyStepVariant } from '../faultySteps.js';
 import {
   formatFactor,
   formatFactored,
@@ -172,7 +172,7 @@ export default {
           random.drawSigned(1, 9),
         ];
         return createFaultyStepVariant(random, {
-          problem: tex`A student looks for the vertex, $V$, of $$y = ${formatPolynomial([a, -2 * a * h, c])}$$`,
+          task: tex`A student looks for the vertex, $V$, of $$y = ${formatPolynomial([a, -2 * a * h, c])}$$`,
           misconceptions: ['squareAdded', 'correctionNotScaled', 'bracketSignCopied'],
           reasons: [
             'Subtract the extra square',
@@ -191,7 +191,7 @@ export default {
         });
       },
       verify: (stem, option) =>
-        correctsFirstMistake(stem, option, (line, index) =>
+        isFirstErrorCorrected(stem, option, (line, index) =>
           index < 2
             ? isSameFunction(line.toFunction(), stem.formula.toFunction())
             : isSamePoint(line.values, findStemVertex(stem)),

@@ -1,3 +1,4 @@
+import { createFaultyStepVariant, isFirstErrorCorrected } from '#authoring/faultySteps.js';
 import {
   createFraction,
   formatOperand,
@@ -9,7 +10,6 @@ import {
 import { isClose, sumValues } from '#authoring/numerics.js';
 import { createOptions } from '#authoring/options.js';
 
-import { correctsFirstMistake, createFaultyStepVariant } from '../faultySteps.js';
 import { expandRoots } from '../formatting.js';
 import { findZeros, substituteFunction } from '../verifiers.js';
 
@@ -151,7 +151,7 @@ export default {
       generate(random) {
         const [a, b, c] = drawPolynomial(random, 2);
         return createFaultyStepVariant(random, {
-          problem: tex`A student works with the roots, $\alpha$ and $\beta$, of $$${formatPolynomial([a, b, c])} = 0$$`,
+          task: tex`A student works with the roots, $\alpha$ and $\beta$, of $$${formatPolynomial([a, b, c])} = 0$$`,
           misconceptions: ['sumSignOmitted', 'productSignWrong', 'crossTermAdded'],
           reasons: [
             tex`The sum is $-\frac{b}{a}$`,
@@ -171,7 +171,7 @@ export default {
       },
       verify(stem, option) {
         const [alpha, beta] = findStemRoots(stem);
-        return correctsFirstMistake(stem, option, (line, index) =>
+        return isFirstErrorCorrected(stem, option, (line, index) =>
           line.isEqualTo([alpha + beta, alpha * beta, alpha ** 2 + beta ** 2][index]),
         );
       },

@@ -1,11 +1,8 @@
+import { createFaultyStepVariant, isFirstErrorCorrected } from '#authoring/faultySteps.js';
 import { createFraction, formatSignificant, math, tex } from '#authoring/format.js';
 import { findRoots } from '#authoring/numerics.js';
 import { createOptions } from '#authoring/options.js';
 
-import {
-  createFaultyStepVariant,
-  isFirstErrorCorrected,
-} from '../../bc-integration/faultySteps.js';
 import { measureAngle, measureArea, measureDistance } from '../coordinates.js';
 import { createTriangleDiagram } from '../triangleDiagrams.js';
 import { getArccosine, getCosine, getSine } from '../trigonometry.js';

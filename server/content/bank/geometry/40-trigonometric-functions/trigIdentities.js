@@ -1,11 +1,8 @@
+import { createFaultyStepVariant, isFirstErrorCorrected } from '#authoring/faultySteps.js';
 import { formatOperand, formatRadians, math, tex } from '#authoring/format.js';
 import { findRoots } from '#authoring/numerics.js';
 import { createOptions } from '#authoring/options.js';
 
-import {
-  createFaultyStepVariant,
-  isFirstErrorCorrected,
-} from '../../bc-integration/faultySteps.js';
 import { PYTHAGOREAN_TRIPLES, QUADRANTS } from '../trigonometry.js';
 import {
   formatExact,

@@ -1,8 +1,8 @@
+import { createFaultyStepVariant, isFirstErrorCorrected } from '#authoring/faultySteps.js';
 import { createFraction, formatSignificant, formatTable, math, tex } from '#authoring/format.js';
 import { findRoots, isClose, listIntegers, sumValues } from '#authoring/numerics.js';
 import { createOptions, createRoundedOptions } from '#authoring/options.js';
 
-import { correctsFirstMistake, createFaultyStepVariant } from '../../functions/faultySteps.js';
 import { readTable } from '../dataSets.js';
 import {
   drawEvents,
@@ -181,7 +181,7 @@ export default {
       generate(random) {
         const { a, b, both, union } = drawEvents(random);
         return createFaultyStepVariant(random, {
-          problem: `A student is given ${formatFact('A', a)}, ${formatFact('B', b)} and ${formatFact('A or B', union)}.`,
+          task: `A student is given ${formatFact('A', a)}, ${formatFact('B', b)} and ${formatFact('A or B', union)}.`,
           misconceptions: [
             'venn-diagrams.independenceAssumed',
             'venn-diagrams.wholeSetConfused',
@@ -205,7 +205,7 @@ export default {
       },
       verify(stem, option) {
         const regions = solveRegions(stem.formulas.slice(0, 3));
-        return correctsFirstMistake(stem, option, (line) =>
+        return isFirstErrorCorrected(stem, option, (line) =>
           line.isEqualTo(evaluateProbability(line, regions)),
         );
       },

@@ -1,10 +1,10 @@
 import jStat from 'jstat';
 
+import { createFaultyStepVariant, isFirstErrorCorrected } from '#authoring/faultySteps.js';
 import { formatSignificant, formatSum, math, tex } from '#authoring/format.js';
 import { findRoots, isClose, sumProducts } from '#authoring/numerics.js';
 import { createOptions, createRoundedOptions } from '#authoring/options.js';
 
-import { correctsFirstMistake, createFaultyStepVariant } from '../../functions/faultySteps.js';
 import { formatProducts } from '../dataSets.js';
 import {
   drawDistribution,
@@ -149,7 +149,7 @@ export default {
         ];
         const meanSquare = mean ** 2 + variance;
         return createFaultyStepVariant(random, {
-          problem: tex`A student is given $\mathrm{E}(X) = ${mean}$, $\mathrm{E}(X^{2}) = ${meanSquare}$ and $$Y = ${a}X + ${b}$$`,
+          task: tex`A student is given $\mathrm{E}(X) = ${mean}$, $\mathrm{E}(X^{2}) = ${meanSquare}$ and $$Y = ${a}X + ${b}$$`,
           misconceptions: ['constantMultiplied', 'meanNotSquared', 'factorNotSquared'],
           reasons: [
             tex`Multiply the mean by $${a}$, then add $${b}$`,
@@ -176,7 +176,7 @@ export default {
         );
         const transformed = transformOutcomes(stem, createOutcomes(mean, variance));
         const expectedValues = [jStat.mean(transformed), variance, jStat.variance(transformed)];
-        return correctsFirstMistake(stem, option, (line, index) =>
+        return isFirstErrorCorrected(stem, option, (line, index) =>
           line.isEqualTo(expectedValues[index]),
         );
       },
