@@ -5,6 +5,7 @@ import MarkdownIt from 'markdown-it';
 import { gradeAnswer, isValidAnswer } from '../questions/gradeAnswer.js';
 import { createTextRenderer } from '../questions/rendering/createTextRenderer.js';
 import { selectNextQuestion } from '../questions/selectNextQuestion.js';
+import { checkFigure } from '../questions/validation/checkFigure.js';
 
 describe('a unit-circle answer', () => {
   const question = {
@@ -68,6 +69,22 @@ describe('selectNextQuestion', () => {
 
   it('serves level 5 for a mastered concept', () => {
     expect(selectId([createQuestion('a', 4), createQuestion('b', 5)], { level: 6 })).toBe('b');
+  });
+});
+
+describe('checkFigure', () => {
+  const checkTicks = (ticks) => {
+    const elements = [{ type: 'point', at: [0, 0] }];
+    const figure = { description: 'A point.', xRange: [0, 1], yRange: [0, 1], elements };
+    return checkFigure({ params: { figure: { ...figure, xAxis: { ticks } } } });
+  };
+
+  it('accepts an axis with an empty list of ticks', () => {
+    expect(checkTicks([])).toEqual([]);
+  });
+
+  it('reports a tick without a label', () => {
+    expect(checkTicks([[1]])).toMatchObject([{ field: 'params.figure.xAxis.ticks' }]);
   });
 });
 

@@ -39,6 +39,12 @@ function listMisconceptions(concept) {
   }));
 }
 
+/** Returns the misconceptions of every chapter. A question can refer to another chapter's. */
+export async function loadAllMisconceptions() {
+  const chapters = await Promise.all(listChapterPaths().map(loadChapterConcepts));
+  return chapters.flat().flatMap(listMisconceptions);
+}
+
 /**
  * Loads the seed concepts and generates their questions.
  * @param {string[]} [pathFilters] keeps the chapters whose path contains one of these strings

@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 
 import { checkConcept } from '../content/checks/checkConcept.js';
 import { MAX_GUESS_RATE, measureGuessRates } from '../content/checks/measureGuessRates.js';
-import { loadBank } from '../content/loadBank.js';
+import { loadAllMisconceptions, loadBank } from '../content/loadBank.js';
 
 const MAX_PROBLEMS_PER_SOURCE = 2;
 
@@ -18,8 +18,11 @@ const { positionals, values } = parseArgs({
   options: { 'guess-rates': { type: 'boolean' } },
 });
 const bank = await loadBank(positionals);
+const misconceptions = await loadAllMisconceptions();
 
-const problems = bank.concepts.flatMap((concept) => checkConcept(concept, bank));
+const problems = bank.concepts.flatMap((concept) =>
+  checkConcept(concept, { ...bank, misconceptions }),
+);
 const printedCounts = new Map();
 for (const problem of problems) {
   const [source] = problem.split(':');

@@ -1,10 +1,11 @@
 // Usage: npm run --silent export:content -- [chapter path filter ...]
-import { loadBank } from '../content/loadBank.js';
+import { loadAllMisconceptions, loadBank } from '../content/loadBank.js';
 
 const bank = await loadBank(process.argv.slice(2));
 const conceptsById = new Map(bank.concepts.map((concept) => [concept.id, concept]));
+const misconceptions = await loadAllMisconceptions();
 const misconceptionsById = new Map(
-  bank.misconceptions.map(({ id, label, explanation }) => [id, { id, label, explanation }]),
+  misconceptions.map(({ id, label, explanation }) => [id, { id, label, explanation }]),
 );
 
 for (const { options, ...question } of bank.questions) {

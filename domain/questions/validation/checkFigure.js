@@ -45,11 +45,12 @@ function checkAxis(axis, [minimum, maximum], field) {
   const isStep = (step) => step > 0 && (maximum - minimum) / step <= MAX_TICK_COUNT;
   const step = [isOptional(isStep), `must give at most ${MAX_TICK_COUNT} ticks`];
   const isTick = (tick) => Number.isFinite(tick?.[0]) && isPlainText(tick[1]);
+  const isTickList = (ticks) => Array.isArray(ticks) && ticks.every(isTick);
   return checkProperties(axis, field, {
     label: COMMON_CHECKS.label,
     step,
     gridStep: step,
-    ticks: [isOptional(isListOf(isTick)), 'must be a list of [value, label]'],
+    ticks: [isOptional(isTickList), 'must be a list of [value, label]'],
   });
 }
 

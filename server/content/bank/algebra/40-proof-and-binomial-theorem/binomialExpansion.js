@@ -170,7 +170,8 @@ export default {
       id: 'unknown-constants',
       level: 5,
       generate(random) {
-        const [k, n] = [random.drawSigned(2, 4), random.drawInteger(5, 9)];
+        // With k < 0, `numberNotRaised` leads to n < 0, which the stem excludes.
+        const [k, n] = [random.drawInteger(2, 5), random.drawInteger(5, 9)];
         const [linear, quadratic] = [n * k, computeBinomial(n, 2) * k * k];
         return {
           stem: tex`For a positive integer $n$, the expansion of $(1 + kx)^{n}$ starts ${formatAscending([1, linear, quadratic])}. Find $k$.`,

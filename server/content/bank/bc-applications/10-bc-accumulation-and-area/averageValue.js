@@ -1,6 +1,7 @@
 import { formatDecimal, formatIntegral } from '#authoring/apNotation.js';
-import { createFraction, formatPolynomial, math, tex } from '#authoring/format.js';
-import { integrate } from '#authoring/numerics.js';
+import { createFraction, formatOperand, formatPolynomial, math, tex } from '#authoring/format.js';
+import { differentiate, integrate } from '#authoring/numerics.js';
+import { createOptions } from '#authoring/options.js';
 import { isDecimalOf } from '#authoring/verifiers.js';
 
 import {
@@ -31,6 +32,10 @@ export default {
     endpointsAveraged: {
       label: 'Only the two end values averaged',
       explanation: tex`You averaged the values at the two ends. That ignores everything in between; use $\frac{1}{b - a}$ times the integral.`,
+    },
+    averageTakenAsValue: {
+      label: 'Average taken as the value at the end',
+      explanation: tex`You gave the average over the interval as the value of $f$ at its end. Multiply the average by the width to get the integral, then differentiate to recover $f$.`,
     },
     averageRateFound: {
       label: 'Average rate of the given function found',
@@ -168,30 +173,37 @@ export default {
         isDecimalOf(option, measureAverage(formula.toFunction('t'), ...formulas.at(-1).numbers)),
     },
     {
-      id: 'interval-from-average',
+      id: 'function-from-average',
       level: 5,
-      allowsCalculator: true,
       generate(random) {
-        const [a, average] = [random.drawInteger(2, 7), random.drawInteger(4, 12)];
-        const k = ((3 * average) / (2 * a)) ** 2;
+        const [b, c] = [random.drawSigned(1, 9), random.drawSigned(1, 9)];
+        const start = random.drawInteger(1, 3);
+        const end = start + random.drawInteger(2, 3);
+        const a = random.drawItem([-1, 1]);
+        const [average, rate] = [a * end ** 2 + b * end + c, 2 * a * end + b];
+        const value = average + (end - start) * rate;
+        const [averageLatex, rateLatex] = [
+          [a, b, c],
+          [2 * a, b],
+        ].map((coefficients) => formatPolynomial(coefficients, 'k'));
         return {
-          stem: tex`The average value of $f(x) = ${a}\sqrt{x}$ on $[0, k]$ is $${average}$. Find $k$.`,
-          answer: formatDecimal(k),
-          distractors: {
-            divisionOmitted: formatDecimal(Math.cbrt(k)),
-            endpointsAveraged: formatDecimal(((2 * average) / a) ** 2),
-            averageRateFound: formatDecimal((a / average) ** 2),
-          },
+          stem: tex`The function $f$ is continuous. For every $k > ${start}$, its average value on $[${start}, k]$ is $$${averageLatex}$$ Find $f(${end})$.`,
+          ...createOptions(value, {
+            averageTakenAsValue: average,
+            divisionOmitted: rate,
+            dividedByUpperLimit: average + end * rate,
+          }),
           solution: [
-            math`\frac{1}{k}${formatIntegral(tex`${a}\sqrt{x}`, [0, 'k'])} = ${createFraction(2 * a, 3)}\sqrt{k}`,
-            tex`$\sqrt{k} = ${createFraction(3 * average, 2 * a)}$, so to three decimal places $k$ is ${formatDecimal(k)}.`,
+            tex`The integral is the width times the average: $$${formatIntegral('f(x)', [start, 'k'])} = (k - ${start})(${averageLatex})$$`,
+            tex`Differentiate with respect to $k$, by the Fundamental Theorem and the product rule: $f(k) = (${averageLatex}) + (k - ${start})(${rateLatex})$.`,
+            math`f(${end}) = ${average} + ${end - start} \times ${formatOperand(rate)} = ${value}`,
           ],
         };
       },
-      verify({ formulas: [curve, , average] }, option) {
-        const getResidual = (k) => measureAverage(curve.toFunction(), 0, k) - average.value;
-        const k = option.formula.value;
-        return getResidual(k - 0.00051) * getResidual(k + 0.00051) < 0;
+      verify({ formula, formulas }, option) {
+        const [[start], [end]] = [formulas[1].numbers, formulas.at(-1).numbers];
+        const getTotal = (k) => formula.evaluate({ k }) * (k - start);
+        return option.formula.isEqualTo(differentiate(getTotal)(end));
       },
     },
   ],

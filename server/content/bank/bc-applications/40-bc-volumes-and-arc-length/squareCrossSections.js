@@ -4,10 +4,16 @@ import {
   formatIntegral,
   formatPiValue,
 } from '#authoring/apNotation.js';
-import { createFraction, formatInline, formatTerm, math, tex } from '#authoring/format.js';
-import { findRoots, integrate } from '#authoring/numerics.js';
+import {
+  createFraction,
+  formatSum,
+  formatInline,
+  formatTerm,
+  math,
+  tex,
+} from '#authoring/format.js';
+import { findRoots, integrate, solveDifferentialEquation } from '#authoring/numerics.js';
 import { createOptions } from '#authoring/options.js';
-import { isDecimalOf } from '#authoring/verifiers.js';
 
 import {
   createBaseFigure,
@@ -217,49 +223,48 @@ export default {
       level: 5,
       allowsCalculator: true,
       generate(random) {
-        const [a, c, end] = [
-          random.drawInteger(1, 3),
-          random.drawInteger(1, 4),
-          random.drawInteger(3, 6),
-        ];
-        const partCount = random.drawInteger(2, 4);
-        const base = {
-          upper: shiftCurve(createPower(a, 0.5), c),
-          lower: createConstant(c),
-          range: [0, end],
-        };
-        const f = toFunction(base.upper);
+        const [a, slope] = [random.drawInteger(2, 5), random.drawInteger(1, 2)];
+        const end = (a / slope) ** 2;
+        if (end < 2 || end > 16) return null;
+        const partCount = random.drawInteger(3, 5);
+        const share = createFraction(random.drawItem([1, partCount - 1]), partCount);
+        const base = { upper: createPower(a, 0.5), lower: createPower(slope, 1), range: [0, end] };
+        const [f, g] = [base.upper, base.lower].map(toFunction);
         const solveForPlane = (getArea) => {
-          const target = integrate(getArea, 0, end) / partCount;
+          const target = integrate(getArea, 0, end) * share;
           return findRoots((k) => integrate(getArea, 0, k) - target, 0.1, end, 4)[0];
         };
-        const k = end / Math.sqrt(partCount);
-        const area = formatTerm(a ** 2, 'x');
+        const k = solveForPlane((x) => (f(x) - g(x)) ** 2);
+        const area = `(${formatSum(formatCurve(base.upper), [-slope, 'x'])})^{2}`;
+        const volume = createFraction(a ** 6, 30 * slope ** 4);
         return {
-          stem: tex`${describeBase(base)} ${SQUARES_SENTENCE} The part of the solid with $x \le k$ holds $${createFraction(1, partCount)}$ of its volume. Find $k$.`,
+          stem: tex`${describeBase(base)} ${SQUARES_SENTENCE} The part of the solid with $x \le k$ holds $${share}$ of its volume. Find $k$.`,
           figure: createBaseFigure(base),
           ...createOptions(
             k,
             {
-              widthAsArea: solveForPlane((x) => f(x) - c),
-              squaresSubtracted: solveForPlane((x) => f(x) ** 2 - c ** 2),
+              widthAsArea: solveForPlane((x) => f(x) - g(x)),
+              squaresSubtracted: solveForPlane((x) => f(x) ** 2 - g(x) ** 2),
               lowerCurveIgnored: solveForPlane((x) => f(x) ** 2),
-              intervalDivided: end / partCount,
+              intervalDivided: end * share,
             },
             formatDecimal,
           ),
           solution: [
-            tex`The side is $${formatCurve(createPower(a, 0.5))}$, so each square has area $${area}$.`,
-            tex`$$${formatIntegral(area, [0, 'k'])} = \frac{1}{${partCount}}${formatIntegral(area, base.range)}$$`,
-            tex`So $k^{2} = ${createFraction(end ** 2, partCount)}$, and to three decimal places $k$ is ${formatDecimal(k)}.`,
+            tex`The curves meet at $x = 0$ and $x = ${end}$, and each square has area $${area}$.`,
+            tex`The whole volume is $$${formatIntegral(area, base.range)} = ${volume}$$`,
+            tex`Solve $$${formatIntegral(area, [0, 'k'])} = ${volume.mul(share)}$$`,
+            tex`The calculator gives $k$ as ${formatDecimal(k)}, to three decimal places.`,
           ],
         };
       },
       verify(stem, option) {
         const { getWidth, range } = readBase(stem);
-        const getVolume = (end) => integrate((x) => getWidth(x) ** 2, range[0], end, 1);
+        const getVolume = (end) =>
+          solveDifferentialEquation((x) => getWidth(x) ** 2, [range[0], 0], end, 100);
         const target = stem.formulas.at(-2).value * getVolume(range[1]);
-        return isDecimalOf(option, findRoots((k) => getVolume(k) - target, 0.1, range[1], 2)[0]);
+        const k = option.formula.value;
+        return getVolume(k - 0.00051) < target && target < getVolume(k + 0.00051);
       },
     },
   ],

@@ -3,6 +3,7 @@ import { computeFactorial } from '#authoring/combinatorics.js';
 import {
   createFraction,
   formatMonomial,
+  formatOperand,
   formatSum,
   formatTerm,
   math,
@@ -60,6 +61,10 @@ export default {
     coefficientNotRaised: {
       label: 'Coefficient of x not raised to the power',
       explanation: tex`You raised only the $x$ part to the power when substituting. The number in front is raised too: $(kx)^{n} = k^{n}x^{n}$.`,
+    },
+    binomialFactorsIncreased: {
+      label: 'Binomial factors go up',
+      explanation: tex`You used $p(p + 1)(p + 2)$ in the series for $(1 + x)^{p}$. Each derivative lowers the exponent by $1$, so the factors go down: $p(p - 1)(p - 2)$.`,
     },
     likeTermsMultiplied: {
       label: 'Series multiplied term by term',
@@ -131,6 +136,34 @@ export default {
           solution: [
             tex`Put $u = ${k}x$ in the series for $${E}^{u}$.`,
             math`\dfrac{(${k}x)^{${n}}}{${n}!} = ${formatMonomial(coefficient, n)}`,
+          ],
+        };
+      },
+      verify: isCoefficientOfStem,
+    },
+    {
+      id: 'binomial-series',
+      level: 3,
+      generate(random) {
+        const p = createFraction(random.drawItem([-1, 1, 5]), random.drawInteger(2, 3));
+        const k = random.drawSigned(2, 3);
+        const [fallingFactors, risingFactors] = [-1, 1].map((step) =>
+          [0, 1, 2].map((index) => p.add(step * index)),
+        );
+        const getCoefficient = (factors) =>
+          factors.reduce((product, factor) => product.mul(factor), createFraction(k ** 3, 6));
+        const coefficient = getCoefficient(fallingFactors);
+        return {
+          stem: formatCoefficientStem(3, tex`(${formatSum(1, [k, 'x'])})^{${p}}`),
+          ...createOptions(coefficient, {
+            binomialFactorsIncreased: getCoefficient(risingFactors),
+            coefficientNotRaised: coefficient.div(k ** 2),
+            derivativeGiven: coefficient.mul(6),
+          }),
+          solution: [
+            tex`The $u^{3}$ term of $(1 + u)^{p}$ is $\frac{p(p - 1)(p - 2)}{3!}u^{3}$.`,
+            tex`Put $p = ${p}$ and $u = ${k}x$.`,
+            math`${fallingFactors.map(formatOperand).join('')} \times \frac{(${k}x)^{3}}{6} = ${formatMonomial(coefficient, 3)}`,
           ],
         };
       },

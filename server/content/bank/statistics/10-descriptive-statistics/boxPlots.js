@@ -200,19 +200,26 @@ export default {
       id: 'whisker-end',
       level: 4,
       generate(random) {
-        const body = sortAscending(random.drawSample(listIntegers(10, 36), 9));
-        const [lower, median, upper] = [body[2], body[5], body[8]];
+        const body = sortAscending(random.drawSample(listIntegers(10, 40), 12));
+        const [lower, median, upper] = [body[3], body[7], body[11]];
         const width = upper - lower;
         const fence = upper + 1.5 * width;
         const whiskerEnd = Math.ceil(fence) - random.drawInteger(1, 3);
-        if (whiskerEnd <= median + 1.5 * width) return null;
-        const values = [...body, whiskerEnd, Math.ceil(fence) + random.drawInteger(2, 9)];
+        const lastValueFromMedian = Math.floor(median + 1.5 * width);
+        // Above `upper + width`, this value is not the result of `multiplierOmitted` as well.
+        if (lastValueFromMedian <= upper + width || whiskerEnd <= lastValueFromMedian) return null;
+        const values = [
+          ...body,
+          lastValueFromMedian,
+          whiskerEnd,
+          Math.ceil(fence) + random.drawInteger(2, 9),
+        ];
         return {
           stem: `A box plot is drawn for these values, with any outlier marked by a cross. Where does the upper whisker end?\n\n${formatList(values)}`,
           ...createOptions(whiskerEnd, {
             whiskerToOutlier: values.at(-1),
             whiskerToFence: fence,
-            fenceFromMedian: values.findLast((value) => value <= median + 1.5 * width),
+            fenceFromMedian: lastValueFromMedian,
           }),
           solution: [
             tex`$Q_1 = ${lower}$ and $Q_3 = ${upper}$, so the IQR is $${width}$.`,
