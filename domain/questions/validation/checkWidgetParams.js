@@ -68,8 +68,12 @@ function checkSolid({ params: { solid } }) {
     range: RANGE,
     outerCurve: CURVE,
     innerCurve: [isOptional(CURVE[0]), CURVE[1]],
+    sliceAt: [isOptional(NUMBER[0]), NUMBER[1]],
   });
   if (problems.length > 0) return problems;
+  if (solid.sliceAt < solid.range[0] || solid.sliceAt > solid.range[1]) {
+    return [{ field: 'params.solid.sliceAt', message: 'must be within range' }];
+  }
   return ['outerCurve', 'innerCurve']
     .filter((name) => solid[name])
     .flatMap((name) => checkCurveIsFinite(solid[name], solid.range, `params.solid.${name}`));

@@ -6,6 +6,9 @@ import { RADII, SPACING } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
 const SLIDE_DURATION_MS = 220;
+const HANDLE_BAR_HEIGHT = 5;
+
+export const SHEET_HANDLE_HEIGHT = HANDLE_BAR_HEIGHT + 2 * SPACING.md;
 
 /** The library's own background and handle are announced as sliders, so these replace them. */
 function SheetBackground({ style }) {
@@ -49,7 +52,7 @@ const styles = StyleSheet.create({
   handle: {
     alignSelf: 'center',
     width: 40,
-    height: 5,
+    height: HANDLE_BAR_HEIGHT,
     marginVertical: SPACING.md,
     borderRadius: RADII.pill,
   },

@@ -8,14 +8,17 @@ import { Button } from '@/Components/Common/Button';
 import { Icon } from '@/Components/Common/Icon';
 import { IconTile } from '@/Components/Common/IconTile';
 import { Column, Row } from '@/Components/Common/Stack';
-import { useSheetProps } from '@/Components/Common/useSheetProps';
+import { SHEET_HANDLE_HEIGHT, useSheetProps } from '@/Components/Common/useSheetProps';
 import { MathView } from '@/Components/Question/MathView';
+import { hasFeedbackDrawing } from '@/Components/Question/QuestionView';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { CONTENT_COLUMN, MIN_TARGET_SIZE, SCREEN_PADDING, SPACING } from '@/theme/tokens';
 
 import { ReportButton } from './ReportButton';
 
 const MAX_TEXT_HEIGHT_SHARE = 0.42;
+/** Leaves room above the sheet for a widget's drawing of the correct answer. */
+const MAX_TEXT_HEIGHT_SHARE_BELOW_DRAWING = 0.28;
 
 function SheetHeading({ misconception, caption }) {
   const tone = misconception ? 'danger' : 'success';
@@ -38,8 +41,9 @@ function SheetHeading({ misconception, caption }) {
  * Explains an answer. It stays mounted while closed, so that its WebView is ready for the first tap.
  * @param {{ question: object, misconception: object | null, caption?: string } | null} props.content
  *   null closes it
+ * @param {(height: number) => void} [props.onHeightChange] of the open sheet, above the safe area
  */
-export function ExplanationSheet({ content, onDismiss, onContinue }) {
+export function ExplanationSheet({ content, onDismiss, onContinue, onHeightChange }) {
   const sheetRef = useRef(null);
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
@@ -50,6 +54,9 @@ export function ExplanationSheet({ content, onDismiss, onContinue }) {
   if (content && content !== shownContent) setShownContent(content);
   const { question, misconception } = shownContent ?? {};
   const sheetProps = useSheetProps(misconception ? 'danger' : 'success');
+  const textHeightShare = hasFeedbackDrawing(question)
+    ? MAX_TEXT_HEIGHT_SHARE_BELOW_DRAWING
+    : MAX_TEXT_HEIGHT_SHARE;
 
   useAndroidBack(isOpen, onDismiss);
   useEffect(() => {
@@ -74,12 +81,15 @@ export function ExplanationSheet({ content, onDismiss, onContinue }) {
         <View
           aria-hidden={!isOpen}
           onAccessibilityEscape={onDismiss}
+          onLayout={({ nativeEvent }) =>
+            onHeightChange?.(nativeEvent.layout.height + SHEET_HANDLE_HEIGHT - insets.bottom)
+          }
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
         >
           <SheetHeading misconception={misconception} caption={shownContent?.caption} />
           <MathView
             label="Explanation"
-            maxHeight={windowHeight * MAX_TEXT_HEIGHT_SHARE}
+            maxHeight={windowHeight * textHeightShare}
             scrollKey={question?.id}
             explanation={
               question && { explanation: misconception?.explanation, solution: question.solution }

@@ -34,6 +34,7 @@ function useExplanation({ question, result }) {
 export function QuizPlayer({ title, session, renderHeader, summaryProps }) {
   const navigation = useNavigation();
   const [isFinished, setIsFinished] = useState(false);
+  const [sheetHeight, setSheetHeight] = useState(0);
   const { question, result, results, showNextQuestion } = session;
   const explanation = useExplanation(session);
   const showsSummary = isFinished || !question;
@@ -72,6 +73,7 @@ export function QuizPlayer({ title, session, renderHeader, summaryProps }) {
             turnKey={session.turnIndex}
             answer={result?.answer ?? null}
             isRevealed={result !== null}
+            obscuredHeight={explanation.content ? sheetHeight : 0}
             onAnswer={session.submitAnswer}
             onSkip={showNextQuestion}
           />
@@ -79,6 +81,7 @@ export function QuizPlayer({ title, session, renderHeader, summaryProps }) {
       </View>
       <ExplanationSheet
         content={explanation.content}
+        onHeightChange={setSheetHeight}
         onDismiss={explanation.toggle}
         onContinue={showNextQuestion}
       />

@@ -30,3 +30,12 @@ main > :empty {
 .fills-screen .part-options:has(.option.correct) {
   margin-top: 0;
 }
+
+/* Short options below a widget share a row, while the text size leaves room for two. */
+.has-short-options .options {
+  grid-template-columns: repeat(auto-fit, minmax(max(8.25rem, 40%), 1fr));
+}
+.has-short-options .option {
+  gap: 6px;
+  padding-inline: 8px;
+}

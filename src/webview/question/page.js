@@ -5,6 +5,8 @@ import MarkdownIt from 'markdown-it';
 
 import { connectPage, sendEvent } from '../pageBridge';
 
+const MAX_SHORT_OPTION_LENGTH = 7;
+
 const renderer = createQuestionRenderer({ MarkdownIt, katex, renderA11yString });
 const main = document.querySelector('main');
 
@@ -42,12 +44,17 @@ new ResizeObserver(() =>
 // Fonts otherwise load on first use, and the first question would be laid out twice.
 document.fonts.forEach((font) => font.load());
 
+const hasShortOptions = ({ stem, options }) =>
+  !stem && Boolean(options?.items.every(({ text }) => text.length <= MAX_SHORT_OPTION_LENGTH));
+
 connectPage((content) => {
+  main.classList.toggle('has-short-options', hasShortOptions(content));
   main.classList.toggle('fills-screen', Boolean(content.fillsScreen));
   renderStem(content.stem);
   renderOptions(content.options);
   renderExplanation(content.explanation);
   if (content.scrollKey !== scrollKey) window.scrollTo(0, 0);
   scrollKey = content.scrollKey;
-  main.querySelector('.option.correct')?.scrollIntoView({ block: 'nearest' });
+  if (content.fillsScreen)
+    main.querySelector('.option.correct')?.scrollIntoView({ block: 'nearest' });
 });

@@ -76,7 +76,7 @@ export default {
         const [c, x] = [random.drawInteger(1, 6), random.drawInteger(2, 3)];
         const exponent = random.drawInteger(1, 2);
         const outerCurve = shiftCurve(createPower(1, exponent), c);
-        const solid = { axis: 'x', axisOffset: 0, range: [0, x + 1], outerCurve };
+        const solid = { axis: 'x', axisOffset: 0, range: [0, x + 1], outerCurve, sliceAt: x };
         const radius = x ** exponent + c;
         return {
           stem: tex`${describeSolid(solid, [`y = ${formatCurve(outerCurve)}`, 'y = 0', 'x = 0', `x = ${x + 1}`])} Find the area of the circular cross section at $x = ${x}$.`,

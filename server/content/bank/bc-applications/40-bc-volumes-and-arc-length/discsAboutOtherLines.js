@@ -61,7 +61,7 @@ export default {
       generate(random) {
         const [k, x] = [random.drawSigned(1, 4), random.drawInteger(1, 2)];
         const outerCurve = shiftCurve(createPower(1, 2), random.drawInteger(5, 8));
-        const solid = { axis: 'x', axisOffset: k, range: [0, 3], outerCurve };
+        const solid = { axis: 'x', axisOffset: k, range: [0, 3], outerCurve, sliceAt: x };
         const y = toFunction(outerCurve)(x);
         return {
           stem: tex`${describeSolid(solid, [`y = ${formatCurve(outerCurve)}`, `y = ${k}`, 'x = 0', 'x = 3'])} Find the radius of the disc at $x = ${x}$.`,

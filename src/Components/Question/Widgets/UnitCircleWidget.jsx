@@ -1,0 +1,137 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { AppText } from '@/Components/Common/AppText';
+import { Button } from '@/Components/Common/Button';
+import { Column, Row } from '@/Components/Common/Stack';
+import { useAdapters } from '@/hooks/useAdapters';
+import { BORDER_WIDTH, SCREEN_PADDING } from '@/theme/tokens';
+
+import { AdjustableView } from './AdjustableView';
+import { AngleDial } from './AngleDial';
+import { AngleFeedback } from './AngleFeedback';
+import { CircleCard } from './CircleCard';
+import {
+  getCirclePoint,
+  isTickReached,
+  normalizeDegrees,
+  TICK_INTERVAL_DEGREES,
+} from './circleGeometry';
+import { formatNumber } from './formatNumber';
+import { getDrawingHeight } from './getDrawingHeight';
+
+const HEIGHT_LIMITS = { minHeight: 220, maxHeight: 340, controlsHeight: 70 };
+const COARSE_ACTIONS = [
+  {
+    name: 'turnAnticlockwise',
+    label: `Turn ${TICK_INTERVAL_DEGREES} degrees anticlockwise`,
+    change: TICK_INTERVAL_DEGREES,
+  },
+  {
+    name: 'turnClockwise',
+    label: `Turn ${TICK_INTERVAL_DEGREES} degrees clockwise`,
+    change: -TICK_INTERVAL_DEGREES,
+  },
+];
+
+/** Where the angle would give the answer away, a screen reader hears the position instead. */
+function describePoint(degrees, showsAngle) {
+  if (showsAngle) return `${degrees} ${degrees === 1 ? 'degree' : 'degrees'}`;
+  const { x, y } = getCirclePoint(degrees, 1);
+  return `x ${formatNumber(x, 2)}, y ${formatNumber(-y, 2)}`;
+}
+
+function AngleReadout({ degrees, showsAngle }) {
+  if (degrees !== undefined && showsAngle) {
+    return (
+      <AppText variant="title" isCentered maxFontSizeMultiplier={1.4} style={styles.readout}>
+        {degrees}°
+      </AppText>
+    );
+  }
+  return (
+    <AppText variant="secondary" color="textMuted" isCentered style={styles.readout}>
+      {degrees === undefined ? 'Drag the point or tap the circle' : 'Use the marks as a guide'}
+    </AppText>
+  );
+}
+
+function AngleInput({ size, settledDegrees, showsAngle, onChange }) {
+  const { haptics } = useAdapters();
+  const [draggedDegrees, setDraggedDegrees] = useState();
+  const chosenDegrees = draggedDegrees ?? settledDegrees;
+  const degrees = chosenDegrees ?? 0;
+
+  function handleMove(fromDegrees, toDegrees) {
+    if (isTickReached(fromDegrees, toDegrees)) haptics.playTick();
+    setDraggedDegrees(toDegrees);
+  }
+
+  function handleSettle(angleDegrees) {
+    setDraggedDegrees(undefined);
+    if (angleDegrees !== settledDegrees) onChange({ angleDegrees });
+  }
+
+  function adjustAngle(change) {
+    const angleDegrees = normalizeDegrees(degrees + change);
+    if (isTickReached(degrees, angleDegrees)) haptics.playTick();
+    onChange({ angleDegrees });
+  }
+
+  return (
+    <Column gap="md">
+      <CircleCard
+        leftEntry={{ label: 'cosine', color: 'info' }}
+        rightEntry={{ label: 'sine', color: 'success' }}
+      >
+        <AdjustableView
+          label="Point on the unit circle"
+          value={{ min: 0, max: 359, now: degrees, text: describePoint(degrees, showsAngle) }}
+          extraActions={COARSE_ACTIONS}
+          onAdjust={adjustAngle}
+        >
+          <AngleDial
+            size={size}
+            degrees={settledDegrees ?? 0}
+            onMove={handleMove}
+            onSettle={handleSettle}
+          />
+        </AdjustableView>
+      </CircleCard>
+      <Row gap="sm">
+        <Button
+          label="−1°"
+          aria-label="Turn 1 degree clockwise"
+          variant="secondary"
+          onPress={() => adjustAngle(-1)}
+        />
+        <AngleReadout degrees={chosenDegrees} showsAngle={showsAngle} />
+        <Button
+          label="+1°"
+          aria-label="Turn 1 degree anticlockwise"
+          variant="secondary"
+          onPress={() => adjustAngle(1)}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+/** Calls `onChange` with `{ angleDegrees }` whenever the point comes to rest at a new angle. */
+export function UnitCircleWidget({ question, answer, isRevealed, space, onChange }) {
+  const maxWidth = useWindowDimensions().width - 2 * (SCREEN_PADDING + BORDER_WIDTH);
+  const size = Math.min(getDrawingHeight(space, HEIGHT_LIMITS), maxWidth);
+  if (isRevealed) return <AngleFeedback question={question} answer={answer} size={size} />;
+  return (
+    <AngleInput
+      size={size}
+      settledDegrees={answer?.angleDegrees}
+      showsAngle={question.params.showsAngle}
+      onChange={onChange}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: { flex: 1 },
+});
