@@ -76,3 +76,37 @@ describe('seed chapters', () => {
     expect(listDuplicates(chapters.map(({ title }) => title))).toEqual([]);
   });
 });
+
+describe('widget questions', () => {
+  it.each([
+    ['unit_circle', 'SL 3.4'],
+    ['unit_circle', 'SL 3.5'],
+    ['unit_circle', 'SL 3.8'],
+    ['unit_circle', 'AHL 1.13'],
+    ['secant', 'SL 5.1'],
+    ['secant', 'AHL 5.12'],
+    ['solid', 'AHL 5.17'],
+    ['solid', 'BC 8.9'],
+    ['solid', 'BC 8.10'],
+    ['solid', 'BC 8.11'],
+    ['solid', 'BC 8.12'],
+  ])('%s is practised at 3 or more levels of a concept in %s', (kind, syllabusCode) => {
+    const questions = bank.questions.filter(
+      (question) => question.kind === kind && question.questionPool === 'practice',
+    );
+    const countLevels = ({ id }) =>
+      new Set(questions.filter(({ conceptId }) => conceptId === id).map(({ level }) => level)).size;
+    const levelCounts = bank.concepts
+      .filter(({ syllabusCodes }) => syllabusCodes.includes(syllabusCode))
+      .map(countLevels);
+    expect(Math.max(...levelCounts)).toBeGreaterThanOrEqual(3);
+  });
+
+  it('shows no degree readout where the stem names the answer in degrees', () => {
+    const revealingQuestions = bank.questions.filter(
+      ({ stem, params, correctAnswer }) =>
+        params.showsAngle && stem.includes(`${correctAnswer.angleDegrees}^\\circ`),
+    );
+    expect(revealingQuestions.map(({ templateId }) => templateId)).toEqual([]);
+  });
+});

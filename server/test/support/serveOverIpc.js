@@ -1,6 +1,7 @@
 // The app's tests fork this file and control the server by message: { id, command, parameters }.
 import { queryRows } from '../../src/database/query.js';
 import { findSignInCode } from './createFakeMailer.js';
+import { publishSampleQuestions } from './publishSampleQuestions.js';
 import { startTestServer } from './startTestServer.js';
 
 const server = await startTestServer();
@@ -19,6 +20,7 @@ const COMMANDS = {
   },
   setNow: (instant) => server.context.clock.setNow(instant),
   findSignInCode: (email) => findSignInCode(server.context.mailer.messages, email),
+  publishSampleQuestions: (templateIds) => publishSampleQuestions(server.context.pool, templateIds),
   queryRows: (text, values) => queryRows(server.context.pool, text, values),
 };
 
