@@ -125,7 +125,7 @@ describe('the secant', () => {
     render(createView(SECANT_QUESTION));
     slideTo(10);
     expect(screen.getByText('h = −1')).toBeOnTheScreen();
-    expect(screen.getByText('Gradient 1')).toBeOnTheScreen();
+    expect(screen.getByText('Secant gradient 1')).toBeOnTheScreen();
   });
 
   it('steps over h = 0', () => {

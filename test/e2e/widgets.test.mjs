@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { signUpUser } from '../../server/test/support/apiClient.js';
 import { publishSampleQuestions } from '../../server/test/support/publishSampleQuestions.js';
-import { openConcept, signIn, waitForText } from './support/actions.mjs';
+import { signIn, waitForText } from './support/actions.mjs';
 import { startPreview } from './support/startPreview.mjs';
 import {
   dragFinger,
@@ -12,6 +12,7 @@ import {
   getDial,
   getSolid,
   getStepSlider,
+  openWidgetQuestion,
   submitAnswer,
   tapOption,
   waitForQuestion,
@@ -43,8 +44,7 @@ async function openQuestion(conceptTitle, initScript) {
   phone = await openPhone();
   if (initScript) await phone.page.addInitScript(initScript);
   await signIn(phone.page, user.email);
-  await openConcept(phone.page, conceptTitle);
-  await waitForQuestion(phone.page);
+  await openWidgetQuestion(phone.page, conceptTitle);
   return phone.page;
 }
 

@@ -11,9 +11,12 @@ function replaceField(question, path, value) {
 }
 
 describe('checkWidgetParams', () => {
-  it.each([ANGLE_QUESTION, SECANT_QUESTION, SOLID_QUESTION])('accepts a valid $kind', (question) => {
-    expect(checkWidgetParams(question)).toEqual([]);
-  });
+  it.each([ANGLE_QUESTION, SECANT_QUESTION, SOLID_QUESTION])(
+    'accepts a valid $kind',
+    (question) => {
+      expect(checkWidgetParams(question)).toEqual([]);
+    },
+  );
 
   it.each([
     ['kind', 'matrix', ANGLE_QUESTION],

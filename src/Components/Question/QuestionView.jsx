@@ -8,6 +8,7 @@ import { CONTENT_COLUMN, SCREEN_PADDING, SPACING } from '@/theme/tokens';
 import { MathView } from './MathView';
 import { getOptionsContent, getStemContent } from './questionContent';
 import { RetainedView } from './RetainedView';
+import { ScrollDownButton } from './ScrollDownButton';
 import { useDraftAnswer } from './useDraftAnswer';
 import { PART_GAP, useQuestionLayout } from './useQuestionLayout';
 import { SecantWidget } from './Widgets/SecantWidget';
@@ -57,7 +58,7 @@ function SupportedQuestion({
   const shownAnswer = isRevealed ? answer : draftAnswer;
   const hasSeparateOptions = Boolean(Widget) && !isAngleQuestion(question);
   const options = getOptionsContent(question, { answer: shownAnswer, isRevealed, showsAllOptions });
-  const { scrollViewProps, widgetSpace, measureStem, measureOptions } = useQuestionLayout({
+  const layout = useQuestionLayout({
     questionKey,
     showsFeedback: Boolean(Widget) && isRevealed && !showsAllOptions,
     drawsFeedback,
@@ -71,47 +72,56 @@ function SupportedQuestion({
 
   return (
     <>
-      <ScrollView
-        {...scrollViewProps}
-        alwaysBounceVertical={false}
-        style={Widget && { marginBottom: obscuredHeight }}
-        contentContainerStyle={[styles.column, Widget ? styles.widgetContent : styles.flexible]}
-      >
-        <View style={!Widget && styles.flexible} onLayout={measureStem}>
-          <MathView
-            label="Question"
-            fillsScreen={!Widget}
-            scrollKey={questionKey}
-            stem={getStemContent(question)}
-            options={Widget ? undefined : options}
-            onOptionPress={chooseOption}
-          />
-        </View>
-        {Object.entries(CONFIG_BY_KIND).map(([kind, { Widget: KindWidget, isRetained }]) => {
-          const isCurrent = kind === question.kind;
-          if (!KindWidget || !(isCurrent || isRetained)) return null;
-          return (
-            <RetainedView key={kind} isVisible={isCurrent} style={styles.part}>
-              <KindWidget
-                key={isRetained ? kind : questionKey}
-                question={isCurrent ? question : null}
-                questionKey={questionKey}
-                answer={shownAnswer}
-                isRevealed={isRevealed}
-                space={widgetSpace}
-                onChange={chooseAnswer}
-              />
-            </RetainedView>
-          );
-        })}
-        <RetainedView isVisible={hasSeparateOptions} style={styles.part} onLayout={measureOptions}>
-          <MathView
-            label="Options"
-            options={hasSeparateOptions ? options : undefined}
-            onOptionPress={chooseOption}
-          />
-        </RetainedView>
-      </ScrollView>
+      <View style={styles.flexible}>
+        <ScrollView
+          {...layout.scrollViewProps}
+          alwaysBounceVertical={false}
+          style={Widget && { marginBottom: obscuredHeight }}
+          contentContainerStyle={[styles.column, Widget ? styles.widgetContent : styles.flexible]}
+        >
+          <View style={!Widget && styles.flexible} onLayout={layout.measureStem}>
+            <MathView
+              label="Question"
+              fillsScreen={!Widget}
+              scrollKey={questionKey}
+              stem={getStemContent(question)}
+              options={Widget ? undefined : options}
+              onOptionPress={chooseOption}
+            />
+          </View>
+          {Object.entries(CONFIG_BY_KIND).map(([kind, { Widget: KindWidget, isRetained }]) => {
+            const isCurrent = kind === question.kind;
+            if (!KindWidget || !(isCurrent || isRetained)) return null;
+            return (
+              <RetainedView key={kind} isVisible={isCurrent} style={styles.part}>
+                <KindWidget
+                  key={isRetained ? kind : questionKey}
+                  question={isCurrent ? question : null}
+                  questionKey={questionKey}
+                  answer={shownAnswer}
+                  isRevealed={isRevealed}
+                  space={layout.widgetSpace}
+                  onChange={chooseAnswer}
+                />
+              </RetainedView>
+            );
+          })}
+          <RetainedView
+            isVisible={hasSeparateOptions}
+            style={styles.part}
+            onLayout={layout.measureOptions}
+          >
+            <MathView
+              label="Options"
+              options={hasSeparateOptions ? options : undefined}
+              onOptionPress={chooseOption}
+            />
+          </RetainedView>
+        </ScrollView>
+        {Widget && !isRevealed && layout.hasHiddenContent && (
+          <ScrollDownButton onPress={layout.scrollToEnd} />
+        )}
+      </View>
       {showsSubmit && (
         <View style={[styles.column, styles.footer]}>
           <Button label="Submit" isDisabled={!draftAnswer} onPress={() => onAnswer(draftAnswer)} />

@@ -4,6 +4,10 @@ import { SPACING } from '@/theme/tokens';
 
 export const PART_GAP = SPACING.md;
 
+/** Content that overflows by less than this is already mostly in view. */
+const MIN_HIDDEN_HEIGHT = 40;
+const SCROLL_THROTTLE_MS = 100;
+
 function useMeasuredHeight(initialHeight) {
   const [height, setHeight] = useState(initialHeight);
   return [height, ({ nativeEvent }) => setHeight(nativeEvent.layout.height)];
@@ -19,6 +23,7 @@ export function useQuestionLayout({ questionKey, showsFeedback, drawsFeedback })
   const [stemHeight, measureStem] = useMeasuredHeight(0);
   const [optionsHeight, measureOptions] = useMeasuredHeight(0);
   const [contentHeight, setContentHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   useEffect(() => {
     scrollViewRef.current.scrollTo({ y: 0, animated: false });
@@ -37,7 +42,13 @@ export function useQuestionLayout({ questionKey, showsFeedback, drawsFeedback })
       ref: scrollViewRef,
       onLayout: measureViewport,
       onContentSizeChange: (width, height) => setContentHeight(height),
+      scrollEventThrottle: SCROLL_THROTTLE_MS,
+      onScroll({ nativeEvent: { contentOffset } }) {
+        setIsScrolled(contentOffset.y > MIN_HIDDEN_HEIGHT);
+      },
     },
+    hasHiddenContent: maxOffset > MIN_HIDDEN_HEIGHT && !isScrolled,
+    scrollToEnd: () => scrollViewRef.current.scrollToEnd(),
     widgetSpace: {
       freeHeight: showsFeedback && drawsFeedback ? Infinity : freeHeight,
       maxHeight: viewportHeight - PART_GAP,

@@ -5,7 +5,7 @@ import MarkdownIt from 'markdown-it';
 
 import { connectPage, sendEvent } from '../pageBridge';
 
-const MAX_SHORT_OPTION_LENGTH = 7;
+const MAX_SHORT_OPTION_SYMBOL_COUNT = 5;
 
 const renderer = createQuestionRenderer({ MarkdownIt, katex, renderA11yString });
 const main = document.querySelector('main');
@@ -44,8 +44,12 @@ new ResizeObserver(() =>
 // Fonts otherwise load on first use, and the first question would be laid out twice.
 document.fonts.forEach((font) => font.load());
 
+/** A LaTeX command counts as one symbol. */
+const countSymbols = (text) => text.match(/\\[a-z]+|[^\s${}]/gi)?.length ?? 0;
+
 const hasShortOptions = ({ stem, options }) =>
-  !stem && Boolean(options?.items.every(({ text }) => text.length <= MAX_SHORT_OPTION_LENGTH));
+  !stem &&
+  Boolean(options?.items.every(({ text }) => countSymbols(text) <= MAX_SHORT_OPTION_SYMBOL_COUNT));
 
 connectPage((content) => {
   main.classList.toggle('has-short-options', hasShortOptions(content));

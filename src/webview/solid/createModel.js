@@ -2,7 +2,9 @@ import { evaluateCurve, listSamples } from '@secantly/domain/questions/curves.js
 
 const INTERVAL_COUNT = 48;
 const DEFAULT_SLICE_RATIO = 0.6;
-const AXIS_OVERHANG = 0.28;
+const AXIS_OVERHANG = 0.16;
+/** Long enough for the label at the end of the axis to clear the rim of the solid. */
+const LABELLED_AXIS_OVERHANG = 0.5;
 
 /** The extent of the model along the axis of rotation and across it. It is not to scale. */
 const SIZES_BY_AXIS = { x: { along: 2.5, across: 2 }, y: { along: 1.7, across: 2.5 } };
@@ -38,11 +40,8 @@ export function createModel({ axis, axisOffset, range, outerCurve, innerCurve, s
     sections: inputs.map(getSection).filter(({ outer, inner }) => Number.isFinite(outer + inner)),
     slice: getSection(sliceAt ?? from + (to - from) * DEFAULT_SLICE_RATIO),
     origin: { position: scalePosition(0), distance: scaleDistance(-axisOffset) },
-    positionRange: [-along / 2 - AXIS_OVERHANG, along / 2 + AXIS_OVERHANG],
-    distanceRange: [
-      scaleDistance(low) - AXIS_OVERHANG / 2,
-      scaleDistance(high) + AXIS_OVERHANG / 2,
-    ],
+    positionRange: [-along / 2 - AXIS_OVERHANG, along / 2 + LABELLED_AXIS_OVERHANG],
+    distanceRange: [scaleDistance(low) - AXIS_OVERHANG, scaleDistance(high) + AXIS_OVERHANG],
   };
 }
 

@@ -14,6 +14,8 @@ import {
 
 const SEGMENT_COUNT = 64;
 const MAX_PIXEL_RATIO = 2;
+/** Keeps a face that is turned away from the light in its colour. */
+const EMISSIVE_RATIO = 0.45;
 const SLICE_HALF_THICKNESS = 0.04;
 
 /** Returns the profiles, as [position, distance] pairs, of each face of the solid between `sections`. */
@@ -48,7 +50,7 @@ export function createSolidRenderer(canvas) {
   const light = new DirectionalLight(undefined, 2.2);
   light.position.set(-1, 2, 2.5);
   const group = new Group();
-  const scene = new Scene().add(group, light, new AmbientLight(undefined, 1.5));
+  const scene = new Scene().add(group, light, new AmbientLight(undefined, 0.8));
   const sliceMaterial = new MeshPhongMaterial({ side: DoubleSide });
   const solidMaterial = new MeshPhongMaterial({
     side: DoubleSide,
@@ -78,6 +80,8 @@ export function createSolidRenderer(canvas) {
     draw({ rotation, bounds }, sweepRatio, palette) {
       solidMaterial.color.set(palette.primary);
       sliceMaterial.color.set(palette.info);
+      for (const { color, emissive } of [solidMaterial, sliceMaterial])
+        emissive.copy(color).multiplyScalar(EMISSIVE_RATIO);
       group.rotation.copy(rotation);
       // A lathe's triangles are ordered by angle, so a prefix of them is a partial sweep.
       const segmentCount = Math.round(sweepRatio * SEGMENT_COUNT);

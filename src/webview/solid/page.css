@@ -38,7 +38,7 @@ polyline {
 }
 .region {
   fill: var(--energy);
-  fill-opacity: 0.45;
+  fill-opacity: 0.65;
 }
 .slice {
   stroke: var(--info);

@@ -4,7 +4,7 @@ import { connectPage } from '../pageBridge';
 import { createModel } from './createModel';
 import { createSolidRenderer } from './createSolidRenderer';
 import { createView, INITIAL_ORIENTATIONS } from './createView';
-import { renderOverlay } from './renderOverlay';
+import { renderOverlay, renderRegion } from './renderOverlay';
 
 const SWEEP_DURATION_MS = 1400;
 const RADIANS_PER_PIXEL = 0.012;
@@ -12,8 +12,8 @@ const MAX_PITCH = Math.PI / 2;
 
 const main = document.querySelector('main');
 main.setAttribute('role', 'img');
-main.innerHTML = '<canvas></canvas><svg aria-hidden="true"></svg>';
-const [canvas, overlay] = main.children;
+main.innerHTML = '<svg></svg><canvas></canvas><svg></svg>';
+const [underlay, canvas, overlay] = main.children;
 const solidRenderer = createSolidRenderer(canvas);
 
 const state = { content: {}, model: null, frameId: null, pointer: null };
@@ -31,6 +31,7 @@ function drawFrame(time) {
   if (!model || !size?.height) return;
   const view = createView(model, orientation, size);
   const sweepRatio = getSweepRatio(time);
+  underlay.innerHTML = renderRegion(model, view, sweepRatio);
   solidRenderer?.draw(view, sweepRatio, palette);
   overlay.innerHTML = renderOverlay(model, view, sweepRatio, content);
   main.setAttribute('aria-busy', sweepRatio < 1);

@@ -5,8 +5,25 @@ const RING_INTERVAL_COUNT = 48;
 const SECTIONS_PER_RING = 8;
 const HALF_CHARACTER_WIDTH_PX = 4;
 const HALF_LINE_HEIGHT_PX = 9;
+const LABEL_OFFSETS_PX = { x: [9, 0], y: [11, 4] };
 
 const clamp = (value, margin, size) => Math.min(Math.max(value, margin), size - margin);
+
+const renderPolyline = (className, points, projectPoint) =>
+  `<polyline class="${className}" points="${points.map((point) => projectPoint(...point))}"/>`;
+
+const listCurvePoints = (sections, name, angle) =>
+  sections.map((section) => [section.position, section[name], angle]);
+
+/** Returns the SVG content drawn under the canvas: the region, at the angle that it has swept to. */
+export function renderRegion({ sections }, { projectPoint }, sweepRatio) {
+  const angle = 2 * Math.PI * sweepRatio;
+  const points = [
+    ...listCurvePoints(sections, 'outer', angle),
+    ...listCurvePoints(sections, 'inner', angle).reverse(),
+  ];
+  return renderPolyline('region', points, projectPoint);
+}
 
 /** Returns the SVG content drawn over the canvas. Without WebGL it is a wireframe of the solid. */
 export function renderOverlay(
@@ -19,15 +36,7 @@ export function renderOverlay(
   const sweepAngle = 2 * Math.PI * sweepRatio;
   const curveNames = model.hasHole ? ['outer', 'inner'] : ['outer'];
 
-  const renderLine = (className, points) =>
-    `<polyline class="${className}" points="${points.map((point) => projectPoint(...point))}"/>`;
-  const listCurvePoints = (name, angle) =>
-    sections.map((section) => [section.position, section[name], angle]);
-  const renderRegion = (angle) =>
-    renderLine('region', [
-      ...listCurvePoints('outer', angle),
-      ...listCurvePoints('inner', angle).reverse(),
-    ]);
+  const renderLine = (className, points) => renderPolyline(className, points, projectPoint);
   const renderRings = (className, section) =>
     curveNames.map((name) =>
       renderLine(
@@ -54,15 +63,7 @@ export function renderOverlay(
   }
 
   const isHorizontal = axis === 'x';
-  const [alongOffset, acrossOffset] = isHorizontal
-    ? [
-        [9, 0],
-        [-11, 4],
-      ]
-    : [
-        [-11, 4],
-        [9, 0],
-      ];
+  const otherAxis = isHorizontal ? 'y' : 'x';
   const sliceDistance = Math.abs(slice.outer) * (isHorizontal ? -1 : 1);
 
   return [
@@ -75,13 +76,11 @@ export function renderOverlay(
     sections
       .filter((_, index) => index % SECTIONS_PER_RING === 0)
       .flatMap((section) => renderRings('ring', section)),
-    renderRegion(0),
-    sweepRatio < 1 ? renderRegion(sweepAngle) : '',
     renderRings('slice', slice),
-    curveNames.map((name) => renderLine('curve', listCurvePoints(name, 0))),
-    renderLabel('', axis, [positionRange[1], origin.distance], alongOffset),
-    renderLabel('', isHorizontal ? 'y' : 'x', [origin.position, distanceRange[1]], acrossOffset),
-    renderLabel('axis-label', axisLabel, [positionRange[1], 0], isHorizontal ? [26, 0] : [0, -9]),
+    curveNames.map((name) => renderLine('curve', listCurvePoints(sections, name, 0))),
+    renderLabel('', axis, [positionRange[1], origin.distance], LABEL_OFFSETS_PX[axis]),
+    renderLabel('', otherAxis, [origin.position, distanceRange[1]], LABEL_OFFSETS_PX[otherAxis]),
+    renderLabel('axis-label', axisLabel, [positionRange[1], 0], isHorizontal ? [26, 0] : [-26, 4]),
     renderLabel(
       'slice-label',
       sliceLabel,

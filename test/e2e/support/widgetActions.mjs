@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { getPageFrame, tapButton } from './actions.mjs';
+import { fillField, getPageFrame, openTab, tapButton } from './actions.mjs';
 
 const MOVE_INTERVAL_MS = 20;
 const SEGMENT_MOVE_COUNT = 5;
@@ -15,6 +15,14 @@ export const getSolid = (page) => getPageFrame(page, 'Solid of revolution').loca
 export async function waitForQuestion(page) {
   await getPageFrame(page, 'Question').locator('.stem').waitFor();
   await sleep(LAYOUT_DURATION_MS);
+}
+
+/** Matches the start of the row, since a chapter's title can contain the concept's. */
+export async function openWidgetQuestion(page, conceptTitle) {
+  await openTab(page, 'Practice');
+  await fillField(page, 'Search concepts', conceptTitle);
+  await tapButton(page, new RegExp(`^${conceptTitle}`));
+  await waitForQuestion(page);
 }
 
 export function waitForSweep(page) {

@@ -70,9 +70,9 @@ export function SecantWidget({ question, isRevealed, space }) {
           />
         )}
       </View>
-      <Row gap="xs" wraps style={styles.readouts}>
-        <Badge label={`h = ${stepText}`} tone="info" />
-        <Badge label={`Gradient ${gradientText}`} tone="primary" />
+      <Row wraps style={styles.readouts}>
+        <Badge label={`h = ${stepText}`} tone="info" style={styles.readout} />
+        <Badge label={`Secant gradient ${gradientText}`} tone="primary" style={styles.readout} />
       </Row>
       <Row style={styles.controls}>
         <IconButton icon="remove" label="Decrease h" onPress={() => adjustStep(-1)} />
@@ -114,7 +114,8 @@ const styles = StyleSheet.create({
   card: { padding: SPACING.sm, paddingBottom: 0, gap: SPACING.xs },
   tangentBadge: { alignSelf: 'center' },
   plot: { overflow: 'hidden' },
-  readouts: { justifyContent: 'space-between', paddingHorizontal: SPACING.xs },
+  readouts: { justifyContent: 'space-between', gap: 0 },
+  readout: { paddingHorizontal: SPACING.sm },
   controls: { gap: 0 },
   sliderArea: { flex: 1, justifyContent: 'center' },
   slider: { height: MIN_TARGET_SIZE },

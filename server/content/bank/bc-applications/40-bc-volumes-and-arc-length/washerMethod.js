@@ -101,7 +101,14 @@ export default {
         ];
         const outerCurve = shiftCurve(createPower(1, 1), c);
         const innerCurve = createConstant(innerRadius);
-        const solid = { axis: 'x', axisOffset: 0, range: [0, 4], outerCurve, innerCurve, sliceAt: x };
+        const solid = {
+          axis: 'x',
+          axisOffset: 0,
+          range: [0, 4],
+          outerCurve,
+          innerCurve,
+          sliceAt: x,
+        };
         const outerRadius = x + c;
         const area = outerRadius ** 2 - innerRadius ** 2;
         return {

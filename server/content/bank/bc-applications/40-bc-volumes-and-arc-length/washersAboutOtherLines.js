@@ -61,7 +61,14 @@ export default {
         const [m, k] = [random.drawInteger(4, 6), -random.drawInteger(1, 3)];
         const x = random.drawInteger(2, m - 1);
         const [outerCurve, innerCurve] = [createPower(m, 1), createPower(1, 2)];
-        const solid = { axis: 'x', axisOffset: k, range: [0, m], outerCurve, innerCurve, sliceAt: x };
+        const solid = {
+          axis: 'x',
+          axisOffset: k,
+          range: [0, m],
+          outerCurve,
+          innerCurve,
+          sliceAt: x,
+        };
         const [top, bottom] = [m * x, x ** 2];
         return {
           stem: tex`${describeSolid(solid, formatEquations([outerCurve, innerCurve]))} Find the outer radius $R$ and inner radius $r$ of the washer at $x = ${x}$.`,

@@ -13,7 +13,7 @@ import { createLatexOptions, createOptions } from '#authoring/options.js';
 import { estimateLimitAtZero, readLimitExpression } from '#authoring/verifiers.js';
 
 /** Returns the widget for a polynomial whose `coefficients` run from the highest power down. */
-function createSecant(coefficients, x) {
+function createSecant(coefficients, x, maxStep = 1) {
   const curve = coefficients
     .map((coefficient, index) => ({
       type: 'power',
@@ -21,7 +21,7 @@ function createSecant(coefficients, x) {
       exponent: coefficients.length - 1 - index,
     }))
     .filter(({ coefficient }) => coefficient !== 0);
-  return { curve, x, maxStep: 1 };
+  return { curve, x, maxStep };
 }
 
 /** Compares the option with rise over run of the displayed curve, and that curve with the widget. */
@@ -133,7 +133,7 @@ export default {
         const rise = formatSum([2 * a, 'xh'], [a, 'h^{2}'], [b, 'h']);
         return {
           stem: tex`Simplify $\dfrac{f(x + h) - f(x)}{h}$ for $$f(x) = ${formatPolynomial([a, b, 0])}$$ The graph shows the secant from $x = 2$.`,
-          secant: createSecant([a, b, 0], 2),
+          secant: createSecant([a, b, 0], 2, 3),
           ...createOptions(quotient, {
             powerDistributed: formatSum([a, 'h'], b),
             binomialCoefficientsOmitted: formatSum([a, 'x'], [a, 'h'], b),
