@@ -76,6 +76,7 @@ function SupportedQuestion({
         <ScrollView
           {...layout.scrollViewProps}
           alwaysBounceVertical={false}
+          tabIndex={Widget ? 0 : undefined}
           style={Widget && { marginBottom: obscuredHeight }}
           contentContainerStyle={[styles.column, Widget ? styles.widgetContent : styles.flexible]}
         >

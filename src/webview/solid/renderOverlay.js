@@ -64,6 +64,8 @@ export function renderOverlay(
 
   const isHorizontal = axis === 'x';
   const otherAxis = isHorizontal ? 'y' : 'x';
+  // The label of a shifted axis goes on the side away from the coordinate axis.
+  const originSide = Math.sign(origin.distance);
   const sliceDistance = Math.abs(slice.outer) * (isHorizontal ? -1 : 1);
 
   return [
@@ -80,7 +82,12 @@ export function renderOverlay(
     curveNames.map((name) => renderLine('curve', listCurvePoints(sections, name, 0))),
     renderLabel('', axis, [positionRange[1], origin.distance], LABEL_OFFSETS_PX[axis]),
     renderLabel('', otherAxis, [origin.position, distanceRange[1]], LABEL_OFFSETS_PX[otherAxis]),
-    renderLabel('axis-label', axisLabel, [positionRange[1], 0], isHorizontal ? [26, 0] : [-26, 4]),
+    renderLabel(
+      'axis-label',
+      axisLabel,
+      [positionRange[1], 0],
+      isHorizontal ? [10, 12 * originSide] : [-26 * originSide, 4],
+    ),
     renderLabel(
       'slice-label',
       sliceLabel,

@@ -7,8 +7,9 @@ import { startTestServer } from '../../../server/test/support/startTestServer.js
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 const ACTION_TIMEOUT_MS = 45_000;
 
-/** Chromium logs every failed or refused request by itself, however the app handles it. */
-const isBrowserNetworkLog = (message) => message.text().startsWith('Failed to load resource');
+/** Chromium logs every failed request by itself, and each slow frame of its software WebGL. */
+const isBrowserLog = (message) =>
+  /^Failed to load resource|GPU stall due to ReadPixels/.test(message.text());
 
 /** Starts the real server on its own database, the built browser preview, and Chromium. */
 export async function startPreview({ directory = 'dev/dist' } = {}) {
@@ -34,7 +35,7 @@ export async function startPreview({ directory = 'dev/dist' } = {}) {
     const consoleProblems = [];
     page.on('pageerror', (error) => consoleProblems.push(error.message));
     page.on('console', (message) => {
-      if (['error', 'warning'].includes(message.type()) && !isBrowserNetworkLog(message))
+      if (['error', 'warning'].includes(message.type()) && !isBrowserLog(message))
         consoleProblems.push(message.text());
     });
     await page.goto(`${files.url}${path}`);

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
@@ -43,7 +43,7 @@ function AnglePoint({ angle, radius, ...props }) {
  * @param {(fromDegrees: number, toDegrees: number) => void} props.onMove
  * @param {(degrees: number) => void} props.onSettle called when the finger lifts
  */
-export function AngleDial({ size, degrees, onMove, onSettle }) {
+export const AngleDial = memo(function AngleDial({ size, degrees, onMove, onSettle }) {
   const colors = useColors();
   const angle = useSharedValue(degrees);
   const isDragging = useSharedValue(false);
@@ -119,4 +119,4 @@ export function AngleDial({ size, degrees, onMove, onSettle }) {
       </View>
     </GestureDetector>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/Components/Common/AppText';
@@ -20,7 +20,7 @@ import {
 import { formatNumber } from './formatNumber';
 import { getDrawingHeight } from './getDrawingHeight';
 
-const HEIGHT_LIMITS = { minHeight: 220, maxHeight: 340, controlsHeight: 70 };
+const HEIGHT_LIMITS = { minHeight: 180, maxHeight: 340, controlsHeight: 70 };
 const COARSE_ACTIONS = [
   {
     name: 'turnAnticlockwise',
@@ -62,15 +62,21 @@ function AngleInput({ size, settledDegrees, showsAngle, onChange }) {
   const chosenDegrees = draggedDegrees ?? settledDegrees;
   const degrees = chosenDegrees ?? 0;
 
-  function handleMove(fromDegrees, toDegrees) {
-    if (isTickReached(fromDegrees, toDegrees)) haptics.playTick();
-    setDraggedDegrees(toDegrees);
-  }
-
-  function handleSettle(angleDegrees) {
-    setDraggedDegrees(undefined);
-    if (angleDegrees !== settledDegrees) onChange({ angleDegrees });
-  }
+  // These stay the same during a drag, so that only the readout renders again, and not the dial.
+  const handleMove = useCallback(
+    (fromDegrees, toDegrees) => {
+      if (isTickReached(fromDegrees, toDegrees)) haptics.playTick();
+      setDraggedDegrees(toDegrees);
+    },
+    [haptics],
+  );
+  const handleSettle = useCallback(
+    (angleDegrees) => {
+      setDraggedDegrees(undefined);
+      if (angleDegrees !== settledDegrees) onChange({ angleDegrees });
+    },
+    [settledDegrees, onChange],
+  );
 
   function adjustAngle(change) {
     const angleDegrees = normalizeDegrees(degrees + change);
