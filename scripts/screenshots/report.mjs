@@ -9,7 +9,7 @@ import {
   waitForText,
 } from '../../test/e2e/support/actions.mjs';
 
-export default async function playScene({ server, openPhone, capture }) {
+export default async function playReport({ server, openPhone, capture }) {
   const { page, goOffline, goOnline } = await openPhone();
   await signIn(page, DEMO_LOGINS.student.email, DEMO_PASSWORD);
   await openConcept(page, 'Chain rule');
