@@ -46,6 +46,7 @@ describe('importing questions from CSV', () => {
     ],
     ['a title and empty rows', `Year 12, set 1\n\n${stringify([HEADER, ['', ''], ...ROWS, ['']])}`],
     ['a concept’s title', replaceCell('concept', 'chain RULE')],
+    ['a level with decimals', replaceCell('level', '3,00')],
   ])('creates the same drafts from %s', async (name, content) => {
     await confirmUpload(await reviewer.upload(content));
     expect(await selectDrafts()).toMatchObject([
@@ -58,7 +59,7 @@ describe('importing questions from CSV', () => {
       },
       {
         status: 'draft',
-        formFields: { conceptId: 'chain-rule', questionPool: 'exam', stem: ROWS[1][2] },
+        formFields: { conceptId: 'chain-rule', level: '3', questionPool: 'exam', stem: ROWS[1][2] },
       },
     ]);
   });

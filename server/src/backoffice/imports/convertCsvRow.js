@@ -29,6 +29,9 @@ const CONVERTED_CELL_PATTERN =
 
 const normalizeKey = (text) => normalizeName(text).toLowerCase();
 
+/** "L2", "02" and "2,0" all give "2". */
+const normalizeLevel = (text) => String(Number(text.replace(/^L(evel)?|,0+$/gi, '')));
+
 function indexRecords(records, listKeys) {
   const index = new Map();
   for (const record of records) {
@@ -85,7 +88,7 @@ function resolveColumns(values, catalog) {
   const concept = resolveName(values.concept, conceptMatches, 'concept');
   const resolveColumn = (column) => {
     if (column === 'concept') return concept;
-    if (column === 'level') return { value: values.level.replace(/^L(evel)?\s*|[.,]0+$/gi, '') };
+    if (column === 'level') return { value: normalizeLevel(values.level) };
     return column.startsWith('misconception')
       ? resolveMisconception(values[column], concept.value, catalog)
       : resolveText(values[column]);
