@@ -82,6 +82,8 @@ legend + * {
   background: var(--background);
   color: inherit;
   font: inherit;
+  /* The font would draw the x of "3x" as a multiplication sign. */
+  font-variant-ligatures: none;
   text-overflow: ellipsis;
 }
 .field textarea {
