@@ -195,7 +195,7 @@ export default {
           }),
           solution: [
             tex`The integral is the width times the average: $$${formatIntegral('f(x)', [start, 'k'])} = (k - ${start})(${averageLatex})$$`,
-            tex`Differentiate with respect to $k$, by the Fundamental Theorem and the product rule: $f(k) = (${averageLatex}) + (k - ${start})(${rateLatex})$.`,
+            tex`Differentiate with respect to $k$, by the Fundamental Theorem and the product rule: $f(k) = (${averageLatex}) + {(k - ${start})(${rateLatex})}$.`,
             math`f(${end}) = ${average} + ${end - start} \times ${formatOperand(rate)} = ${value}`,
           ],
         };
