@@ -60,7 +60,7 @@ function SupportedQuestion({
   const options = getOptionsContent(question, { answer: shownAnswer, isRevealed, showsAllOptions });
   const layout = useQuestionLayout({
     questionKey,
-    showsFeedback: Boolean(Widget) && isRevealed && !showsAllOptions,
+    showsFeedback: Boolean(Widget) && isRevealed && (!showsAllOptions || obscuredHeight > 0),
     drawsFeedback,
   });
 

@@ -19,6 +19,7 @@ export function ReviewPlayer({ work: { questions, misconceptions }, items, initi
   const navigation = useNavigation();
   const [questionId, setQuestionId] = useState(initialQuestionId);
   const [explanation, setExplanation] = useState(null);
+  const [sheetHeight, setSheetHeight] = useState(0);
   const index = Math.max(
     0,
     items.findIndex(({ question }) => question.id === questionId),
@@ -61,10 +62,12 @@ export function ReviewPlayer({ work: { questions, misconceptions }, items, initi
           answer={savedAnswer?.answer ?? null}
           isRevealed
           showsAllOptions
+          obscuredHeight={explanation ? sheetHeight : 0}
         />
       </ScreenFrame>
       <ExplanationSheet
         content={explanation}
+        onHeightChange={setSheetHeight}
         onDismiss={closeExplanation}
         onContinue={closeExplanation}
       />
