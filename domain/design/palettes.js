@@ -22,6 +22,8 @@ export const PALETTES = {
     energy: '#f2a100',
     energyTint: '#fff0c7',
     energyText: '#7a4d00',
+    heatMedium: '#ffb98c',
+    heatHighest: '#7f2e00',
   },
   dark: {
     background: '#19140e',
@@ -45,6 +47,8 @@ export const PALETTES = {
     energy: '#ffc247',
     energyTint: '#3f3008',
     energyText: '#ffd77f',
+    heatMedium: '#8f3f10',
+    heatHighest: '#ffd2b3',
   },
 };
 

@@ -29,11 +29,13 @@ export function createQuestionRenderer(libraries) {
     return `<section class="stem"><p class="caption">${caption}</p><div class="prose">${text.renderBlock(stem)}</div>${figure}</section>`;
   }
 
-  /** @param {{ id: string, text: string, state?: 'selected'|'correct'|'wrong'|'hidden' }[]} options */
+  /** @param {{ id: string, text: string, note?: string, state?: 'selected'|'correct'|'wrong'|'hidden' }[]} options */
   function renderOptions(options, { isDisabled = false } = {}) {
     const buttons = options.map((option, index) => {
-      const label = formatOptionLabel(text.speak(option.text), index, option.state);
-      return `<button type="button" class="option ${option.state ?? ''}" data-option-id="${escapeHtml(option.id)}" aria-label="${escapeHtml(label)}"${isDisabled ? ' disabled' : ''}><span class="option-letter" aria-hidden="true">${OPTION_LETTERS[index]}</span><span class="option-text" aria-hidden="true">${text.renderInline(option.text)}</span><span class="option-mark"></span></button>`;
+      const spokenText = [text.speak(option.text), option.note].filter(Boolean).join('. ');
+      const label = formatOptionLabel(spokenText, index, option.state);
+      const note = option.note ? `<span class="option-note">${escapeHtml(option.note)}</span>` : '';
+      return `<button type="button" class="option ${option.state ?? ''}" data-option-id="${escapeHtml(option.id)}" aria-label="${escapeHtml(label)}"${isDisabled ? ' disabled' : ''}><span class="option-letter" aria-hidden="true">${OPTION_LETTERS[index]}</span><span class="option-text" aria-hidden="true">${text.renderInline(option.text)}${note}</span><span class="option-mark"></span></button>`;
     });
     return `<div class="options">${buttons.join('')}</div>`;
   }

@@ -122,6 +122,14 @@
   overflow: auto hidden;
   padding: 10px 0;
 }
+.option-note {
+  display: block;
+  margin-top: 4px;
+  color: var(--primaryText);
+  font-size: 0.8125rem;
+  font-weight: 700;
+  line-height: 1.125rem;
+}
 .option-mark {
   display: none;
   flex: none;

@@ -16,6 +16,7 @@ export function getOptionsContent({ options }, state) {
     items: options.map((option) => ({
       id: option.id,
       text: option.text,
+      note: option.note,
       state: getOptionState(option, state),
     })),
     isDisabled: state.isRevealed,

@@ -1,0 +1,36 @@
+import { useForm, useWatch } from 'react-hook-form';
+
+import { CurriculumPicker } from '@/Components/Account/CurriculumPicker';
+import { ClassNameField } from '@/Components/Classes/ClassNameField';
+import { AppText } from '@/Components/Common/AppText';
+import { Button } from '@/Components/Common/Button';
+import { Screen } from '@/Components/Common/Screen';
+import { ScreenHeader } from '@/Components/Common/ScreenHeader';
+import { isLimitError, LimitSheet } from '@/Components/Teacher/LimitSheet';
+import { RequestErrorNotice } from '@/Components/Teacher/RequestErrorNotice';
+import { useCreateClass } from '@/hooks/useTeacherClasses';
+
+export function NewClassScreen({ navigation }) {
+  const { mutate, reset, error, isPending } = useCreateClass();
+  const form = useForm({ defaultValues: { name: '', curriculum: 'AA_HL' } });
+  const curriculum = useWatch({ control: form.control, name: 'curriculum' });
+  const submitForm = form.handleSubmit((values) =>
+    mutate(values, { onSuccess: ({ id }) => navigation.replace('Class', { classId: id }) }),
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title="New class" onClose={navigation.goBack} />}
+      footer={
+        <>
+          {isLimitError(error) ? <LimitSheet code={error.code} onClose={reset} /> : <RequestErrorNotice error={error} />}
+          <Button label="Create class" isLoading={isPending} onPress={submitForm} />
+        </>
+      }
+    >
+      <ClassNameField form={form} hint="Students see this name." autoFocus />
+      <AppText variant="label">Course</AppText>
+      <CurriculumPicker value={curriculum} onChange={(value) => form.setValue('curriculum', value)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { AppText } from '@/Components/Common/AppText';
+import { Avatar } from '@/Components/Common/Avatar';
+import { Badge } from '@/Components/Common/Badge';
+import { ListCard } from '@/Components/Common/ListCard';
+import { useAccount } from '@/hooks/useAccount';
+import { formatRelativeDay } from '@/utils/formatDates';
+
+export function formatLastActivity({ lastActiveAt }, now) {
+  return lastActiveAt ? `Active ${formatRelativeDay(lastActiveAt, now)}` : 'Not active yet';
+}
+
+export function RosterCard({ student, onPress }) {
+  const { getNow } = useAccount();
+  const { name, masteredCount, practicedCount, extraTimePercent } = student;
+  return (
+    <ListCard
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={formatLastActivity(student, getNow())}
+      trailing={
+        extraTimePercent > 0 ? <Badge tone="info" icon="timer-outline" label={`+${extraTimePercent}%`} /> : undefined
+      }
+      onPress={onPress}
+    >
+      {practicedCount > 0 && (
+        <AppText variant="label">{`${masteredCount} mastered · ${practicedCount} practised`}</AppText>
+      )}
+    </ListCard>
+  );
+}

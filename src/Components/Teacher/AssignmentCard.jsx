@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/Components/Common/AppText';
+import { Icon } from '@/Components/Common/Icon';
+import { ListCard } from '@/Components/Common/ListCard';
+import { useAccount } from '@/hooks/useAccount';
+import { SPACING } from '@/theme/tokens';
+import { formatCount } from '@/utils/formatText';
+
+import { formatAssignmentCaption, formatSchedule, getAssignmentAppearance } from './assignmentText';
+import { CompletionBar, formatHandedIn } from './CompletionBar';
+
+function formatContents({ questionCount, timeLimitMin, repeat }) {
+  return [
+    formatCount(questionCount, 'question'),
+    timeLimitMin && `${timeLimitMin} min`,
+    repeat && 'Repeats',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** Shows the completion bar with `showsCompletion`, and otherwise what the assignment contains. */
+export function AssignmentCard({ assignment, showsCompletion, trailingIcon, onPress }) {
+  const { getNow } = useAccount();
+  const { icon, tone } = getAssignmentAppearance(assignment);
+  const { completion } = assignment;
+  return (
+    <ListCard
+      icon={icon}
+      tone={tone}
+      caption={formatAssignmentCaption(assignment)}
+      title={assignment.title}
+      subtitle={formatSchedule(assignment, getNow())}
+      trailing={trailingIcon && <Icon name={trailingIcon} />}
+      onPress={onPress}
+    >
+      {showsCompletion && <CompletionBar completion={completion} style={styles.bar} />}
+      <AppText variant="label">
+        {showsCompletion ? formatHandedIn(completion) : formatContents(assignment)}
+      </AppText>
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { marginVertical: SPACING.xs },
+});

@@ -1,0 +1,36 @@
+import { ConfirmSheet } from '@/Components/Common/ConfirmSheet';
+import { showSuccessToast } from '@/utils/showToast';
+
+import { RequestErrorNotice } from './RequestErrorNotice';
+
+/** Runs `mutation` with `variables` once confirmed. It stays open after a failure, with the error. */
+export function ConfirmMutationSheet({
+  mutation,
+  variables,
+  successMessage,
+  onSuccess,
+  onClose,
+  ...props
+}) {
+  function closeSheet() {
+    mutation.reset();
+    onClose();
+  }
+
+  function handleSuccess() {
+    showSuccessToast(successMessage);
+    closeSheet();
+    onSuccess?.();
+  }
+
+  return (
+    <ConfirmSheet
+      isLoading={mutation.isPending}
+      onConfirm={() => mutation.mutate(variables, { onSuccess: handleSuccess })}
+      onClose={closeSheet}
+      {...props}
+    >
+      <RequestErrorNotice error={mutation.error} />
+    </ConfirmSheet>
+  );
+}

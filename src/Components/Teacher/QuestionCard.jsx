@@ -1,0 +1,23 @@
+import { AppText } from '@/Components/Common/AppText';
+import { Card } from '@/Components/Common/Card';
+import { Icon } from '@/Components/Common/Icon';
+import { Column, Row } from '@/Components/Common/Stack';
+import { formatPlainText } from '@/utils/formatPlainText';
+
+/** A list row with the start of a question's stem as native text. */
+export function QuestionCard({ caption, question, children, ...props }) {
+  return (
+    <Card {...props}>
+      <Row gap="sm">
+        <Column gap="xs" isFlexible>
+          <AppText variant="caption" color="textMuted">
+            {caption}
+          </AppText>
+          {question && <AppText numberOfLines={3}>{formatPlainText(question.stem)}</AppText>}
+          {children}
+        </Column>
+        <Icon name="chevron-forward" />
+      </Row>
+    </Card>
+  );
+}

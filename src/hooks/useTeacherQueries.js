@@ -1,0 +1,27 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { useApiClient } from './useAccount';
+
+/** The first element of every teacher query's key. */
+export const TEACHER_KEY = 'teacher';
+
+/** Returns the options of a query that refetches when its screen gains focus, and never without it. */
+export function useFocusedQueryOptions() {
+  return { subscribed: useIsFocused(), staleTime: 0 };
+}
+
+/**
+ * Returns a mutation that calls `sendRequest(apiClient, variables)`. Counts and limits appear in
+ * several responses, so it invalidates every teacher query.
+ */
+export function useTeacherMutation(sendRequest) {
+  const apiClient = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (variables) => sendRequest(apiClient, variables),
+    onSuccess: () => {
+      queryClient.invalidateQueries({ queryKey: [TEACHER_KEY] });
+    },
+  });
+}
