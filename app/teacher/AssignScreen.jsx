@@ -23,7 +23,15 @@ export function AssignScreen({ navigation }) {
         query={listQuery}
         assignments={assignments}
         header={<ScreenHeader title="Assign" action={usageBadge} />}
-        footer={usage && <Button label="New assignment" icon="add" onPress={() => navigation.navigate('Builder')} />}
+        footer={
+          usage && (
+            <Button
+              label="New assignment"
+              icon="add"
+              onPress={() => navigation.navigate('Builder')}
+            />
+          )
+        }
         renderAssignment={(assignment) => (
           <AssignmentCard
             assignment={assignment}
@@ -39,7 +47,11 @@ export function AssignScreen({ navigation }) {
         }
       />
       {selectedAssignment && (
-        <AssignmentMenu assignment={selectedAssignment} linksToInsights onClose={() => setSelectedAssignment(null)} />
+        <AssignmentMenu
+          assignment={selectedAssignment}
+          linksToInsights
+          onClose={() => setSelectedAssignment(null)}
+        />
       )}
     </>
   );

@@ -50,18 +50,25 @@ export function AssignmentInsightsScreen({ navigation, route }) {
   const { assignment, completion, followUp, followUps } = insights;
   const segment = selectedSegment ?? (followUp ? 'students' : 'misconceptions');
   const followUpCell = segment === 'misconceptions' && findFollowUpCell(insights);
-  const openQuestion = (questionId) => navigation.navigate('AssignmentQuestions', { assignmentId, questionId });
+  const openQuestion = (questionId) =>
+    navigation.navigate('AssignmentQuestions', { assignmentId, questionId });
   const openFollowUp = (id) => navigation.push('AssignmentInsights', { assignmentId: id });
 
   const listPropsBySegment = {
     misconceptions: {
       data: listGridBlocks(insights),
-      renderItem: ({ item }) => <HeatGrid block={item} insights={insights} onCellPress={setSelectedCell} />,
+      renderItem: ({ item }) => (
+        <HeatGrid block={item} insights={insights} onCellPress={setSelectedCell} />
+      ),
     },
     students: {
       data: insights.students,
       renderItem: ({ item }) => (
-        <StudentResultCard student={item} questionCount={assignment.questionCount} onPress={() => setSelectedStudent(item)} />
+        <StudentResultCard
+          student={item}
+          questionCount={assignment.questionCount}
+          onPress={() => setSelectedStudent(item)}
+        />
       ),
     },
     questions: {
@@ -83,10 +90,16 @@ export function AssignmentInsightsScreen({ navigation, route }) {
         title="Now invite your students"
         message="They see this work as soon as they join the class."
         actionLabel="Show the join code"
-        onAction={() => navigation.navigate('Class', { classId: assignment.classId }, { pop: true })}
+        onAction={() =>
+          navigation.navigate('Class', { classId: assignment.classId }, { pop: true })
+        }
       />
     ) : (
-      <EmptyState illustration="search" title="No misconceptions so far" message="Each wrong answer appears here within seconds." />
+      <EmptyState
+        illustration="search"
+        title="No misconceptions so far"
+        message="Each wrong answer appears here within seconds."
+      />
     );
 
   return (
@@ -106,7 +119,11 @@ export function AssignmentInsightsScreen({ navigation, route }) {
             {followUp && <FollowUpOutcomeCard followUp={followUp} />}
             <CompletionCard insights={insights} />
             {followUps.map((summary) => (
-              <FollowUpCard key={summary.id} followUp={summary} onPress={() => openFollowUp(summary.id)} />
+              <FollowUpCard
+                key={summary.id}
+                followUp={summary}
+                onPress={() => openFollowUp(summary.id)}
+              />
             ))}
             <SegmentedControl segments={SEGMENTS} value={segment} onChange={setSelectedSegment} />
           </Column>

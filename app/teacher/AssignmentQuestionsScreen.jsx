@@ -29,7 +29,9 @@ export function AssignmentQuestionsScreen({ navigation, route }) {
     <QuestionPreview
       previews={previews}
       initialQuestionId={questionId}
-      renderAction={({ result }) => <DropQuestionButton key={result.id} assignmentId={assignmentId} result={result} />}
+      renderAction={({ result }) => (
+        <DropQuestionButton key={result.id} assignmentId={assignmentId} result={result} />
+      )}
       onBack={navigation.goBack}
     />
   );

@@ -45,7 +45,9 @@ export function BuilderScreen({ navigation, route }) {
       classes={classes}
       draftId={draftId}
       initialValues={
-        draftId ? convertDraftToValues(draftQuery.data) : createFormValues({ classId: classId ?? classes[0].id, concepts })
+        draftId
+          ? convertDraftToValues(draftQuery.data)
+          : createFormValues({ classId: classId ?? classes[0].id, concepts })
       }
     />
   );

@@ -55,12 +55,16 @@ export function ClassScreen({ navigation, route }) {
     { value: 'misconceptions', label: 'Misconceptions' },
   ];
   const openBuilder = (concepts) => navigation.navigate('Builder', { classId, concepts });
-  const renderStudent = ({ item }) => <RosterCard student={item} onPress={() => setSelectedStudent(item)} />;
+  const renderStudent = ({ item }) => (
+    <RosterCard student={item} onPress={() => setSelectedStudent(item)} />
+  );
   const renderMisconception = ({ item }) => (
     <ClassMisconceptionCard
       misconception={item}
       classSize={students.length}
-      onAssign={isArchived ? null : () => openBuilder([{ id: item.conceptId, title: item.conceptTitle }])}
+      onAssign={
+        isArchived ? null : () => openBuilder([{ id: item.conceptId, title: item.conceptTitle }])
+      }
     />
   );
 
@@ -73,13 +77,23 @@ export function ClassScreen({ navigation, route }) {
               caption={CURRICULUM_NAMES[curriculum]}
               title={name}
               onBack={navigation.goBack}
-              action={<IconButton icon="ellipsis-horizontal" label="Class options" onPress={() => setIsMenuOpen(true)} />}
+              action={
+                <IconButton
+                  icon="ellipsis-horizontal"
+                  label="Class options"
+                  onPress={() => setIsMenuOpen(true)}
+                />
+              }
             />
             <OfflineNotice query={classQuery} />
           </>
         }
         footer={
-          isArchived ? <RestoreClassButton classId={classId} /> : <Button label="Assign work" icon="add" onPress={() => openBuilder()} />
+          isArchived ? (
+            <RestoreClassButton classId={classId} />
+          ) : (
+            <Button label="Assign work" icon="add" onPress={() => openBuilder()} />
+          )
         }
         ListHeaderComponent={
           <Column gap="md">
@@ -107,7 +121,11 @@ export function ClassScreen({ navigation, route }) {
       />
       {isMenuOpen && <ClassMenu schoolClass={schoolClass} onClose={() => setIsMenuOpen(false)} />}
       {selectedStudent && (
-        <RosterStudentSheet schoolClass={schoolClass} student={selectedStudent} onClose={() => setSelectedStudent(null)} />
+        <RosterStudentSheet
+          schoolClass={schoolClass}
+          student={selectedStudent}
+          onClose={() => setSelectedStudent(null)}
+        />
       )}
     </>
   );

@@ -26,7 +26,10 @@ export function ClassesScreen({ navigation }) {
   const renderClass = ({ item }) => (
     <Column gap="xs">
       {item === archivedClasses[0] && <SectionHeader title="Archived" />}
-      <ClassCard schoolClass={item} onPress={() => navigation.navigate('Class', { classId: item.id })} />
+      <ClassCard
+        schoolClass={item}
+        onPress={() => navigation.navigate('Class', { classId: item.id })}
+      />
     </Column>
   );
   const renderEmptyState = () => (
@@ -51,7 +54,9 @@ export function ClassesScreen({ navigation }) {
         ListEmptyComponent={<QueryState query={classesQuery}>{renderEmptyState}</QueryState>}
         onRefresh={classesQuery.refetch}
       />
-      {isLimitVisible && <LimitSheet code="class_limit_reached" onClose={() => setIsLimitVisible(false)} />}
+      {isLimitVisible && (
+        <LimitSheet code="class_limit_reached" onClose={() => setIsLimitVisible(false)} />
+      )}
     </>
   );
 }

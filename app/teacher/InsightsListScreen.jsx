@@ -14,7 +14,9 @@ export function InsightsListScreen({ navigation, route }) {
     <AssignmentListScreen
       query={listQuery}
       assignments={listQuery.data?.assignments.filter(hasResults) ?? []}
-      header={<ScreenHeader caption={className} title="Insights" onBack={classId && navigation.goBack} />}
+      header={
+        <ScreenHeader caption={className} title="Insights" onBack={classId && navigation.goBack} />
+      }
       renderAssignment={(assignment) => (
         <AssignmentCard
           assignment={assignment}

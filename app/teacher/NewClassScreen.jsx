@@ -23,14 +23,21 @@ export function NewClassScreen({ navigation }) {
       header={<ScreenHeader title="New class" onClose={navigation.goBack} />}
       footer={
         <>
-          {isLimitError(error) ? <LimitSheet code={error.code} onClose={reset} /> : <RequestErrorNotice error={error} />}
+          {isLimitError(error) ? (
+            <LimitSheet code={error.code} onClose={reset} />
+          ) : (
+            <RequestErrorNotice error={error} />
+          )}
           <Button label="Create class" isLoading={isPending} onPress={submitForm} />
         </>
       }
     >
       <ClassNameField form={form} hint="Students see this name." autoFocus />
       <AppText variant="label">Course</AppText>
-      <CurriculumPicker value={curriculum} onChange={(value) => form.setValue('curriculum', value)} />
+      <CurriculumPicker
+        value={curriculum}
+        onChange={(value) => form.setValue('curriculum', value)}
+      />
     </Screen>
   );
 }

@@ -1,7 +1,11 @@
 import { listAssignmentProblems } from '@secantly/domain/rules/assignmentFields.js';
 import { useState } from 'react';
 
-import { convertValuesToFields, listQuestionPreviews, replacePickedPreviews } from '@/utils/assignmentForm';
+import {
+  convertValuesToFields,
+  listQuestionPreviews,
+  replacePickedPreviews,
+} from '@/utils/assignmentForm';
 import { getErrorMessage } from '@/utils/getErrorMessage';
 
 import { useAccount } from './useAccount';

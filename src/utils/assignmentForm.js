@@ -98,13 +98,19 @@ function getDefaultTitle(values) {
       : getPickedPreviews(values).map(({ concept }) => concept);
   const [firstTitle, ...otherTitles] = new Set(concepts.map(({ title }) => title));
   if (!firstTitle) return '';
-  const suffix = otherTitles.length > 0 ? `and ${otherTitles.length} more` : TITLE_SUFFIXES[values.type];
+  const suffix =
+    otherTitles.length > 0 ? `and ${otherTitles.length} more` : TITLE_SUFFIXES[values.type];
   return `${firstTitle} ${suffix}`.slice(0, MAX_TITLE_LENGTH);
 }
 
 function getDefaultDueAt(type, now) {
   const { dayCount, hours } = DEFAULT_DUE_TIMES[type];
-  return set(addDays(now, dayCount), { hours, minutes: 0, seconds: 0, milliseconds: 0 }).toISOString();
+  return set(addDays(now, dayCount), {
+    hours,
+    minutes: 0,
+    seconds: 0,
+    milliseconds: 0,
+  }).toISOString();
 }
 
 function getQuestionFields(values) {

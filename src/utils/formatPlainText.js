@@ -16,7 +16,16 @@ const LAYOUT_PATTERN =
 const STYLE_PATTERN =
   /\\(text\w*|math\w+|operatorname|boldsymbol|overrightarrow|overline|vec|hat|bar)(?![a-zA-Z])/g;
 
-const parenthesize = (text) => (/^([\w.π²³]+|\([^()]*\))$/.test(text) ? text : `(${text})`);
+/** A number, a letter, a differential or a bracket: what is unambiguous after "/", "^" or "√". */
+const ATOM_PATTERN = /^([\d.]+|d?[a-zA-Zπθ*][²³]?|\([^()]*\)[²³]?)$/;
+const PRODUCT_PATTERN = /^[\w.πθ√²³]+$/;
+
+const parenthesize = (text) => (ATOM_PATTERN.test(text) ? text : `(${text})`);
+
+function formatFraction(numerator, denominator) {
+  const dividend = PRODUCT_PATTERN.test(numerator) ? numerator : parenthesize(numerator);
+  return `${dividend}/${parenthesize(denominator)} `;
+}
 
 function formatScript(marker, text) {
   const { source, target } = marker === '^' ? SUPERSCRIPTS : SUBSCRIPTS;
@@ -33,9 +42,8 @@ function flattenGroups(latex) {
     .replace(/([\^_])(?:\{([^{}]*)\}|([^{\\]))/g, (_, marker, group, character) =>
       formatScript(marker, group ?? character),
     )
-    .replace(
-      /\\[dt]?frac\{([^{}]*)\}\{([^{}]*)\}/g,
-      (_, numerator, denominator) => `${parenthesize(numerator)}/${parenthesize(denominator)} `,
+    .replace(/\\[dt]?frac\{([^{}]*)\}\{([^{}]*)\}/g, (_, numerator, denominator) =>
+      formatFraction(numerator, denominator),
     )
     .replace(/\\binom\{([^{}]*)\}\{([^{}]*)\}/g, 'C($1, $2)')
     .replace(
@@ -54,7 +62,7 @@ function formatFormula(latex) {
     .replace(/\\\\(\[[^\]]*\])?/g, ', ')
     .replace(/\\[,;: ]/g, ' ')
     .replace(/\\([a-zA-Z]+)/g, (command, name) => SYMBOLS_BY_COMMAND[name] ?? command);
-  for (let previousText; text !== previousText; ) {
+  for (let previousText; text !== previousText;) {
     previousText = text;
     text = flattenGroups(text);
   }

@@ -3,7 +3,10 @@ import {
   MAX_TIME_LIMIT_MIN,
   QUESTION_COUNT_LIMITS,
 } from '@secantly/domain/rules/assignmentFields.js';
-import { FREE_ACTIVE_ASSIGNMENT_LIMIT, FREE_CLASS_LIMIT } from '@secantly/domain/rules/classLimits.js';
+import {
+  FREE_ACTIVE_ASSIGNMENT_LIMIT,
+  FREE_CLASS_LIMIT,
+} from '@secantly/domain/rules/classLimits.js';
 
 const MESSAGES_BY_CODE = {
   network_error: 'We can’t reach Secantly. Check your connection and try again.',

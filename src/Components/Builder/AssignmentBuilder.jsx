@@ -41,7 +41,10 @@ export function AssignmentBuilder({ title, classes, initialValues, draftId }) {
   }
 
   const Step = STEPS[step];
-  if (Step) return <Step builder={builder} curriculum={selectedClass.curriculum} onDone={() => setStep(null)} />;
+  if (Step)
+    return (
+      <Step builder={builder} curriculum={selectedClass.curriculum} onDone={() => setStep(null)} />
+    );
   return (
     <>
       <AssignmentForm

@@ -35,7 +35,17 @@ const TYPE_DESCRIPTIONS = {
 };
 
 /** @param {(step: 'concepts' | 'bank' | 'picked') => void} props.onOpenStep */
-export function AssignmentForm({ title, builder, classes, selectedClass, onOpenStep, onSelectQuestions, onSave, onPublish, onClose }) {
+export function AssignmentForm({
+  title,
+  builder,
+  classes,
+  selectedClass,
+  onOpenStep,
+  onSelectQuestions,
+  onSave,
+  onPublish,
+  onClose,
+}) {
   const { values, fields, changeValues, requestError, pendingAction } = builder;
   return (
     <Screen
@@ -49,8 +59,18 @@ export function AssignmentForm({ title, builder, classes, selectedClass, onOpenS
             <RequestErrorNotice error={requestError} />
           )}
           <Row>
-            <Button label="Save" variant="secondary" isLoading={pendingAction === 'save'} onPress={onSave} />
-            <Button label="Publish" isLoading={pendingAction === 'publish'} onPress={onPublish} style={styles.flexible} />
+            <Button
+              label="Save"
+              variant="secondary"
+              isLoading={pendingAction === 'save'}
+              onPress={onSave}
+            />
+            <Button
+              label="Publish"
+              isLoading={pendingAction === 'publish'}
+              onPress={onPublish}
+              style={styles.flexible}
+            />
           </Row>
         </>
       }
@@ -63,12 +83,24 @@ export function AssignmentForm({ title, builder, classes, selectedClass, onOpenS
       <AppText variant="secondary" color="textMuted">
         {TYPE_DESCRIPTIONS[values.type]}
       </AppText>
-      <ClassField classes={classes} selectedClass={selectedClass} onChange={(classId) => changeValues({ classId })} />
+      <ClassField
+        classes={classes}
+        selectedClass={selectedClass}
+        onChange={(classId) => changeValues({ classId })}
+      />
 
       <SectionHeader title="Questions" />
-      <SegmentedControl segments={SOURCE_SEGMENTS} value={values.source} onChange={(source) => changeValues({ source })} />
+      <SegmentedControl
+        segments={SOURCE_SEGMENTS}
+        value={values.source}
+        onChange={(source) => changeValues({ source })}
+      />
       {values.source === 'concepts' ? (
-        <ConceptFields builder={builder} onChooseConcepts={() => onOpenStep('concepts')} onSelectQuestions={onSelectQuestions} />
+        <ConceptFields
+          builder={builder}
+          onChooseConcepts={() => onOpenStep('concepts')}
+          onSelectQuestions={onSelectQuestions}
+        />
       ) : (
         <PickedQuestionFields
           builder={builder}
@@ -78,7 +110,11 @@ export function AssignmentForm({ title, builder, classes, selectedClass, onOpenS
       )}
 
       <SectionHeader title="Details" />
-      {values.type === 'checkin' ? <RepeatFields builder={builder} /> : <DueDateFields builder={builder} />}
+      {values.type === 'checkin' ? (
+        <RepeatFields builder={builder} />
+      ) : (
+        <DueDateFields builder={builder} />
+      )}
       <TextField
         label="Title"
         placeholder="Filled in from the concepts"

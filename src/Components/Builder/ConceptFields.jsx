@@ -51,8 +51,20 @@ export function ConceptFields({ builder, onChooseConcepts, onSelectQuestions }) 
         onChange={(questionCount) => changeValues({ questionCount })}
       />
       <Notice tone="danger">{builder.getFieldError('questionCount')}</Notice>
-      <Stepper label="Lowest level" value={minLevel} min={1} max={MAX_QUESTION_LEVEL} onChange={changeMinLevel} />
-      <Stepper label="Highest level" value={maxLevel} min={1} max={MAX_QUESTION_LEVEL} onChange={changeMaxLevel} />
+      <Stepper
+        label="Lowest level"
+        value={minLevel}
+        min={1}
+        max={MAX_QUESTION_LEVEL}
+        onChange={changeMinLevel}
+      />
+      <Stepper
+        label="Highest level"
+        value={maxLevel}
+        min={1}
+        max={MAX_QUESTION_LEVEL}
+        onChange={changeMaxLevel}
+      />
       {!fields.repeat && (
         <Button
           label="See and adjust the questions"

@@ -18,7 +18,14 @@ import { groupBy } from '@/utils/groupBy';
  * A screen that finds a course's concepts by topic or by search.
  * @param {{ id: string, title: string }[]} [props.pinnedConcepts] listed above the topics
  */
-export function ConceptList({ title, curriculum, pinnedConcepts = [], renderConcept, footer, onBack }) {
+export function ConceptList({
+  title,
+  curriculum,
+  pinnedConcepts = [],
+  renderConcept,
+  footer,
+  onBack,
+}) {
   const conceptsQuery = useConcepts(curriculum);
   const [searchText, setSearchText] = useState('');
   const [topic, setTopic] = useState(null);
@@ -26,7 +33,9 @@ export function ConceptList({ title, curriculum, pinnedConcepts = [], renderConc
   const isSearching = searchText.trim() !== '';
   const showsTopics = !isSearching && !topic;
   const visibleConcepts = concepts.filter((concept) =>
-    isSearching ? matchesQuery(`${concept.title} ${concept.chapter}`, searchText) : concept.topic === topic,
+    isSearching
+      ? matchesQuery(`${concept.title} ${concept.chapter}`, searchText)
+      : concept.topic === topic,
   );
   const goBack = () => (topic ? setTopic(null) : onBack());
   useAndroidBack(true, goBack);
@@ -53,7 +62,11 @@ export function ConceptList({ title, curriculum, pinnedConcepts = [], renderConc
     <EmptyState
       illustration="search"
       title="No concept found"
-      message={isSearching ? 'Try a shorter word, or browse by topic.' : 'This course’s questions are still being prepared.'}
+      message={
+        isSearching
+          ? 'Try a shorter word, or browse by topic.'
+          : 'This course’s questions are still being prepared.'
+      }
       actionLabel="Clear search"
       onAction={isSearching ? () => setSearchText('') : undefined}
     />
@@ -73,7 +86,9 @@ export function ConceptList({ title, curriculum, pinnedConcepts = [], renderConc
       }
       footer={footer}
       ListHeaderComponent={
-        showsTopics && pinnedConcepts.length > 0 ? <Column gap="md">{pinnedConcepts.map(renderConcept)}</Column> : null
+        showsTopics && pinnedConcepts.length > 0 ? (
+          <Column gap="md">{pinnedConcepts.map(renderConcept)}</Column>
+        ) : null
       }
       data={showsTopics ? topics : visibleConcepts}
       renderItem={showsTopics ? renderTopic : renderChapterConcept}

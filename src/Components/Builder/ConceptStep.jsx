@@ -15,7 +15,11 @@ export function ConceptStep({ builder, curriculum, onDone }) {
         role="checkbox"
         title={title}
         isSelected={isSelected}
-        onPress={() => builder.changeValues({ concepts: isSelected ? otherConcepts : [...concepts, { id, title }] })}
+        onPress={() =>
+          builder.changeValues({
+            concepts: isSelected ? otherConcepts : [...concepts, { id, title }],
+          })
+        }
       />
     );
   }

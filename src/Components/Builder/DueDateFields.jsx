@@ -40,7 +40,11 @@ export function DueDateFields({ builder }) {
       )}
       <Notice tone="danger">{builder.getFieldError('timeLimitMin')}</Notice>
       {isSheetOpen && (
-        <DueDateSheet initialDueAt={fields.dueAt} onConfirm={selectDueAt} onClose={() => setIsSheetOpen(false)} />
+        <DueDateSheet
+          initialDueAt={fields.dueAt}
+          onConfirm={selectDueAt}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

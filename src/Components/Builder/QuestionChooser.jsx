@@ -12,7 +12,15 @@ import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { getPickedPreviews, isQuestionPicked, togglePickedPreview } from '@/utils/assignmentForm';
 
 /** A screen of `previews`, each of which can be opened, picked or removed. */
-export function QuestionChooser({ title, builder, previews, usedQuestionIds = [], emptyState, onBack, onDone }) {
+export function QuestionChooser({
+  title,
+  builder,
+  previews,
+  usedQuestionIds = [],
+  emptyState,
+  onBack,
+  onDone,
+}) {
   const { values, changeValues } = builder;
   const [openQuestionId, setOpenQuestionId] = useState(null);
   const togglePreview = (preview) => changeValues(togglePickedPreview(values, preview));
@@ -65,7 +73,12 @@ export function QuestionChooser({ title, builder, previews, usedQuestionIds = []
 
   if (openQuestionId) {
     return (
-      <QuestionPreview previews={previews} initialQuestionId={openQuestionId} renderAction={renderPickButton} onBack={goBack} />
+      <QuestionPreview
+        previews={previews}
+        initialQuestionId={openQuestionId}
+        renderAction={renderPickButton}
+        onBack={goBack}
+      />
     );
   }
   return (

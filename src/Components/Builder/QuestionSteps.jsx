@@ -39,12 +39,21 @@ function ConceptQuestions({ builder, concept, onBack, onDone }) {
 export function BankStep({ builder, curriculum, onDone }) {
   const [concept, setConcept] = useState(null);
   if (concept)
-    return <ConceptQuestions builder={builder} concept={concept} onBack={() => setConcept(null)} onDone={onDone} />;
+    return (
+      <ConceptQuestions
+        builder={builder}
+        concept={concept}
+        onBack={() => setConcept(null)}
+        onDone={onDone}
+      />
+    );
   return (
     <ConceptList
       title="Add questions"
       curriculum={curriculum}
-      renderConcept={({ id, title }) => <ListCard title={title} onPress={() => setConcept({ id, title })} />}
+      renderConcept={({ id, title }) => (
+        <ListCard title={title} onPress={() => setConcept({ id, title })} />
+      )}
       onBack={onDone}
     />
   );
@@ -53,5 +62,13 @@ export function BankStep({ builder, curriculum, onDone }) {
 /** A question that is removed here stays in the list, so that it can be picked again. */
 export function PickedStep({ builder, onDone }) {
   const [previews] = useState(() => getPickedPreviews(builder.values));
-  return <QuestionChooser title="Your questions" builder={builder} previews={previews} onBack={onDone} onDone={onDone} />;
+  return (
+    <QuestionChooser
+      title="Your questions"
+      builder={builder}
+      previews={previews}
+      onBack={onDone}
+      onDone={onDone}
+    />
+  );
 }

@@ -15,7 +15,15 @@ import { createRepeat } from '@/utils/assignmentForm';
 
 import { ToggleRow } from './ToggleRow';
 
-const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+const WEEKDAY_NAMES = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+];
 
 export function RepeatFields({ builder }) {
   const { getNow } = useAccount();
@@ -27,7 +35,9 @@ export function RepeatFields({ builder }) {
   function toggleWeekday(weekday) {
     const { weekdays } = repeat;
     changeRepeat({
-      weekdays: weekdays.includes(weekday) ? weekdays.filter((day) => day !== weekday) : [...weekdays, weekday],
+      weekdays: weekdays.includes(weekday)
+        ? weekdays.filter((day) => day !== weekday)
+        : [...weekdays, weekday],
     });
   }
 
@@ -42,7 +52,9 @@ export function RepeatFields({ builder }) {
         icon="repeat"
         tone="energy"
         title="Repeat"
-        subtitle={repeat ? 'Fresh questions each day, due at midnight.' : 'Once, due at midnight tonight.'}
+        subtitle={
+          repeat ? 'Fresh questions each day, due at midnight.' : 'Once, due at midnight tonight.'
+        }
         isOn={Boolean(repeat)}
         onChange={(isOn) => builder.changeValues({ repeat: isOn ? createRepeat(getNow()) : null })}
       />

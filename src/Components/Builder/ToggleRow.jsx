@@ -18,9 +18,17 @@ export function ToggleRow({ label, toggles, onToggle }) {
           aria-checked={toggle.isOn}
           aria-label={toggle.label}
           onPress={() => onToggle(toggle.value)}
-          style={[styles.toggle, { backgroundColor: toggle.isOn ? colors.primary : colors.progressTrack }]}
+          style={[
+            styles.toggle,
+            { backgroundColor: toggle.isOn ? colors.primary : colors.progressTrack },
+          ]}
         >
-          <AppText variant="label" color={toggle.isOn ? 'buttonText' : 'textMuted'} maxFontSizeMultiplier={1.4} isCentered>
+          <AppText
+            variant="label"
+            color={toggle.isOn ? 'buttonText' : 'textMuted'}
+            maxFontSizeMultiplier={1.4}
+            isCentered
+          >
             {toggle.text}
           </AppText>
         </PressableArea>

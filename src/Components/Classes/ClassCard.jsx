@@ -6,7 +6,8 @@ import { SPACING } from '@/theme/tokens';
 import { formatCount } from '@/utils/formatText';
 
 export function ClassCard({ schoolClass, onPress }) {
-  const { name, curriculum, joinCode, isArchived, studentCount, activeAssignmentCount } = schoolClass;
+  const { name, curriculum, joinCode, isArchived, studentCount, activeAssignmentCount } =
+    schoolClass;
   return (
     <ListCard
       icon={isArchived ? 'archive' : 'people'}
@@ -17,7 +18,9 @@ export function ClassCard({ schoolClass, onPress }) {
     >
       <Row gap="xs" wraps style={{ marginTop: SPACING.xs }}>
         <Badge tone="info" label={formatCount(studentCount, 'student')} />
-        {activeAssignmentCount > 0 && <Badge tone="success" label={`${activeAssignmentCount} open`} />}
+        {activeAssignmentCount > 0 && (
+          <Badge tone="success" label={`${activeAssignmentCount} open`} />
+        )}
         {!isArchived && <Badge icon="key" label={joinCode} />}
       </Row>
     </ListCard>

@@ -19,7 +19,11 @@ function RenameClassSheet({ schoolClass, onClose }) {
   );
   return (
     <Sheet title="Rename class" onClose={onClose}>
-      <ClassNameField form={form} InputComponent={BottomSheetTextInput} onSubmitEditing={submitForm} />
+      <ClassNameField
+        form={form}
+        InputComponent={BottomSheetTextInput}
+        onSubmitEditing={submitForm}
+      />
       <RequestErrorNotice error={updateClass.error} />
       <Button label="Save" isLoading={updateClass.isPending} onPress={submitForm} />
     </Sheet>
@@ -59,11 +63,24 @@ export function ClassMenu({ schoolClass, onClose }) {
   if (ActionSheet) return <ActionSheet schoolClass={schoolClass} onClose={onClose} />;
   return (
     <Sheet title={schoolClass.name} onClose={onClose}>
-      <MenuItem icon="create" label="Rename" onPress={() => setAction({ ActionSheet: RenameClassSheet })} />
+      <MenuItem
+        icon="create"
+        label="Rename"
+        onPress={() => setAction({ ActionSheet: RenameClassSheet })}
+      />
       {!schoolClass.isArchived && (
         <>
-          <MenuItem icon="key" label="Replace join code" onPress={() => setAction({ ActionSheet: ReplaceCodeSheet })} />
-          <MenuItem icon="archive" tone="danger" label="Archive class" onPress={() => setAction({ ActionSheet: ArchiveClassSheet })} />
+          <MenuItem
+            icon="key"
+            label="Replace join code"
+            onPress={() => setAction({ ActionSheet: ReplaceCodeSheet })}
+          />
+          <MenuItem
+            icon="archive"
+            tone="danger"
+            label="Archive class"
+            onPress={() => setAction({ ActionSheet: ArchiveClassSheet })}
+          />
         </>
       )}
     </Sheet>

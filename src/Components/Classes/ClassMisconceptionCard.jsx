@@ -24,7 +24,9 @@ export function ClassMisconceptionCard({ misconception, classSize, onAssign }) {
           {`Students read: “${formatPlainText(explanation)}”`}
         </AppText>
       </Column>
-      {onAssign && <Button label={`Assign ${conceptTitle}`} icon="add" variant="link" onPress={onAssign} />}
+      {onAssign && (
+        <Button label={`Assign ${conceptTitle}`} icon="add" variant="link" onPress={onAssign} />
+      )}
     </Card>
   );
 }

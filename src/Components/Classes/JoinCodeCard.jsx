@@ -41,7 +41,12 @@ export function JoinCodeCard({ schoolClass }) {
         </Column>
         <IconButton icon="copy-outline" color="primaryText" label="Copy code" onPress={copyCode} />
       </Row>
-      <Button label="Share join link" icon="share-outline" variant="secondary" onPress={shareLink} />
+      <Button
+        label="Share join link"
+        icon="share-outline"
+        variant="secondary"
+        onPress={shareLink}
+      />
     </Card>
   );
 }

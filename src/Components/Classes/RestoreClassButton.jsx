@@ -7,8 +7,16 @@ export function RestoreClassButton({ classId }) {
   const { mutate, reset, error, isPending } = useUpdateClass();
   return (
     <>
-      {isLimitError(error) ? <LimitSheet code={error.code} onClose={reset} /> : <RequestErrorNotice error={error} />}
-      <Button label="Restore class" isLoading={isPending} onPress={() => mutate({ classId, isArchived: false })} />
+      {isLimitError(error) ? (
+        <LimitSheet code={error.code} onClose={reset} />
+      ) : (
+        <RequestErrorNotice error={error} />
+      )}
+      <Button
+        label="Restore class"
+        isLoading={isPending}
+        onPress={() => mutate({ classId, isArchived: false })}
+      />
     </>
   );
 }

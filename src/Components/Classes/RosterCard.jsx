@@ -18,7 +18,9 @@ export function RosterCard({ student, onPress }) {
       title={name}
       subtitle={formatLastActivity(student, getNow())}
       trailing={
-        extraTimePercent > 0 ? <Badge tone="info" icon="timer-outline" label={`+${extraTimePercent}%`} /> : undefined
+        extraTimePercent > 0 ? (
+          <Badge tone="info" icon="timer-outline" label={`+${extraTimePercent}%`} />
+        ) : undefined
       }
       onPress={onPress}
     >

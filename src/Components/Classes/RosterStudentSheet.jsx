@@ -47,7 +47,11 @@ export function RosterStudentSheet({ schoolClass, student, onClose }) {
       <Row gap="sm">
         <StatTile tone="success" value={student.masteredCount} label="mastered" />
         <StatTile tone="info" value={student.practicedCount} label="practised" />
-        <StatTile tone="primary" value={student.averageLevel?.toFixed(1) ?? '–'} label="average level" />
+        <StatTile
+          tone="primary"
+          value={student.averageLevel?.toFixed(1) ?? '–'}
+          label="average level"
+        />
       </Row>
       <Stepper
         label="Extra time in exams (%)"

@@ -27,7 +27,13 @@ function MonthHeader({ month, addMonth }) {
       </Row>
       <Row style={styles.weekdays} aria-hidden>
         {WEEKDAY_INITIALS.map((initial, index) => (
-          <AppText key={index} variant="smallLabel" color="textMuted" isCentered style={styles.flexible}>
+          <AppText
+            key={index}
+            variant="smallLabel"
+            color="textMuted"
+            isCentered
+            style={styles.flexible}
+          >
             {initial}
           </AppText>
         ))}

@@ -14,7 +14,11 @@ export function MenuItem({ icon, label, tone, isLoading = false, onPress }) {
     <PressableArea aria-label={label} aria-busy={isLoading} disabled={isLoading} onPress={onPress}>
       <Row>
         <IconTile icon={icon} tone={tone} />
-        <AppText variant="subheading" color={tone === 'danger' ? 'danger' : 'text'} style={styles.label}>
+        <AppText
+          variant="subheading"
+          color={tone === 'danger' ? 'danger' : 'text'}
+          style={styles.label}
+        >
           {label}
         </AppText>
         {isLoading && <ActivityIndicator color={colors.primary} aria-hidden />}

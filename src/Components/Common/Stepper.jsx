@@ -9,7 +9,15 @@ import { IconButton } from './IconButton';
 import { Row } from './Stack';
 
 /** A whole number with − and + buttons. A typed value can be out of range, for the form to report. */
-export function Stepper({ label, value, min, max, step = 1, onChange, InputComponent = TextInput }) {
+export function Stepper({
+  label,
+  value,
+  min,
+  max,
+  step = 1,
+  onChange,
+  InputComponent = TextInput,
+}) {
   const colors = useColors();
   const changeBy = (amount) => onChange(Math.min(max, Math.max(min, value + amount)));
   return (
@@ -17,7 +25,9 @@ export function Stepper({ label, value, min, max, step = 1, onChange, InputCompo
       <AppText variant="bodyBold" style={styles.label} aria-hidden>
         {label}
       </AppText>
-      <Row style={[styles.box, { backgroundColor: colors.cardBackground, borderColor: colors.border }]}>
+      <Row
+        style={[styles.box, { backgroundColor: colors.cardBackground, borderColor: colors.border }]}
+      >
         <IconButton
           icon="remove"
           color="primaryText"

@@ -26,7 +26,9 @@ function formatAnswer(question, { optionId, angleDegrees }) {
 
 /** The questions on which the cell's students made the misconception, most often made first. */
 function CellQuestions({ detail, onOpenQuestion }) {
-  const answers = detail.students.flatMap(({ name, answers }) => answers.map((answer) => ({ ...answer, name })));
+  const answers = detail.students.flatMap(({ name, answers }) =>
+    answers.map((answer) => ({ ...answer, name })),
+  );
   return groupBy(answers, ({ questionId }) => questionId)
     .sort(([, first], [, second]) => second.length - first.length)
     .map(([questionId, questionAnswers]) => {
@@ -38,12 +40,14 @@ function CellQuestions({ detail, onOpenQuestion }) {
           question={question}
           onPress={() => onOpenQuestion(questionId)}
         >
-          {groupBy(questionAnswers, ({ answer }) => formatAnswer(question, answer)).map(([text, sameAnswers]) => (
-            <AppText key={text} variant="secondary" color="textMuted">
-              <AppText variant="label" color="danger">{`Answered ${text}`}</AppText>
-              {`\n${sameAnswers.map(({ name }) => name).join(', ')}`}
-            </AppText>
-          ))}
+          {groupBy(questionAnswers, ({ answer }) => formatAnswer(question, answer)).map(
+            ([text, sameAnswers]) => (
+              <AppText key={text} variant="secondary" color="textMuted">
+                <AppText variant="label" color="danger">{`Answered ${text}`}</AppText>
+                {`\n${sameAnswers.map(({ name }) => name).join(', ')}`}
+              </AppText>
+            ),
+          )}
         </QuestionCard>
       );
     });
@@ -65,7 +69,10 @@ export function CellSheet({ assignmentId, cell, title, onOpenQuestion, onOpenFol
 
   function assignFollowUp() {
     const { conceptId, misconceptionId } = cell;
-    createFollowUp.mutate({ assignmentId, conceptId, misconceptionId, dueAt }, { onSuccess: handleAssigned });
+    createFollowUp.mutate(
+      { assignmentId, conceptId, misconceptionId, dueAt },
+      { onSuccess: handleAssigned },
+    );
   }
 
   function selectDueAt(newDueAt) {
@@ -84,9 +91,18 @@ export function CellSheet({ assignmentId, cell, title, onOpenQuestion, onOpenFol
         ))}
       </Row>
       {detail.followUps.map((followUp) => (
-        <FollowUpCard key={followUp.id} followUp={followUp} onPress={() => onOpenFollowUp(followUp.id)} />
+        <FollowUpCard
+          key={followUp.id}
+          followUp={followUp}
+          onPress={() => onOpenFollowUp(followUp.id)}
+        />
       ))}
-      <FollowUpOffer offer={offer} mutation={createFollowUp} onAssign={assignFollowUp} onChangeDueAt={() => setIsChoosingDueAt(true)} />
+      <FollowUpOffer
+        offer={offer}
+        mutation={createFollowUp}
+        onAssign={assignFollowUp}
+        onChangeDueAt={() => setIsChoosingDueAt(true)}
+      />
       <AppText variant="subheading" role="heading">
         Where it happened
       </AppText>
@@ -102,7 +118,13 @@ export function CellSheet({ assignmentId, cell, title, onOpenQuestion, onOpenFol
   if (isLimitError(createFollowUp.error))
     return <LimitSheet code={createFollowUp.error.code} onClose={createFollowUp.reset} />;
   if (isChoosingDueAt)
-    return <DueDateSheet initialDueAt={offer.dueAt} onConfirm={selectDueAt} onClose={() => setIsChoosingDueAt(false)} />;
+    return (
+      <DueDateSheet
+        initialDueAt={offer.dueAt}
+        onConfirm={selectDueAt}
+        onClose={() => setIsChoosingDueAt(false)}
+      />
+    );
   return (
     <Sheet title={title} onClose={onClose}>
       <QueryState query={cellQuery}>{renderDetail}</QueryState>

@@ -33,7 +33,9 @@ export function CompletionCard({ insights }) {
   return (
     <Card style={styles.card}>
       <Row gap="xs" wraps style={styles.spread}>
-        <AppText variant="heading">{completion.total > 0 ? formatHandedIn(completion) : 'No students yet'}</AppText>
+        <AppText variant="heading">
+          {completion.total > 0 ? formatHandedIn(completion) : 'No students yet'}
+        </AppText>
         {averagePercent !== null && (
           <AppText variant="secondary" color="textMuted">{`Average ${averagePercent}%`}</AppText>
         )}
@@ -43,7 +45,10 @@ export function CompletionCard({ insights }) {
       </AppText>
       <CompletionBar completion={completion} style={styles.bar} />
       <Row gap="xs" wraps style={[styles.spread, styles.counts]}>
-        <AppText variant="secondary" color="textMuted">{`${completion.inProgress} in progress`}</AppText>
+        <AppText
+          variant="secondary"
+          color="textMuted"
+        >{`${completion.inProgress} in progress`}</AppText>
         {completion.notStarted > 0 && (
           <Button
             label={`${completion.notStarted} not started`}

@@ -15,7 +15,9 @@ export function FollowUpCard({ followUp, onPress }) {
       subtitle={formatResolvedCount(resolvedCount, studentCount)}
       onPress={onPress}
     >
-      <ProgressBar parts={[{ share: resolvedCount / Math.max(studentCount, 1), color: 'success' }]} />
+      <ProgressBar
+        parts={[{ share: resolvedCount / Math.max(studentCount, 1), color: 'success' }]}
+      />
     </ListCard>
   );
 }

@@ -24,7 +24,11 @@ export function FollowUpOffer({ offer, mutation, onAssign, onChangeDueAt }) {
       </Column>
       <RequestErrorNotice error={mutation.error} />
       <Column>
-        <Button label={`Assign to ${formatCount(studentCount, 'student')}`} isLoading={mutation.isPending} onPress={onAssign} />
+        <Button
+          label={`Assign to ${formatCount(studentCount, 'student')}`}
+          isLoading={mutation.isPending}
+          onPress={onAssign}
+        />
         <Button label="Change due date" variant="link" onPress={onChangeDueAt} />
       </Column>
     </Card>

@@ -28,8 +28,12 @@ export function FollowUpOutcomeCard({ followUp }) {
       </Row>
       {persistingCount + pendingCount > 0 && (
         <Row gap="sm" wraps>
-          {persistingCount > 0 && <Badge tone="danger" icon="repeat" label={`${persistingCount} made it again`} />}
-          {pendingCount > 0 && <Badge icon="time-outline" label={`${pendingCount} still to finish`} />}
+          {persistingCount > 0 && (
+            <Badge tone="danger" icon="repeat" label={`${persistingCount} made it again`} />
+          )}
+          {pendingCount > 0 && (
+            <Badge icon="time-outline" label={`${pendingCount} still to finish`} />
+          )}
         </Row>
       )}
     </Card>

@@ -26,13 +26,15 @@ const MAX_FONT_SCALE = 1.3;
 
 function getColumnWidth({ title }, fontScale) {
   const longestWordLength = Math.max(...title.split(/[\s-]/).map((word) => word.length));
-  const textWidth = longestWordLength * HEADING_CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const textWidth =
+    longestWordLength * HEADING_CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
   return Math.max(MIN_CELL_WIDTH, Math.ceil(textWidth));
 }
 
 function HeatCell({ cell, label, maxStudentCount, hasFollowUp, size, onPress }) {
   const colors = useColors();
-  if (!cell) return <View style={[styles.cell, size, { backgroundColor: colors.panelBackground }]} />;
+  if (!cell)
+    return <View style={[styles.cell, size, { backgroundColor: colors.panelBackground }]} />;
   const share = cell.studentCount / Math.max(maxStudentCount, MIN_SCALE_STUDENT_COUNT);
   const { background, foreground } = HEAT_LEVELS[Math.ceil(share * HEAT_LEVELS.length) - 1];
   return (
@@ -41,7 +43,12 @@ function HeatCell({ cell, label, maxStudentCount, hasFollowUp, size, onPress }) 
       onPress={onPress}
       style={[styles.cell, size, { backgroundColor: colors[background] }]}
     >
-      <AppText variant="bodyBold" color={foreground} maxFontSizeMultiplier={MAX_FONT_SCALE} isCentered>
+      <AppText
+        variant="bodyBold"
+        color={foreground}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        isCentered
+      >
         {cell.studentCount}
       </AppText>
       {hasFollowUp && (
@@ -66,7 +73,9 @@ export function HeatGrid({ block, insights, onCellPress }) {
   }
 
   function renderCell(row, concept) {
-    const cell = cells.find(({ conceptId, misconceptionId }) => conceptId === concept.id && misconceptionId === row.id);
+    const cell = cells.find(
+      ({ conceptId, misconceptionId }) => conceptId === concept.id && misconceptionId === row.id,
+    );
     return (
       <HeatCell
         key={String(row.id)}
@@ -85,7 +94,11 @@ export function HeatGrid({ block, insights, onCellPress }) {
       <Row gap="sm" style={styles.bottomAligned}>
         <Column gap="xs" style={styles.labels}>
           {rows.map((row) => (
-            <View key={String(row.id)} style={styles.label} onLayout={(event) => recordLabelHeight(row.id, event)}>
+            <View
+              key={String(row.id)}
+              style={styles.label}
+              onLayout={(event) => recordLabelHeight(row.id, event)}
+            >
               <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
                 {getRowLabel(row)}
               </AppText>
@@ -96,13 +109,25 @@ export function HeatGrid({ block, insights, onCellPress }) {
           horizontal
           showsHorizontalScrollIndicator={false}
           style={styles.columns}
-          onLayout={({ nativeEvent: { layout } }) => setWidths((current) => ({ ...current, viewport: layout.width }))}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setWidths((current) => ({ ...current, viewport: layout.width }))
+          }
           onContentSizeChange={(content) => setWidths((current) => ({ ...current, content }))}
         >
           <Row gap="xs" style={styles.bottomAligned}>
             {columns.map((concept) => (
-              <Column key={concept.id} gap="xs" style={{ width: getColumnWidth(concept, fontScale) }}>
-                <AppText variant="smallLabel" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={3} isCentered>
+              <Column
+                key={concept.id}
+                gap="xs"
+                style={{ width: getColumnWidth(concept, fontScale) }}
+              >
+                <AppText
+                  variant="smallLabel"
+                  color="textMuted"
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}
+                  numberOfLines={3}
+                  isCentered
+                >
                   {concept.title}
                 </AppText>
                 {rows.map((row) => renderCell(row, concept))}

@@ -24,13 +24,19 @@ export function InsightsHeader({ query, onBack }) {
         action={
           <Row gap="xs">
             {isLive && <Badge tone="success" label="Live" />}
-            <IconButton icon="ellipsis-horizontal" label="Assignment options" onPress={() => setIsMenuOpen(true)} />
+            <IconButton
+              icon="ellipsis-horizontal"
+              label="Assignment options"
+              onPress={() => setIsMenuOpen(true)}
+            />
           </Row>
         }
       />
       <OfflineNotice query={query} />
       {isOnline && query.error?.status && <RequestErrorNotice error={query.error} />}
-      {isMenuOpen && <AssignmentMenu assignment={assignment} onClose={() => setIsMenuOpen(false)} />}
+      {isMenuOpen && (
+        <AssignmentMenu assignment={assignment} onClose={() => setIsMenuOpen(false)} />
+      )}
     </>
   );
 }

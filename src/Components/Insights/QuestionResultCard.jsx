@@ -33,7 +33,11 @@ function QuestionFigures({ result, insights }) {
 /** `question` is undefined until the assignment's text has loaded. */
 export function QuestionResultCard({ result, question, insights, onPress }) {
   return (
-    <QuestionCard caption={`${result.number} · ${result.conceptTitle} · Level ${result.level}`} question={question} onPress={onPress}>
+    <QuestionCard
+      caption={`${result.number} · ${result.conceptTitle} · Level ${result.level}`}
+      question={question}
+      onPress={onPress}
+    >
       <QuestionFigures result={result} insights={insights} />
     </QuestionCard>
   );

@@ -53,7 +53,11 @@ export function StudentAnswersSheet({ assignmentId, student, onOpenQuestion, onC
       <AppText color="textMuted">No answers have arrived.</AppText>
     ) : (
       answers.map((answer) => (
-        <AnswerRow key={`${answer.questionId}/${answer.isLate}`} answer={answer} onPress={() => onOpenQuestion(answer.questionId)} />
+        <AnswerRow
+          key={`${answer.questionId}/${answer.isLate}`}
+          answer={answer}
+          onPress={() => onOpenQuestion(answer.questionId)}
+        />
       ))
     );
   return (

@@ -11,7 +11,9 @@ const OUTCOME_LABELS = {
 function formatProgress({ state, answered, correct, lateCount }, questionCount) {
   if (state === 'not_started') return 'Not started';
   const progress =
-    state === 'submitted' ? `${correct} of ${questionCount} correct` : `In progress · ${answered} of ${questionCount} answered`;
+    state === 'submitted'
+      ? `${correct} of ${questionCount} correct`
+      : `In progress · ${answered} of ${questionCount} answered`;
   return lateCount > 0 ? `${progress} · ${lateCount} late` : progress;
 }
 
@@ -23,7 +25,9 @@ export function StudentResultCard({ student, questionCount, onPress }) {
       leading={<Avatar name={name} />}
       title={name}
       subtitle={formatProgress(student, questionCount)}
-      trailing={scorePercent === null ? undefined : <Badge tone="info" label={`${scorePercent}%`} />}
+      trailing={
+        scorePercent === null ? undefined : <Badge tone="info" label={`${scorePercent}%`} />
+      }
       onPress={state === 'not_started' ? undefined : onPress}
     >
       {outcome && (

@@ -64,15 +64,31 @@ export function AssignmentMenu({ assignment, linksToInsights, onClose }) {
   return (
     <Sheet title={assignment.title} onClose={onClose}>
       {state === 'draft' && (
-        <MenuItem icon="create" label="Edit and publish" onPress={() => openScreen('Builder', { draftId: id })} />
+        <MenuItem
+          icon="create"
+          label="Edit and publish"
+          onPress={() => openScreen('Builder', { draftId: id })}
+        />
       )}
       {hasResults && linksToInsights && (
-        <MenuItem icon="stats-chart" label="Open Insights" onPress={() => openScreen('AssignmentInsights', { assignmentId: id })} />
+        <MenuItem
+          icon="stats-chart"
+          label="Open Insights"
+          onPress={() => openScreen('AssignmentInsights', { assignmentId: id })}
+        />
       )}
       {canExtend && (
-        <MenuItem icon="calendar" label={getExtendLabel(assignment)} onPress={() => setAction({ ActionSheet: ExtendAssignmentSheet })} />
+        <MenuItem
+          icon="calendar"
+          label={getExtendLabel(assignment)}
+          onPress={() => setAction({ ActionSheet: ExtendAssignmentSheet })}
+        />
       )}
-      <MenuItem icon="copy" label="Copy to a class" onPress={() => setAction({ ActionSheet: CopyAssignmentSheet })} />
+      <MenuItem
+        icon="copy"
+        label="Copy to a class"
+        onPress={() => setAction({ ActionSheet: CopyAssignmentSheet })}
+      />
       {hasResults && (
         <MenuItem
           icon="share"
@@ -83,10 +99,20 @@ export function AssignmentMenu({ assignment, linksToInsights, onClose }) {
       )}
       <RequestErrorNotice error={exportResults.error} />
       {(state === 'published' || state === 'scheduled') && (
-        <MenuItem icon="lock-closed" tone="danger" label="Close now" onPress={() => setAction({ ActionSheet: CloseAssignmentSheet })} />
+        <MenuItem
+          icon="lock-closed"
+          tone="danger"
+          label="Close now"
+          onPress={() => setAction({ ActionSheet: CloseAssignmentSheet })}
+        />
       )}
       {state === 'draft' && (
-        <MenuItem icon="trash" tone="danger" label="Delete draft" onPress={() => setAction({ ActionSheet: DeleteDraftSheet })} />
+        <MenuItem
+          icon="trash"
+          tone="danger"
+          label="Delete draft"
+          onPress={() => setAction({ ActionSheet: DeleteDraftSheet })}
+        />
       )}
     </Sheet>
   );

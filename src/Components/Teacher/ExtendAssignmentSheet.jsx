@@ -35,7 +35,10 @@ export function ExtendAssignmentSheet({ assignment, onClose }) {
       isLoading={extendAssignment.isPending}
       error={extendAssignment.error}
       onConfirm={(dueAt) =>
-        extendAssignment.mutate({ assignmentId: assignment.id, dueAt }, { onSuccess: handleSuccess })
+        extendAssignment.mutate(
+          { assignmentId: assignment.id, dueAt },
+          { onSuccess: handleSuccess },
+        )
       }
       onClose={onClose}
     />

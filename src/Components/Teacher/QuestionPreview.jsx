@@ -22,7 +22,9 @@ const SEGMENTS = [
 
 function formatNote({ misconceptions, result }, misconceptionId) {
   const { label } = findMisconception(misconceptions, misconceptionId);
-  const studentCount = result?.misconceptions.find(({ id }) => id === misconceptionId)?.studentCount;
+  const studentCount = result?.misconceptions.find(
+    ({ id }) => id === misconceptionId,
+  )?.studentCount;
   return studentCount ? `${label} · ${formatCount(studentCount, 'student')}` : label;
 }
 
@@ -53,7 +55,10 @@ function AngleRules({ preview }) {
 export function QuestionPreview({ previews, initialQuestionId, renderAction, onBack }) {
   const [questionId, setQuestionId] = useState(initialQuestionId);
   const [segment, setSegment] = useState('question');
-  const index = Math.max(0, previews.findIndex(({ question }) => question.id === questionId));
+  const index = Math.max(
+    0,
+    previews.findIndex(({ question }) => question.id === questionId),
+  );
   const preview = previews[index];
   const { question, concept } = preview;
   const moveBy = (offset) => setQuestionId(previews[index + offset].question.id);
@@ -74,9 +79,19 @@ export function QuestionPreview({ previews, initialQuestionId, renderAction, onB
         <>
           {isAngleQuestion(question) && segment === 'question' && <AngleRules preview={preview} />}
           <Row gap="xs">
-            <IconButton icon="chevron-back" label="Previous question" disabled={index === 0} onPress={() => moveBy(-1)} />
+            <IconButton
+              icon="chevron-back"
+              label="Previous question"
+              disabled={index === 0}
+              onPress={() => moveBy(-1)}
+            />
             <Column isFlexible>{renderAction(preview)}</Column>
-            <IconButton icon="chevron-forward" label="Next question" disabled={index === previews.length - 1} onPress={() => moveBy(1)} />
+            <IconButton
+              icon="chevron-forward"
+              label="Next question"
+              disabled={index === previews.length - 1}
+              onPress={() => moveBy(1)}
+            />
           </Row>
         </>
       }

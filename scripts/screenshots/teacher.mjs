@@ -1,0 +1,72 @@
+import { DEMO_LOGINS, DEMO_PASSWORD } from '../../server/dev/seed/demoAccounts.js';
+import { openTab, signIn, tapButton, waitForText } from '../../test/e2e/support/actions.mjs';
+
+const tapFirstButton = (page, name) => page.getByRole('button', { name }).first().tap();
+
+export default async function playTeacher({ openPhone, capture }) {
+  const { page, goOffline } = await openPhone();
+  const dismissSheet = () => page.touchscreen.tap(195, 8);
+
+  await signIn(page, DEMO_LOGINS.teacher.email, DEMO_PASSWORD);
+  await waitForText(page, 'Year 12 HL');
+  await capture(page, 'classes');
+  await tapButton(page, /Year 12 HL/);
+  await waitForText(page, 'Join code');
+  await capture(page, 'class');
+  await tapButton(page, /Noor Haddad/);
+  await capture(page, 'student');
+  await dismissSheet();
+  await openTab(page, 'Misconceptions');
+  await capture(page, 'class-misconceptions');
+  await tapButton(page, 'Class options');
+  await tapButton(page, 'Rename');
+  await capture(page, 'rename');
+  await tapButton(page, 'Save');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'New class');
+  await capture(page, 'limit');
+  await tapButton(page, 'Not now');
+
+  await openTab(page, 'Assign');
+  await waitForText(page, 'Drafts');
+  await capture(page, 'assign');
+  await tapButton(page, /Chain rule practice/);
+  await capture(page, 'menu');
+  await tapButton(page, 'Extend');
+  await capture(page, 'extend');
+  await dismissSheet();
+
+  await openTab(page, 'Insights');
+  await capture(page, 'insights-list');
+  await tapButton(page, /Chain rule practice/);
+  await waitForText(page, 'Students per cell');
+  await capture(page, 'insights');
+  await tapButton(page, /not started$/);
+  await capture(page, 'not-started');
+  await tapButton(page, 'Done');
+  await tapButton(page, /^Assign a follow-up/);
+  await waitForText(page, 'Where it happened');
+  await capture(page, 'cell');
+  await tapButton(page, /^Assign to/);
+  await waitForText(page, 'no longer make it');
+  await capture(page, 'follow-up-assigned');
+  await openTab(page, 'Students');
+  await capture(page, 'students');
+  await tapButton(page, /Amara Obi/);
+  await waitForText(page, 'Answered at');
+  await capture(page, 'student-answers');
+  await dismissSheet();
+  await openTab(page, 'Questions');
+  await capture(page, 'questions');
+  await tapFirstButton(page, /^3 · /);
+  await capture(page, 'question');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Back');
+
+  await tapButton(page, /Follow-up.*Closed/);
+  await waitForText(page, 'no longer make it');
+  await capture(page, 'follow-up');
+  await goOffline();
+  await waitForText(page, 'Offline – last updated');
+  await capture(page, 'offline');
+}

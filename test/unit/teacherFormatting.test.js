@@ -1,0 +1,46 @@
+import { formatPlainText } from '@/utils/formatPlainText';
+import { listGridBlocks } from '@/utils/heatGrid';
+import { parseTimeOfDay } from '@/utils/parseTimeOfDay';
+
+describe('formatPlainText', () => {
+  it.each([
+    [String.raw`Find $f'(x)$ when $$f(x) = (3x - 1)^{4}$$`, "Find f'(x) when f(x) = (3x − 1)⁴"],
+    [String.raw`$\frac{1}{2x}$`, '1/(2x)'],
+    [String.raw`$\dfrac{\sqrt{x^{2} + 1}}{\mathrm{e}^{3x}}$`, '(√(x² + 1))/(e^(3x))'],
+    [String.raw`$\theta = 30^\circ$ costs \$5`, 'θ = 30° costs $5'],
+    ['Use the **table**.\n\n| $x$ | 1 |\n|---|---|', 'Use the table.'],
+  ])('converts %s', (markdown, expected) => {
+    expect(formatPlainText(markdown)).toBe(expected);
+  });
+});
+
+describe('parseTimeOfDay', () => {
+  it.each([
+    ['9', { hours: 9, minutes: 0 }],
+    ['130', { hours: 1, minutes: 30 }],
+    ['0830', { hours: 8, minutes: 30 }],
+    ['23:59', { hours: 23, minutes: 59 }],
+    ['24:00', null],
+    ['', null],
+  ])('parses "%s"', (text, expected) => {
+    expect(parseTimeOfDay(text)).toEqual(expected);
+  });
+});
+
+describe('listGridBlocks with 10 concepts and 30 misconceptions', () => {
+  const concepts = Array.from({ length: 10 }, (_, index) => ({ id: `concept-${index}` }));
+  const misconceptions = Array.from({ length: 30 }, (_, index) => ({ id: `row-${index}` }));
+  const cells = misconceptions.map(({ id }, index) => ({
+    conceptId: concepts[index % 10].id,
+    misconceptionId: id,
+  }));
+  const blocks = listGridBlocks({ concepts, misconceptions, cells });
+
+  it('puts every cell in exactly one block', () => {
+    expect(blocks.flatMap((block) => block.cells)).toEqual(cells);
+  });
+
+  it('gives a block only its non-empty columns', () => {
+    expect(blocks[0].columns).toEqual(concepts.slice(0, 6));
+  });
+});
