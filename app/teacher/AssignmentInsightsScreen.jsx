@@ -57,8 +57,13 @@ export function AssignmentInsightsScreen({ navigation, route }) {
   const listPropsBySegment = {
     misconceptions: {
       data: listGridBlocks(insights),
-      renderItem: ({ item }) => (
-        <HeatGrid block={item} insights={insights} onCellPress={setSelectedCell} />
+      renderItem: ({ item, index }) => (
+        <HeatGrid
+          block={item}
+          isFirst={index === 0}
+          insights={insights}
+          onCellPress={setSelectedCell}
+        />
       ),
     },
     students: {

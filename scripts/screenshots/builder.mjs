@@ -98,6 +98,9 @@ export default async function playBuilder({ server, openPhone, capture }) {
   await tapButton(page, /Calculus revision/);
   await waitForText(page, 'Students per cell');
   await capture(page, 'large-map');
-  await page.getByText('Students per cell').nth(1).scrollIntoViewIfNeeded();
+  await page
+    .getByRole('button', { name: /: \d+ students?$/ })
+    .nth(16)
+    .scrollIntoViewIfNeeded();
   await capture(page, 'large-map-scrolled');
 }

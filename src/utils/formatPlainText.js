@@ -9,6 +9,8 @@ const SYMBOLS_BY_COMMAND = {
   cup: '∪', mid: '|', lvert: '|', rvert: '|', circ: '∘', angle: '∠', langle: '⟨', rangle: '⟩',
   ldots: '…', cdots: '…', dots: '…', quad: ' ', qquad: ' ',
 };
+/** Without it between a digit and x, the body font draws the x as a multiplication sign. */
+const NARROW_SPACE = '\u202F';
 const SUPERSCRIPTS = { source: '0123456789+-n', target: '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻ⁿ' };
 const SUBSCRIPTS = { source: '0123456789', target: '₀₁₂₃₄₅₆₇₈₉' };
 const LAYOUT_PATTERN =
@@ -71,14 +73,15 @@ function formatFormula(latex) {
     .replace(/[\\{}§]/g, '')
     .replaceAll('ˆ', '^')
     .replaceAll('‗', '_')
-    .replaceAll('-', '−');
+    .replaceAll('-', '−')
+    .replace(/(\d)x/g, `$1${NARROW_SPACE}x`);
 }
 
 /** Approximates Markdown with LaTeX as one line of text, for list rows. Tables are left out. */
 export function formatPlainText(markdown) {
   return replaceFormulas(markdown.replace(/^\|.*$/gm, '').replaceAll('**', ''), formatFormula)
     .replaceAll('\\$', '$')
-    .replace(/\s+/g, ' ')
+    .replace(/[ \n]+/g, ' ')
     .replace(/(\() | ([.,)?])/g, '$1$2')
     .trim();
 }

@@ -155,8 +155,7 @@ describe('the assignment menu', () => {
   it('extends the due date', async () => {
     const { dueAt } = await openMenu();
     await pressButton('Extend');
-    await screen.findByText('New due date');
-    await pressButton('Extend');
+    await pressButton('Set due date');
     await waitFor(async () => {
       const [assignment] = await fetchAssignments(classroom.teacher);
       expect(Date.parse(assignment.dueAt)).toBeGreaterThan(Date.parse(dueAt));

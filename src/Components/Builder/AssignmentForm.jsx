@@ -49,7 +49,7 @@ export function AssignmentForm({
   const { values, fields, changeValues, requestError, pendingAction } = builder;
   return (
     <Screen
-      header={<ScreenHeader title={title} onClose={onClose} />}
+      header={<ScreenHeader caption={selectedClass.name} title={title} onClose={onClose} />}
       footer={
         <>
           <Notice tone="danger">{builder.hasProblems && 'Check the fields marked above.'}</Notice>
@@ -83,11 +83,13 @@ export function AssignmentForm({
       <AppText variant="secondary" color="textMuted">
         {TYPE_DESCRIPTIONS[values.type]}
       </AppText>
-      <ClassField
-        classes={classes}
-        selectedClass={selectedClass}
-        onChange={(classId) => changeValues({ classId })}
-      />
+      {classes.length > 1 && (
+        <ClassField
+          classes={classes}
+          selectedClass={selectedClass}
+          onChange={(classId) => changeValues({ classId })}
+        />
+      )}
 
       <SectionHeader title="Questions" />
       <SegmentedControl

@@ -18,7 +18,7 @@ export function ClassField({ classes, selectedClass, onChange }) {
         icon="people"
         caption="Class"
         title={selectedClass.name}
-        onPress={classes.length > 1 ? () => setIsSheetOpen(true) : undefined}
+        onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <Sheet title="Class" onClose={() => setIsSheetOpen(false)}>

@@ -10,7 +10,7 @@ import { Row } from '@/Components/Common/Stack';
 import { formatSchedule } from '@/Components/Teacher/assignmentText';
 import { CompletionBar, formatHandedIn } from '@/Components/Teacher/CompletionBar';
 import { useAccount } from '@/hooks/useAccount';
-import { SPACING } from '@/theme/tokens';
+import { MIN_TARGET_SIZE, SPACING } from '@/theme/tokens';
 
 function NotStartedSheet({ students, onClose }) {
   return (
@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: SPACING.xs },
   spread: { justifyContent: 'space-between' },
   bar: { height: 12, marginTop: SPACING.md },
-  counts: { minHeight: 44 },
+  counts: { minHeight: MIN_TARGET_SIZE, alignContent: 'center' },
   name: { maxWidth: '100%' },
 });

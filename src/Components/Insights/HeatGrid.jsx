@@ -22,6 +22,7 @@ const MIN_SCALE_STUDENT_COUNT = 4;
 const MIN_CELL_WIDTH = 54;
 const MIN_CELL_HEIGHT = 48;
 const HEADING_CHARACTER_WIDTH = 6.6;
+const MAX_HEADING_LINE_COUNT = 5;
 const MAX_FONT_SCALE = 1.3;
 
 function getColumnWidth({ title }, fontScale) {
@@ -61,12 +62,16 @@ function HeatCell({ cell, label, maxStudentCount, hasFollowUp, size, onPress }) 
 }
 
 /** One block from `listGridBlocks`. The row labels stay in place while the columns scroll. */
-export function HeatGrid({ block, insights, onCellPress }) {
+export function HeatGrid({ block, isFirst, insights, onCellPress }) {
   const { rows, columns, cells } = block;
   const { fontScale } = useWindowDimensions();
   const [labelHeights, setLabelHeights] = useState({});
   const [widths, setWidths] = useState({ viewport: 0, content: 0 });
   const isScrollable = widths.content > widths.viewport + 1;
+  const hints = [
+    isFirst && 'Students per cell. Tap one to see who.',
+    isScrollable && 'Swipe for more concepts.',
+  ].filter(Boolean);
 
   function recordLabelHeight(rowId, { nativeEvent }) {
     setLabelHeights((heights) => ({ ...heights, [rowId]: nativeEvent.layout.height }));
@@ -125,7 +130,7 @@ export function HeatGrid({ block, insights, onCellPress }) {
                   variant="smallLabel"
                   color="textMuted"
                   maxFontSizeMultiplier={MAX_FONT_SCALE}
-                  numberOfLines={3}
+                  numberOfLines={MAX_HEADING_LINE_COUNT}
                   isCentered
                 >
                   {concept.title}
@@ -136,9 +141,11 @@ export function HeatGrid({ block, insights, onCellPress }) {
           </Row>
         </ScrollView>
       </Row>
-      <AppText variant="secondary" color="textMuted">
-        {`Students per cell. Tap one to see who.${isScrollable ? ' Swipe for more concepts.' : ''}`}
-      </AppText>
+      {hints.length > 0 && (
+        <AppText variant="secondary" color="textMuted">
+          {hints.join(' ')}
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -8,7 +8,7 @@ import { useCloseAssignment, useDeleteDraft } from '@/hooks/useTeacherAssignment
 
 import { ConfirmMutationSheet } from './ConfirmMutationSheet';
 import { CopyAssignmentSheet } from './CopyAssignmentSheet';
-import { ExtendAssignmentSheet, getExtendLabel } from './ExtendAssignmentSheet';
+import { ExtendAssignmentSheet } from './ExtendAssignmentSheet';
 import { RequestErrorNotice } from './RequestErrorNotice';
 
 function getCloseMessage({ type, seriesId }) {
@@ -80,7 +80,7 @@ export function AssignmentMenu({ assignment, linksToInsights, onClose }) {
       {canExtend && (
         <MenuItem
           icon="calendar"
-          label={getExtendLabel(assignment)}
+          label={state === 'closed' ? 'Reopen' : 'Extend'}
           onPress={() => setAction({ ActionSheet: ExtendAssignmentSheet })}
         />
       )}

@@ -23,7 +23,6 @@ const TIME_RULES = {
 /** Passes a future instant to `onConfirm`. With `isDateOnly`, it is the end of the chosen day. */
 export function DueDateSheet({
   title = 'Due date',
-  confirmLabel = 'Set due date',
   initialDueAt,
   isDateOnly,
   isLoading,
@@ -73,7 +72,7 @@ export function DueDateSheet({
       <Notice tone="danger">
         {form.formState.errors.root?.message ?? (error && getErrorMessage(error))}
       </Notice>
-      <Button label={confirmLabel} isLoading={isLoading} onPress={submitForm} />
+      <Button label="Set due date" isLoading={isLoading} onPress={submitForm} />
     </Sheet>
   );
 }

@@ -10,8 +10,6 @@ import { formatDayAndTime } from './assignmentText';
 import { DueDateSheet } from './DueDateSheet';
 import { isLimitError, LimitSheet } from './LimitSheet';
 
-export const getExtendLabel = ({ state }) => (state === 'closed' ? 'Reopen' : 'Extend');
-
 export function ExtendAssignmentSheet({ assignment, onClose }) {
   const { getNow } = useAccount();
   const extendAssignment = useExtendAssignment();
@@ -29,7 +27,6 @@ export function ExtendAssignmentSheet({ assignment, onClose }) {
   return (
     <DueDateSheet
       title="New due date"
-      confirmLabel={getExtendLabel(assignment)}
       initialDueAt={addDays(max([currentDueAt, getNow()]), 1)}
       isDateOnly={isCheckIn}
       isLoading={extendAssignment.isPending}
