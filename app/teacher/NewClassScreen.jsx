@@ -4,6 +4,7 @@ import { CurriculumPicker } from '@/Components/Account/CurriculumPicker';
 import { ClassNameField } from '@/Components/Classes/ClassNameField';
 import { AppText } from '@/Components/Common/AppText';
 import { Button } from '@/Components/Common/Button';
+import { DiscardGuard } from '@/Components/Common/DiscardGuard';
 import { Screen } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
 import { isLimitError, LimitSheet } from '@/Components/Teacher/LimitSheet';
@@ -11,7 +12,7 @@ import { RequestErrorNotice } from '@/Components/Teacher/RequestErrorNotice';
 import { useCreateClass } from '@/hooks/useTeacherClasses';
 
 export function NewClassScreen({ navigation }) {
-  const { mutate, reset, error, isPending } = useCreateClass();
+  const { mutate, reset, error, isPending, isSuccess } = useCreateClass();
   const form = useForm({ defaultValues: { name: '', curriculum: 'AA_HL' } });
   const curriculum = useWatch({ control: form.control, name: 'curriculum' });
   const submitForm = form.handleSubmit((values) =>
@@ -38,6 +39,7 @@ export function NewClassScreen({ navigation }) {
         value={curriculum}
         onChange={(value) => form.setValue('curriculum', value)}
       />
+      <DiscardGuard hasChanges={form.formState.isDirty && !isPending && !isSuccess} />
     </Screen>
   );
 }

@@ -20,7 +20,11 @@ const browserNetwork = {
 };
 
 /** A page opens a link only by loading it, as in http://localhost:8081/join/ABC234. */
-const browserLinks = { getInitialUrl: async () => window.location.href, subscribe: () => () => {} };
+const browserLinks = {
+  createUrl: (path) => `${window.location.origin}/${path}`,
+  getInitialUrl: async () => window.location.href,
+  subscribe: () => () => {},
+};
 
 export const browserAdapters = {
   // Browser tests set SECANTLY_API_URL to their own server.

@@ -10,13 +10,6 @@ import { launchAppAs, openTab, pressButton, typeText } from '../support/device';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { getFirstMisconceptionLabel } from '../support/teacher';
 
-// expo-linking reads the app's scheme from the manifest, which only a build has.
-jest.mock('expo-constants', () => ({
-  ...jest.requireActual('expo-constants'),
-  __esModule: true,
-  default: { executionEnvironment: 'bare', expoConfig: require('../../app.json').expo },
-}));
-
 const server = setUpTestServer();
 
 it('shows the join code of a new class', async () => {

@@ -2,6 +2,7 @@
 export function createFakeLinks(initialUrl = null) {
   const listeners = new Set();
   return {
+    createUrl: (path) => `secantly://${path}`,
     getInitialUrl: async () => initialUrl,
     subscribe(listener) {
       listeners.add(listener);

@@ -1,4 +1,4 @@
-import { ASSIGNMENT_TYPES, MAX_TITLE_LENGTH } from '@secantly/domain/rules/assignmentFields.js';
+import { MAX_TITLE_LENGTH } from '@secantly/domain/rules/assignmentFields.js';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/Components/Common/AppText';
@@ -12,7 +12,7 @@ import { Row } from '@/Components/Common/Stack';
 import { TextField } from '@/Components/Common/TextField';
 import { isLimitError, LimitSheet } from '@/Components/Teacher/LimitSheet';
 import { RequestErrorNotice } from '@/Components/Teacher/RequestErrorNotice';
-import { ASSIGNMENT_TYPE_APPEARANCES } from '@/constants/assignmentTypes';
+import { ASSIGNMENT_TYPES } from '@/constants/assignmentTypes';
 
 import { ClassField } from './ClassField';
 import { ConceptFields } from './ConceptFields';
@@ -20,9 +20,9 @@ import { DueDateFields } from './DueDateFields';
 import { PickedQuestionFields } from './PickedQuestionFields';
 import { RepeatFields } from './RepeatFields';
 
-const TYPE_SEGMENTS = ASSIGNMENT_TYPES.map((value) => ({
+const TYPE_SEGMENTS = Object.entries(ASSIGNMENT_TYPES).map(([value, { label }]) => ({
   value,
-  label: ASSIGNMENT_TYPE_APPEARANCES[value].label,
+  label,
 }));
 const SOURCE_SEGMENTS = [
   { value: 'concepts', label: 'By concept' },

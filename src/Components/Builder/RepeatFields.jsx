@@ -50,7 +50,7 @@ export function RepeatFields({ builder }) {
     <>
       <SwitchCard
         icon="repeat"
-        tone="energy"
+        tone="success"
         title="Repeat"
         subtitle={
           repeat ? 'Fresh questions each day, due at midnight.' : 'Once, due at midnight tonight.'

@@ -1,4 +1,3 @@
-import { createURL } from 'expo-linking';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/Components/Common/AppText';
@@ -9,17 +8,18 @@ import { Column, Row } from '@/Components/Common/Stack';
 import { useAdapters } from '@/hooks/useAdapters';
 import { showErrorToast, showSuccessToast } from '@/utils/showToast';
 
-function formatInvitation({ name, joinCode }) {
-  const link = createURL(`join/${joinCode}`);
+function formatInvitation({ name, joinCode }, links) {
+  const link = links.createUrl(`join/${joinCode}`);
   return `Join ${name} on Secantly: ${link}\nOr open the app and enter the code ${joinCode}.`;
 }
 
 export function JoinCodeCard({ schoolClass }) {
-  const { sharing } = useAdapters();
+  const { links, sharing } = useAdapters();
   const { joinCode } = schoolClass;
   const copyCode = () =>
     sharing.copyText(joinCode).then(() => showSuccessToast('Code copied.'), showErrorToast);
-  const shareLink = () => sharing.shareText(formatInvitation(schoolClass)).catch(showErrorToast);
+  const shareLink = () =>
+    sharing.shareText(formatInvitation(schoolClass, links)).catch(showErrorToast);
 
   return (
     <Card backgroundColor="panelBackground">

@@ -10,7 +10,7 @@ export function FollowUpCard({ followUp, onPress }) {
   return (
     <ListCard
       icon="locate"
-      tone="success"
+      tone="energy"
       title={title}
       subtitle={formatResolvedCount(resolvedCount, studentCount)}
       onPress={onPress}

@@ -3,9 +3,9 @@ import { Button } from '@/Components/Common/Button';
 import { Card } from '@/Components/Common/Card';
 import { Notice } from '@/Components/Common/Notice';
 import { Column } from '@/Components/Common/Stack';
-import { formatDayAndTime } from '@/Components/Teacher/assignmentText';
 import { RequestErrorNotice } from '@/Components/Teacher/RequestErrorNotice';
 import { useAccount } from '@/hooks/useAccount';
+import { formatDeadline } from '@/utils/formatDeadlines';
 import { formatCount } from '@/utils/formatText';
 import { getErrorMessage } from '@/utils/getErrorMessage';
 
@@ -19,7 +19,7 @@ export function FollowUpOffer({ offer, mutation, onAssign, onChangeDueAt }) {
       <Column gap="xs">
         <AppText variant="subheading">Follow up</AppText>
         <AppText variant="secondary">
-          {`${formatCount(questionCount, 'question')} on this misconception, unseen ones first, for these students only. Due ${formatDayAndTime(dueAt, getNow())}.`}
+          {`${formatCount(questionCount, 'question')} on this misconception, unseen ones first, for these students only. Due ${formatDeadline(dueAt, getNow())}.`}
         </AppText>
       </Column>
       <RequestErrorNotice error={mutation.error} />

@@ -4,9 +4,9 @@ import { subMinutes } from 'date-fns/subMinutes';
 
 import { useAccount } from '@/hooks/useAccount';
 import { useExtendAssignment } from '@/hooks/useTeacherAssignments';
+import { formatDeadline } from '@/utils/formatDeadlines';
 import { showSuccessToast } from '@/utils/showToast';
 
-import { formatDayAndTime } from './assignmentText';
 import { DueDateSheet } from './DueDateSheet';
 import { isLimitError, LimitSheet } from './LimitSheet';
 
@@ -18,7 +18,7 @@ export function ExtendAssignmentSheet({ assignment, onClose }) {
   const currentDueAt = subMinutes(assignment.dueAt, isCheckIn ? 1 : 0);
 
   function handleSuccess({ dueAt }) {
-    showSuccessToast(`Now due ${formatDayAndTime(dueAt, getNow())}.`);
+    showSuccessToast(`Now due ${formatDeadline(dueAt, getNow())}.`);
     onClose();
   }
 
