@@ -14,6 +14,7 @@ import { deviceRandom } from '@/adapters/deviceRandom';
 import { deviceSecureStorage } from '@/adapters/deviceSecureStorage';
 import { deviceSharing } from '@/adapters/deviceSharing';
 import { unavailableBilling } from '@/adapters/unavailableBilling';
+import { deviceViewCapture } from '@/adapters/deviceViewCapture';
 
 import { App } from './app/App';
 
@@ -35,6 +36,7 @@ const adapters = {
   secureStorage: deviceSecureStorage,
   sharing: deviceSharing,
   storage: AsyncStorage,
+  viewCapture: deviceViewCapture,
   WebView,
 };
 

@@ -8,6 +8,7 @@ import { deviceLinks } from '@/adapters/deviceLinks';
 import { createDeviceNetwork } from '@/adapters/deviceNetwork';
 import { deviceSecureStorage } from '@/adapters/deviceSecureStorage';
 import { deviceSharing } from '@/adapters/deviceSharing';
+import { deviceViewCapture } from '@/adapters/deviceViewCapture';
 
 // The server runs on the computer that serves the bundle.
 const { hostUri, extra } = Constants.expoConfig;
@@ -22,5 +23,6 @@ export const phoneAdapters = {
   network: createDeviceNetwork(apiUrl),
   secureStorage: deviceSecureStorage,
   sharing: deviceSharing,
+  viewCapture: deviceViewCapture,
   WebView,
 };

@@ -44,6 +44,13 @@ export function ProfileScreen({ navigation }) {
           <SectionHeader title="Learning" />
           <ClassSettings />
           <ListCard
+            icon="people"
+            tone="primary"
+            title="Parent link code"
+            subtitle="Let a parent follow your progress"
+            onPress={() => navigation.navigate('ParentLink')}
+          />
+          <ListCard
             icon="cloud-download"
             tone="info"
             title="Downloads"

@@ -3,6 +3,7 @@ import { ReminderScheduler } from '@/Components/Reminders/ReminderScheduler';
 import { JoinLinkHandler } from '@/Components/StudentWork/JoinLinkHandler';
 
 import { DownloadsScreen } from '../account/DownloadsScreen';
+import { ParentLinkScreen } from '../account/ParentLinkScreen';
 import { ProfileScreen } from '../account/ProfileScreen';
 import { AssignmentScreen } from '../student/AssignmentScreen';
 import { AssignmentsScreen } from '../student/AssignmentsScreen';
@@ -46,6 +47,7 @@ export function StudentNavigator() {
         <Stack.Screen name="Quiz" component={QuizScreen} options={TASK_OPTIONS} />
         <Stack.Screen name="Retry" component={RetryScreen} options={TASK_OPTIONS} />
         <Stack.Screen name="Downloads" component={DownloadsScreen} />
+        <Stack.Screen name="ParentLink" component={ParentLinkScreen} />
         {renderAccountScreens()}
       </Stack.Navigator>
       <JoinLinkHandler />

@@ -4,15 +4,14 @@ import { EmptyState } from '@/Components/Common/EmptyState';
 import { QueryState } from '@/Components/Common/LoadState';
 import { OfflineNotice } from '@/Components/Common/OfflineNotice';
 import { ListScreen } from '@/Components/Common/Screen';
-import { ScreenHeader } from '@/Components/Common/ScreenHeader';
 import { SegmentedControl } from '@/Components/Common/SegmentedControl';
 import { Column } from '@/Components/Common/Stack';
 import { HonourBoard } from '@/Components/Leaderboard/HonourBoard';
+import { LeaderboardHeader } from '@/Components/Leaderboard/LeaderboardHeader';
 import { NextPageState } from '@/Components/Leaderboard/NextPageState';
 import { PinnedRow } from '@/Components/Leaderboard/PinnedRow';
 import { Podium, splitPodiumRows } from '@/Components/Leaderboard/Podium';
 import { RankRow } from '@/Components/Leaderboard/RankRow';
-import { ResetBadge } from '@/Components/Leaderboard/ResetBadge';
 import { useAccount } from '@/hooks/useAccount';
 import { useLeaderboard } from '@/hooks/useLeaderboard';
 import { useCurrentUser } from '@/hooks/useSession';
@@ -24,10 +23,11 @@ const SCOPES = [
 
 export function LeaderboardScreen({ navigation, route }) {
   const scope = route.params?.scope ?? 'school';
-  const { schoolId } = useCurrentUser();
+  const { schoolId, isOnLeaderboards } = useCurrentUser();
   const { refresh } = useAccount();
   const query = useLeaderboard(scope);
   const board = query.data;
+  const hasPinnedRow = Boolean(board) && (Boolean(schoolId) || !isOnLeaderboards);
   const { podiumRows, listRows } = splitPodiumRows(board?.rows ?? []);
 
   function loadNextPage() {
@@ -62,10 +62,7 @@ export function LeaderboardScreen({ navigation, route }) {
     <ListScreen
       header={
         <>
-          <ScreenHeader
-            title="Leaderboard"
-            action={board && <ResetBadge resetsAt={board.resetsAt} />}
-          />
+          <LeaderboardHeader resetsAt={board?.resetsAt} />
           <SegmentedControl
             segments={SCOPES}
             value={scope}
@@ -74,7 +71,8 @@ export function LeaderboardScreen({ navigation, route }) {
           <OfflineNotice query={query} />
         </>
       }
-      footer={board && <PinnedRow row={board.currentUserRow} scope={scope} />}
+      footer={hasPinnedRow && <PinnedRow row={board.currentUserRow} scope={scope} />}
+      hasFooterDivider
       listKey={scope}
       tabIndex={0}
       data={listRows}

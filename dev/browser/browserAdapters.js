@@ -6,6 +6,7 @@ import Constants from 'expo-constants';
 
 import { createFakeHaptics } from '../fakes/createFakeHaptics';
 import { browserSharing } from './browserSharing';
+import { browserViewCapture } from './browserViewCapture';
 import { IframeWebView } from './IframeWebView';
 import { popupAuthBrowser } from './popupAuthBrowser';
 import { SvgLottieView } from './SvgLottieView';
@@ -38,5 +39,6 @@ export const browserAdapters = {
   network: browserNetwork,
   secureStorage: AsyncStorage,
   sharing: browserSharing,
+  viewCapture: browserViewCapture,
   WebView: IframeWebView,
 };

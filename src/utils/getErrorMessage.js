@@ -26,6 +26,11 @@ const MESSAGES_BY_CODE = {
   join_needs_student: 'Sign in as a student to join a class.',
   class_full: 'This class is full. Let your teacher know.',
 
+  link_code_not_found: 'Code not found. Check it with your child and try again.',
+  link_code_expired: 'This code has expired. Ask your child for a new one.',
+  link_code_used: 'This code has already been used. Ask your child for a new one.',
+  image_share_failed: 'We couldn’t share the picture. Please try again.',
+
   email_taken: 'This e-mail address already has an account. Sign in instead.',
   invalid_credentials: 'That e-mail address and password don’t match.',
   wrong_password: 'That password isn’t right.',

@@ -50,7 +50,7 @@ describe('Leaderboard', () => {
   it('lists last week’s top three on the honour board', async () => {
     await insertRankedStudents(server.queryRows, school, [40, 30, 20, 10], subWeeks(new Date(), 1));
     await openLeaderboard();
-    await pressButton(/honour board/);
+    await pressButton(/^Honour board/);
     expect(await screen.findByLabelText(/^3rd, Student 3, .*20 points/)).toBeOnTheScreen();
     expect(screen.queryByText('Student 4')).toBeNull();
   });

@@ -11,6 +11,7 @@ import { createFakeClock } from '../fakes/createFakeClock';
 import { createFakeLinks } from '../fakes/createFakeLinks';
 import { createFakeNetwork } from '../fakes/createFakeNetwork';
 import { createFakeStorage } from '../fakes/createFakeStorage';
+import { createFakeViewCapture } from '../fakes/createFakeViewCapture';
 import { FakeWebView } from '../fakes/FakeWebView';
 
 export function createTestAdapters(overrides) {
@@ -30,6 +31,7 @@ export function createTestAdapters(overrides) {
     secureStorage: createFakeStorage(),
     sharing: createFakeSharing(),
     storage: createFakeStorage(),
+    viewCapture: createFakeViewCapture(),
     WebView: FakeWebView,
     ...overrides,
   };

@@ -8,6 +8,7 @@ import { createDemoUser, DEMO_LOGINS } from './demoAccounts.js';
 import { seedBackoffice } from './seedBackoffice.js';
 import { seedClass } from './seedClass.js';
 import { seedLeaderboards } from './seedLeaderboards.js';
+import { seedParentLinks } from './seedParentLinks.js';
 import { freezeClock, simulatePractice } from './simulatePractice.js';
 
 const DEMO_SCHOOLS = [
@@ -62,10 +63,11 @@ export async function seedDemoData(context) {
     schoolId: schools[0].id,
   });
   const teacher = await createDemoUser(signUpContext, DEMO_LOGINS.teacher);
-  await createDemoUser(signUpContext, DEMO_LOGINS.parent);
+  const parent = await createDemoUser(signUpContext, DEMO_LOGINS.parent);
 
   await seedClass(context, { teacher, student });
   await seedStudentHistory(context, student);
   await seedLeaderboards(context, schools);
+  await seedParentLinks(context, parent, student);
   await seedBackoffice(context, student);
 }

@@ -4,11 +4,11 @@ import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 're
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { CONTENT_COLUMN, SCREEN_PADDING, SPACING } from '@/theme/tokens';
+import { BORDER_WIDTH, CONTENT_COLUMN, SCREEN_PADDING, SPACING } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
 /** Safe areas, keyboard avoidance, and a fixed `header` and `footer` around content of your own. */
-export function ScreenFrame({ header, footer, children }) {
+export function ScreenFrame({ header, footer, hasFooterDivider, children }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
@@ -25,6 +25,9 @@ export function ScreenFrame({ header, footer, children }) {
       >
         {header && <View style={styles.header}>{header}</View>}
         {children}
+        {footer && hasFooterDivider && (
+          <View style={{ height: BORDER_WIDTH, backgroundColor: colors.border }} />
+        )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
@@ -51,10 +54,10 @@ export function Screen({ header, footer, onRefresh, children }) {
  * A `ScreenFrame` around a virtualised list, which returns to the top when `listKey` changes.
  * The other props are `FlatList`'s.
  */
-export function ListScreen({ header, footer, onRefresh, listKey, ...listProps }) {
+export function ListScreen({ header, footer, hasFooterDivider, onRefresh, listKey, ...listProps }) {
   const refreshControl = usePullToRefresh(onRefresh);
   return (
-    <ScreenFrame header={header} footer={footer}>
+    <ScreenFrame header={header} footer={footer} hasFooterDivider={hasFooterDivider}>
       <FlatList
         key={listKey}
         contentContainerStyle={styles.content}

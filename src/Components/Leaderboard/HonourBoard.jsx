@@ -22,10 +22,10 @@ export function HonourBoard({ rows }) {
           <Icon name="ribbon" size={24} color="energyText" />
           <Column isFlexible>
             <AppText variant="caption" color="energyText">
-              Last week’s honour board
+              Honour board
             </AppText>
             <AppText variant="label" numberOfLines={1}>
-              {rows.map(formatRowName).join(' · ')}
+              {`Last week: ${rows.map(formatRowName).join(', ')}`}
             </AppText>
           </Column>
           <Icon name="chevron-forward" color="energyText" />

@@ -29,15 +29,14 @@ function RejoinCard() {
 export function PinnedRow({ row, scope }) {
   const { displayName, schoolName, isOnLeaderboards } = useCurrentUser();
   if (!isOnLeaderboards) return <RejoinCard />;
-  if (row) return <RankRow row={row} testID="pinned-row" />;
-  if (!schoolName) return null;
+  if (row) return <RankRow row={row} isPinned />;
   const identity =
     scope === 'school' ? { name: displayName } : { name: schoolName, studentCount: 0 };
   return (
     <RankRow
       row={{ ...identity, points: 0, isCurrentUser: true }}
       detail="Practise to get a rank"
-      testID="pinned-row"
+      isPinned
     />
   );
 }

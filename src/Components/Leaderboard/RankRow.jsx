@@ -18,7 +18,7 @@ function formatSchoolDetail({ studentCount, country, isCurrentUser }) {
 }
 
 /** A student or a school. `detail` replaces the second line. */
-export function RankRow({ row, detail, ...props }) {
+export function RankRow({ row, detail, isPinned }) {
   const { schoolName } = useCurrentUser();
   const secondLine = detail ?? (isSchoolRow(row) ? formatSchoolDetail(row) : schoolName);
   return (
@@ -28,7 +28,7 @@ export function RankRow({ row, detail, ...props }) {
       aria-label={describeRow(row, secondLine)}
       {...(row.isCurrentUser && { backgroundColor: 'primaryTint', borderColor: 'primary' })}
       style={styles.card}
-      {...props}
+      testID={isPinned ? 'pinned-row' : undefined}
     >
       <Row>
         <AppText variant="subheading" color="textMuted" isCentered style={styles.rank}>
@@ -36,7 +36,7 @@ export function RankRow({ row, detail, ...props }) {
         </AppText>
         {!isSchoolRow(row) && <Avatar name={row.name} size={38} />}
         <Column isFlexible>
-          <AppText variant="subheading" numberOfLines={isSchoolRow(row) ? 2 : 1}>
+          <AppText variant="subheading" numberOfLines={isSchoolRow(row) && !isPinned ? 2 : 1}>
             {formatRowName(row)}
           </AppText>
           <AppText variant="secondary" color="textMuted" numberOfLines={1}>

@@ -8,7 +8,7 @@ export function formatRowName(row) {
 }
 
 export function formatRowPoints(row) {
-  return isSchoolRow(row) ? `${row.points} average` : formatCount(row.points, 'point');
+  return isSchoolRow(row) ? `${row.points.toFixed(1)} average` : formatCount(row.points, 'point');
 }
 
 /** Returns what a screen reader says for the whole row. */

@@ -29,11 +29,12 @@ function getBadgeProps(assignment, now) {
   return { tone: 'success', label: `${submission.correct}/${questionCount}` };
 }
 
-/** `showsDetails` adds the class and the exact due time. */
-export function StudentAssignmentCard({ assignment, now, showsDetails }) {
+/** `showsDetails` adds the class and the exact due time. `isReadOnly` is for a parent. */
+export function StudentAssignmentCard({ assignment, now, showsDetails, isReadOnly }) {
   const navigation = useNavigation();
   const { label, icon, tone } = ASSIGNMENT_TYPES[assignment.type];
   const summary = `${label} · ${describeProgress(assignment)}`;
+  const openAssignment = () => navigation.navigate('Assignment', { assignmentId: assignment.id });
   return (
     <ListCard
       icon={icon}
@@ -42,7 +43,7 @@ export function StudentAssignmentCard({ assignment, now, showsDetails }) {
       title={assignment.title}
       subtitle={showsDetails ? `${summary}\nDue ${formatDeadline(assignment.dueAt, now)}` : summary}
       trailing={<Badge {...getBadgeProps(assignment, now)} />}
-      onPress={() => navigation.navigate('Assignment', { assignmentId: assignment.id })}
+      onPress={isReadOnly ? undefined : openAssignment}
     />
   );
 }

@@ -1,0 +1,79 @@
+import { DEMO_LOGINS, DEMO_PASSWORD } from '../../server/dev/seed/demoAccounts.js';
+import { signUpUser } from '../../server/test/support/apiClient.js';
+import { postLevelUp } from '../../server/test/support/leaderboards.js';
+import { createLinkCode, signUpParent } from '../../server/test/support/parents.js';
+import {
+  fillField,
+  openTab,
+  signIn,
+  tapButton,
+  waitForText,
+} from '../../test/e2e/support/actions.mjs';
+
+const LONG_NAME = 'Maximiliana Featherstonehaugh-Oyelaran de la Cruz Montenegro';
+
+async function saveSharedCard(page, fileName) {
+  const [download] = await Promise.all([page.waitForEvent('download'), tapButton(page, 'Share')]);
+  await download.saveAs(`screenshots/${fileName}`);
+}
+
+async function playStudent({ openPhone, capture }) {
+  const { page } = await openPhone();
+  await signIn(page, DEMO_LOGINS.student.email, DEMO_PASSWORD);
+  await openTab(page, 'Profile');
+  await page.getByRole('button', { name: 'Parent link code' }).tap();
+  await waitForText(page, 'Linked parents');
+  await capture(page, 'student-links');
+  await tapButton(page, 'Generate code');
+  await waitForText(page, 'Works once');
+  await capture(page, 'student-code');
+}
+
+async function playDemoParent({ openPhone, capture }) {
+  const { page, goOffline } = await openPhone();
+  await signIn(page, DEMO_LOGINS.parent.email, DEMO_PASSWORD);
+  await waitForText(page, 'Maya’s week');
+  await capture(page, 'overview');
+  await page.getByRole('button', { name: 'Unlink Maya' }).scrollIntoViewIfNeeded();
+  await capture(page, 'overview-end');
+  await page.getByRole('button', { name: /^Homework/ }).tap();
+  await capture(page, 'homework');
+  await tapButton(page, 'Back');
+  await openTab(page, 'Leo');
+  await waitForText(page, 'Leo’s week');
+  await goOffline();
+  await capture(page, 'offline');
+  await tapButton(page, 'Share progress card');
+  await capture(page, 'card');
+  await saveSharedCard(page, 'progress-card.png');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Unlink Leo');
+  await capture(page, 'unlink');
+}
+
+async function playNewParent({ server, openPhone, capture }) {
+  const student = await signUpUser(server, { displayName: LONG_NAME });
+  const { page } = await openPhone();
+  await signIn(page, (await signUpParent(server)).user.email);
+  await fillField(page, 'Link code', 'ZZZZ-ZZZZ');
+  await tapButton(page, 'Link');
+  await waitForText(page, 'Code not found');
+  await capture(page, 'wrong-code');
+  await fillField(page, 'Link code', await createLinkCode(student));
+  await tapButton(page, 'Link');
+  await waitForText(page, 'No practice yet');
+  await capture(page, 'no-practice');
+  await postLevelUp(student);
+  await page.reload();
+  await tapButton(page, 'Share progress card');
+  await capture(page, 'long-name-card');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Profile');
+  await capture(page, 'profile');
+}
+
+export default async function play(scene) {
+  await playStudent(scene);
+  await playDemoParent(scene);
+  await playNewParent(scene);
+}

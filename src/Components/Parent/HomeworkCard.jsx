@@ -1,0 +1,30 @@
+import { ListCard } from '@/Components/Common/ListCard';
+import { formatDeadline } from '@/utils/formatDeadlines';
+import { isSubmitted, listToDo } from '@/utils/studentWork';
+
+function summarizeAssignments(assignments, now) {
+  const toDo = listToDo(assignments, now);
+  const submittedCount = assignments.filter(isSubmitted).length;
+  const counts = [
+    [submittedCount, 'handed in'],
+    [toDo.length, 'to do'],
+    [assignments.length - submittedCount - toDo.length, 'not finished'],
+  ]
+    .filter(([count]) => count > 0)
+    .map(([count, label]) => `${count} ${label}`)
+    .join(' · ');
+  return toDo.length > 0 ? `${counts}\nNext due ${formatDeadline(toDo[0].dueAt, now)}` : counts;
+}
+
+export function HomeworkCard({ assignments, now, onPress }) {
+  const isEmpty = assignments.length === 0;
+  return (
+    <ListCard
+      icon="document-text"
+      tone="info"
+      title="Homework"
+      subtitle={isEmpty ? 'Nothing has been set yet' : summarizeAssignments(assignments, now)}
+      onPress={isEmpty ? undefined : onPress}
+    />
+  );
+}
