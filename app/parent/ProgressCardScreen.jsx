@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/Components/Common/AppText';
@@ -11,21 +11,32 @@ import { useShareView } from '@/hooks/useShareView';
 import { MAX_CONTENT_WIDTH, RADII, SCREEN_PADDING } from '@/theme/tokens';
 import { getErrorMessage } from '@/utils/getErrorMessage';
 
+/** Lets the screen slide in and the card draw before it is captured. */
+const SHARE_DELAY_MS = 800;
+
+/** Previews the card and opens the share sheet. The button opens it again, or retries. */
 export function ProgressCardScreen({ navigation, route }) {
   const cardRef = useRef(null);
-  const shareCard = useShareView(cardRef);
+  const { mutate: shareCard, isIdle, isPending, error } = useShareView(cardRef);
   const cardWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * SCREEN_PADDING;
+
+  useEffect(() => {
+    if (!isIdle) return undefined;
+    const timer = setTimeout(() => shareCard(), SHARE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isIdle, shareCard]);
+
   return (
     <Screen
       header={<ScreenHeader title="Progress card" onClose={navigation.goBack} />}
       footer={
         <>
-          <Notice tone="danger">{shareCard.error && getErrorMessage(shareCard.error)}</Notice>
+          <Notice tone="danger">{error && getErrorMessage(error)}</Notice>
           <Button
-            label="Share"
+            label="Share progress card"
             icon="share-outline"
-            isLoading={shareCard.isPending}
-            onPress={() => shareCard.mutate()}
+            isLoading={isPending}
+            onPress={() => shareCard()}
           />
         </>
       }
@@ -34,7 +45,7 @@ export function ProgressCardScreen({ navigation, route }) {
         <ProgressCard ref={cardRef} content={route.params.content} width={cardWidth} />
       </View>
       <AppText variant="secondary" color="textMuted" isCentered>
-        It shows a display name and achievements, never a school or mistakes.
+        It never shows a school or mistakes.
       </AppText>
     </Screen>
   );

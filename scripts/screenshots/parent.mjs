@@ -12,9 +12,9 @@ import {
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Oyelaran de la Cruz Montenegro';
 
-async function saveSharedCard(page, fileName) {
-  const [download] = await Promise.all([page.waitForEvent('download'), tapButton(page, 'Share')]);
-  await download.saveAs(`screenshots/${fileName}`);
+async function saveSharedCard(page) {
+  const [download] = await Promise.all([page.waitForEvent('download'), tapButton(page, 'Share progress card')]);
+  await download.saveAs('screenshots/progress-card.png');
 }
 
 async function playStudent({ openPhone, capture }) {
@@ -43,9 +43,8 @@ async function playDemoParent({ openPhone, capture }) {
   await waitForText(page, 'Leo’s week');
   await goOffline();
   await capture(page, 'offline');
-  await tapButton(page, 'Share progress card');
+  await saveSharedCard(page);
   await capture(page, 'card');
-  await saveSharedCard(page, 'progress-card.png');
   await tapButton(page, 'Close');
   await tapButton(page, 'Unlink Leo');
   await capture(page, 'unlink');

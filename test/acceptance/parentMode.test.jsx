@@ -20,7 +20,6 @@ describe('check 10', () => {
     expect(await screen.findByText('Chain rule')).toBeOnTheScreen();
     expect(screen.getByText('L2')).toBeOnTheScreen();
     await pressButton('Share progress card');
-    await pressButton('Share');
 
     const expectedFile = { uri: CAPTURED_IMAGE_URI, mimeType: 'image/png' };
     await waitFor(() => expect(adapters.sharing.sharedFiles).toEqual([expectedFile]));

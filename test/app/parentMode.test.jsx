@@ -76,7 +76,7 @@ describe('a linked parent', () => {
     await joinClass(student, classroom.schoolClass);
     await answerQuestions(student, await createAssignment(classroom), [true]);
     await launchAppAs(server, parent);
-    await pressButton(/^Homework.*1 to do/);
+    await pressButton(/^1 to do/);
     expect(await screen.findByText(/1 of 3 done/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Chain rule practice/ })).toBeNull();
   });
@@ -108,27 +108,25 @@ describe('a linked parent', () => {
 });
 
 describe('the progress card', () => {
-  async function openCard() {
-    const device = await launchAppAs(server, await linkParent(parent, student));
-    await pressButton('Share progress card');
-    return device.adapters;
+  async function openOverview() {
+    return (await launchAppAs(server, await linkParent(parent, student))).adapters;
   }
 
   it('shows an error when the capture fails, and shares on the second tap', async () => {
-    const { viewCapture, sharing } = await openCard();
+    const { viewCapture, sharing } = await openOverview();
     viewCapture.capturePng.mockRejectedValueOnce(new Error('Failed to capture view snapshot'));
-    await pressButton('Share');
+    await pressButton('Share progress card');
     await screen.findByText(/couldn’t share the picture/);
     expect(sharing.sharedFiles).toEqual([]);
 
-    await pressButton('Share');
+    await pressButton('Share progress card');
     await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
     await waitFor(() => expect(screen.queryByText(/couldn’t share the picture/)).toBeNull());
   });
 
   it('captures a view that is opaque and not collapsable', async () => {
-    const { viewCapture } = await openCard();
-    await pressButton('Share');
+    const { viewCapture } = await openOverview();
+    await pressButton('Share progress card');
     await waitFor(() => expect(viewCapture.capturePng).toHaveBeenCalled());
     const [[{ current: view }]] = viewCapture.capturePng.mock.calls;
     expect(view.props.collapsable).toBe(false);
@@ -137,7 +135,7 @@ describe('the progress card', () => {
 
   it('omits the mistakes that the overview shows', async () => {
     await postAttempts(student, [createWrongAttempt((await fetchQuestions(student))[0])]);
-    await launchAppAs(server, await linkParent(parent, student));
+    await openOverview();
     const [{ label }] = (await parent.get(`/children/${student.user.id}/progress`)).body.mistakes;
     await screen.findByText(label);
     await pressButton('Share progress card');

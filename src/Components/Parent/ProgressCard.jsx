@@ -73,8 +73,8 @@ function createStyles(scale) {
   const { foreground, gradientEnd } = BRAND_COLORS;
   return StyleSheet.create({
     card: {
-      width: CARD_WIDTH * scale,
-      height: CARD_HEIGHT * scale,
+      width: Math.round(CARD_WIDTH * scale),
+      height: Math.floor(CARD_HEIGHT * scale),
       padding: 16 * scale,
       backgroundColor: gradientEnd,
     },
@@ -91,13 +91,12 @@ function createStyles(scale) {
     longName: createFont(FONTS.display, 19, foreground),
     headline: createFont(FONTS.heading, 17, foreground),
     panel: {
-      flex: 1,
-      marginTop: 48 * scale,
+      marginTop: 'auto',
       paddingHorizontal: 14 * scale,
       borderRadius: 18 * scale,
       backgroundColor: COLORS.background,
     },
-    statistics: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+    statistics: { height: 88 * scale, flexDirection: 'row', alignItems: 'center' },
     statistic: { flex: 1, alignItems: 'center' },
     value: createFont(FONTS.display, 27, COLORS.primary),
     label: { ...createFont(FONTS.body, 11, COLORS.textMuted), textAlign: 'center' },
