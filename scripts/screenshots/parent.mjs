@@ -13,7 +13,10 @@ import {
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Oyelaran de la Cruz Montenegro';
 
 async function saveSharedCard(page) {
-  const [download] = await Promise.all([page.waitForEvent('download'), tapButton(page, 'Share progress card')]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    tapButton(page, 'Share progress card'),
+  ]);
   await download.saveAs('screenshots/progress-card.png');
 }
 

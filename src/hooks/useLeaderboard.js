@@ -1,14 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { fetchLeaderboard } from '@/services/leaderboardService';
-import { patchCurrentUser } from '@/services/userService';
-import { showErrorToast } from '@/utils/showToast';
 
 import { useApiClient } from './useAccount';
 import { useProgress } from './useProgress';
-import { useCurrentUser, useSession } from './useSession';
+import { useCurrentUser } from './useSession';
 
 const REFRESH_INTERVAL_MS = 60_000;
 
@@ -59,15 +57,5 @@ export function useLeaderboard(scope) {
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: mergePages,
     meta: { isPersisted: true },
-  });
-}
-
-export function useRejoinLeaderboards() {
-  const apiClient = useApiClient();
-  const updateUser = useSession((state) => state.updateUser);
-  return useMutation({
-    mutationFn: () => patchCurrentUser(apiClient, { isOnLeaderboards: true }),
-    onSuccess: (user) => updateUser(user),
-    onError: showErrorToast,
   });
 }

@@ -1,12 +1,13 @@
 import { Button } from '@/Components/Common/Button';
 import { ListCard } from '@/Components/Common/ListCard';
-import { useRejoinLeaderboards } from '@/hooks/useLeaderboard';
+import { useUpdateProfile } from '@/hooks/useProfile';
 import { useCurrentUser } from '@/hooks/useSession';
+import { showErrorToast } from '@/utils/showToast';
 
 import { RankRow } from './RankRow';
 
 function RejoinCard() {
-  const rejoin = useRejoinLeaderboards();
+  const updateProfile = useUpdateProfile();
   return (
     <ListCard
       backgroundColor="panelBackground"
@@ -17,8 +18,10 @@ function RejoinCard() {
           label="Rejoin"
           variant="link"
           icon="eye-outline"
-          isLoading={rejoin.isPending}
-          onPress={() => rejoin.mutate()}
+          isLoading={updateProfile.isPending}
+          onPress={() =>
+            updateProfile.mutate({ isOnLeaderboards: true }, { onError: showErrorToast })
+          }
         />
       }
     />
