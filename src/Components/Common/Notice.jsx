@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -1,3 +1,4 @@
+import { BRAND_COLORS } from '@secantly/domain/design/palettes.js';
 import { Switch } from 'react-native';
 
 import { useColors } from '@/theme/useColors';
@@ -16,8 +17,8 @@ export function SwitchCard({ title, isOn, onChange, isDisabled, ...props }) {
           onValueChange={onChange}
           disabled={isDisabled}
           trackColor={{ true: colors.primary, false: colors.border }}
-          thumbColor={isOn ? colors.cardBackground : colors.textMuted}
-          activeThumbColor={colors.cardBackground}
+          thumbColor={isOn ? BRAND_COLORS.foreground : colors.textMuted}
+          activeThumbColor={BRAND_COLORS.foreground}
         />
       }
       {...props}
