@@ -12,7 +12,7 @@ const OUTSIDE_DOMAIN = { regex: '^[^.]|(^|/)(app|src)/', message: 'domain/ has n
 const restrictImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
 module.exports = defineConfig([
-  globalIgnores(['server/', '**/dist/', '**/.expo/', 'src/webview/generated/', '**/*.d.ts']),
+  globalIgnores(['server/', '**/dist*/', '**/.expo/', 'src/webview/generated/', '**/*.d.ts']),
   expoConfig,
   {
     settings: {

@@ -15,7 +15,8 @@ export function createVersionedJsonSender() {
     maxSize: MAX_CACHE_BYTES,
     sizeCalculation: (body) => body.length,
     ignoreFetchAbort: true,
-    fetchMethod: async (version, staleBody, { context: loadBody }) => promisify(gzip)(JSON.stringify(await loadBody())),
+    fetchMethod: async (version, staleBody, { context: loadBody }) =>
+      promisify(gzip)(JSON.stringify(await loadBody())),
   });
 
   return async function sendVersionedJson(response, version, loadBody) {

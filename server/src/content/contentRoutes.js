@@ -1,8 +1,11 @@
 import { Router } from 'express';
 
+import { createVersionedJsonSender } from '../createVersionedJsonSender.js';
 import { findQuestionSet, listConcepts, loadQuestionSet } from './contentService.js';
 
 export function createContentRouter(context) {
+  const sendVersionedJson = createVersionedJsonSender();
+
   return Router()
     .get('/concepts', async (request, response) => {
       const curriculum = request.query.curriculum ?? request.user.curriculum;
@@ -10,8 +13,8 @@ export function createContentRouter(context) {
     })
     .get('/questions', async (request, response) => {
       const questionSet = await findQuestionSet(context, request.query);
-      response.set('ETag', `W/"${questionSet.version}"`);
-      if (request.fresh) return response.status(304).end();
-      response.json(await loadQuestionSet(context, questionSet));
+      await sendVersionedJson(response, questionSet.version, () =>
+        loadQuestionSet(context, questionSet),
+      );
     });
 }

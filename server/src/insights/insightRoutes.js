@@ -1,16 +1,17 @@
 import { Router } from 'express';
 
+import { createVersionedJsonSender } from '../createVersionedJsonSender.js';
 import { createFollowUp, getCell } from './cellService.js';
 import { exportResults } from './exportResults.js';
 import { findInsights, getStudentResults, loadInsights } from './insightService.js';
 
 export function createInsightRouter(context) {
+  const sendVersionedJson = createVersionedJsonSender();
+
   return Router()
     .get('/insights/:assignmentId', async (request, response) => {
       const insights = await findInsights(context, request.user, request.params.assignmentId);
-      response.set('ETag', `W/"${insights.version}"`);
-      if (request.fresh) return response.status(304).end();
-      response.json(await loadInsights(insights));
+      await sendVersionedJson(response, insights.version, () => loadInsights(insights));
     })
     .get('/insights/:assignmentId/cell', async ({ user, params, query }, response) => {
       response.json(await getCell(context, user, params.assignmentId, query));
