@@ -6,7 +6,8 @@ export const RETRIES_TO_CLEAR = 3;
  */
 export function applyAnswerToMistake(entry, attempt) {
   const { questionId, conceptId, misconceptionId, correct, source, at } = attempt;
-  if (attempt.isVoided) return entry;
+  // Voiding removes a question's entries, except one that an answer in flight opened meanwhile.
+  if (attempt.isVoided) return entry && { ...entry, correctRetries: RETRIES_TO_CLEAR };
   const isRetry = source === 'mistake';
   if (!correct) {
     const correctRetries = entry && !isRetry ? entry.correctRetries : 0;

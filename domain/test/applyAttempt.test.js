@@ -89,6 +89,12 @@ describe('mistakes', () => {
     ['a correct retry adds 1', { correctRetries: 1 }, { source: 'mistake' }, [2]],
     ['a wrong retry resets to 0', { correctRetries: 2 }, { ...wrong, source: 'mistake' }, [0]],
     ['the third correct retry clears the entry', { correctRetries: 2 }, { source: 'mistake' }, []],
+    [
+      'any answer clears the entry of a voided question',
+      { correctRetries: 0 },
+      { ...wrong, isVoided: true },
+      [],
+    ],
     ['a voided question opens no entry', {}, { ...wrong, isVoided: true }, []],
   ])('%s', (name, state, attempt, expectedCounts) => {
     const { mistakes } = apply(state, attempt).progress;

@@ -2,7 +2,7 @@ import { EMAIL_PATTERN } from '@secantly/domain/rules/accountLimits.js';
 
 import { isTimeZone } from '../time/localDates.js';
 
-const DATE_PATTERN = /^(19|2\d)\d\d-\d\d-\d\d$/;
+const DATE_PATTERN = /^[1-8]\d{3}-\d\d-\d\d$/;
 const TIME_PATTERN = /^T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
 
 /** `Date` moves 30 February into March, so a real date is one that survives the round trip. */
