@@ -10,8 +10,8 @@ const serverEnv = existsSync(SERVER_ENV_PATH)
   : {};
 
 module.exports = {
-  // Asset paths in app.json are relative to the repository root, one level up.
-  ...JSON.parse(JSON.stringify(expo).replaceAll('./assets/', '../assets/')),
+  // Asset and plugin paths in app.json are relative to the repository root, one level up.
+  ...JSON.parse(JSON.stringify(expo).replaceAll('"./', '"../')),
   platforms: [...expo.platforms, 'web'],
   web: { output: 'single' },
   extra: { apiPort: process.env.PORT ?? serverEnv.PORT ?? 3000 },

@@ -1,0 +1,37 @@
+const { AndroidConfig, withEntitlementsPlist } = require('expo/config-plugins');
+
+/** Declared by the libraries that expo-notifications links: Firebase Messaging and ShortcutBadger. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'com.google.android.c2dm.permission.RECEIVE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
+/**
+ * Removes what expo-notifications declares for remote push and icon badges. List it before that
+ * plugin in app.json, because the mods of earlier plugins run later.
+ */
+module.exports = function withLocalNotificationsOnly(config) {
+  const androidConfig = AndroidConfig.Permissions.withBlockedPermissions(
+    config,
+    UNUSED_ANDROID_PERMISSIONS,
+  );
+  return withEntitlementsPlist(androidConfig, (iosConfig) => {
+    delete iosConfig.modResults['aps-environment'];
+    return iosConfig;
+  });
+};
