@@ -1,3 +1,4 @@
+import { EmptyState } from '@/Components/Common/EmptyState';
 import { QueryState } from '@/Components/Common/LoadState';
 import { Screen } from '@/Components/Common/Screen';
 import { ExamView } from '@/Components/Exam/ExamView';
@@ -9,10 +10,14 @@ import { isExam } from '@/utils/studentWork';
 export function AssignmentScreen({ route }) {
   const workQuery = useStudentWork(route.params.assignmentId);
   const work = workQuery.data;
-  if (!work) {
+  if (!work || work.assignment.questionCount === 0) {
     return (
-      <Screen header={<AssignmentHeader />}>
-        <QueryState query={workQuery} />
+      <Screen header={<AssignmentHeader assignment={work?.assignment} />}>
+        <QueryState query={workQuery}>
+          {() => (
+            <EmptyState title="Nothing to answer" message="Its questions have been withdrawn." />
+          )}
+        </QueryState>
       </Screen>
     );
   }

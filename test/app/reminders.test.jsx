@@ -95,6 +95,6 @@ it('reminds in the app only when permission is refused', async () => {
   await finishFirstSession({ isGranted: false, dueMinutes: MINUTES_PER_DAY - 1 });
   await pressButton('Remind me');
   await pressButton('Done');
-  expect(await screen.findByText(/^Reminder: Chain rule practice is due/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Reminder: “Chain rule practice” is due/)).toBeOnTheScreen();
   expect(push.calls).toEqual([['requestPermission']]);
 });

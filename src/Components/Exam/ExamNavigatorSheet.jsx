@@ -24,7 +24,7 @@ function QuestionTile({ number, isAnswered, isCurrent, onPress }) {
         {number}
       </AppText>
       <Icon
-        name={isAnswered ? 'pencil' : 'ellipse-outline'}
+        name={isAnswered ? 'ellipse' : 'ellipse-outline'}
         size={12}
         color={isAnswered ? 'info' : 'textMuted'}
       />

@@ -1,15 +1,17 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/Components/Common/Button';
 import { ConfirmSheet } from '@/Components/Common/ConfirmSheet';
+import { IconButton } from '@/Components/Common/IconButton';
 import { ScreenFrame } from '@/Components/Common/Screen';
+import { Column, Row } from '@/Components/Common/Stack';
 import { QuestionView } from '@/Components/Question/QuestionView';
 import { QuizHeader } from '@/Components/Quiz/QuizHeader';
-import { QuestionPager } from '@/Components/StudentWork/QuestionPager';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useExamSession } from '@/hooks/useExamSession';
-import { listUnansweredQuestions } from '@/utils/studentWork';
+import { SPACING } from '@/theme/tokens';
 
 import { ExamNavigatorSheet } from './ExamNavigatorSheet';
 import { ExamSyncNotice } from './ExamSyncNotice';
@@ -24,7 +26,9 @@ export function ExamPlayer({ work }) {
   const closeSheet = () => setSheetName(null);
   const askToLeave = () => setSheetName('leave');
   const askToSubmit = () => setSheetName('submit');
-  const answeredCount = questions.length - listUnansweredQuestions(work).length;
+  const openNavigator = () => setSheetName('navigator');
+  const showNextQuestion = () => showQuestion(index + 1);
+  const answeredText = `${work.answers.length}/${questions.length}`;
   const isLastQuestion = index === questions.length - 1;
   useAndroidBack(useIsFocused() && !sheetName, askToLeave);
 
@@ -45,19 +49,35 @@ export function ExamPlayer({ work }) {
     </>
   );
   const footer = (
-    <QuestionPager index={index} count={questions.length} onIndexChange={showQuestion}>
-      <Button
-        label={isLastQuestion ? 'Finish' : `${answeredCount}/${questions.length} done`}
-        aria-label={
-          isLastQuestion
-            ? 'Finish'
-            : `${answeredCount}/${questions.length} done. Show all questions`
-        }
-        icon="grid"
-        variant={isLastQuestion || answeredCount === questions.length ? 'primary' : 'secondary'}
-        onPress={() => setSheetName('navigator')}
+    <Row gap="sm">
+      <IconButton
+        icon="chevron-back"
+        label="Previous question"
+        size={28}
+        color="primaryText"
+        disabled={index === 0}
+        onPress={() => showQuestion(index - 1)}
       />
-    </QuestionPager>
+      <Button
+        label={answeredText}
+        aria-label={`${answeredText} answered. Show all questions`}
+        icon="grid"
+        variant="link"
+        onPress={openNavigator}
+      />
+      <Column isFlexible style={styles.mainAction}>
+        {isLastQuestion ? (
+          <Button label="Finish" onPress={openNavigator} />
+        ) : (
+          <Button
+            label="Next"
+            aria-label="Next question"
+            variant={answer ? 'primary' : 'secondary'}
+            onPress={showNextQuestion}
+          />
+        )}
+      </Column>
+    </Row>
   );
   return (
     <ScreenFrame header={header} footer={footer}>
@@ -68,7 +88,7 @@ export function ExamPlayer({ work }) {
         isRevealed={false}
         isAnswerEditable
         onAnswer={saveAnswer}
-        onSkip={isLastQuestion ? undefined : () => showQuestion(index + 1)}
+        onSkip={isLastQuestion ? undefined : showNextQuestion}
       />
       {sheetName === 'navigator' && (
         <ExamNavigatorSheet
@@ -92,3 +112,7 @@ export function ExamPlayer({ work }) {
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  mainAction: { marginLeft: SPACING.md },
+});

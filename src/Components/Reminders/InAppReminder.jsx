@@ -19,7 +19,7 @@ export function InAppReminder() {
   const suffix = others.length > 0 ? `, and ${others.length} more within a day` : '';
   return (
     <Notice tone="energy" icon="alarm">
-      {`Reminder: ${first.title} is due ${formatDeadline(first.dueAt, now)}${suffix}.`}
+      {`Reminder: “${first.title}” is due ${formatDeadline(first.dueAt, now)}${suffix}.`}
     </Notice>
   );
 }

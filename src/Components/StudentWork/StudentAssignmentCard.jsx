@@ -1,7 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { AppText } from '@/Components/Common/AppText';
 import { Badge } from '@/Components/Common/Badge';
+import { Card } from '@/Components/Common/Card';
+import { IconTile } from '@/Components/Common/IconTile';
 import { ListCard } from '@/Components/Common/ListCard';
+import { Column, Row } from '@/Components/Common/Stack';
 import { ASSIGNMENT_TYPES } from '@/constants/assignmentTypes';
 import { countDaysLeft, formatDeadline, formatDeadlineDay } from '@/utils/formatDeadlines';
 import { formatCount } from '@/utils/formatText';
@@ -34,16 +38,44 @@ export function StudentAssignmentCard({ assignment, now, showsDetails, isReadOnl
   const navigation = useNavigation();
   const { label, icon, tone } = ASSIGNMENT_TYPES[assignment.type];
   const summary = `${label} · ${describeProgress(assignment)}`;
+  const badge = <Badge {...getBadgeProps(assignment, now)} />;
   const openAssignment = () => navigation.navigate('Assignment', { assignmentId: assignment.id });
+  const handlePress = isReadOnly ? undefined : openAssignment;
+
+  if (!showsDetails) {
+    return (
+      <ListCard
+        icon={icon}
+        tone={tone}
+        title={assignment.title}
+        subtitle={summary}
+        trailing={badge}
+        onPress={handlePress}
+      />
+    );
+  }
+  const dueText = Date.parse(assignment.dueAt) > now ? 'Due' : 'Was due';
   return (
-    <ListCard
-      icon={icon}
-      tone={tone}
-      caption={showsDetails && assignment.className}
-      title={assignment.title}
-      subtitle={showsDetails ? `${summary}\nDue ${formatDeadline(assignment.dueAt, now)}` : summary}
-      trailing={<Badge {...getBadgeProps(assignment, now)} />}
-      onPress={isReadOnly ? undefined : openAssignment}
-    />
+    <Card onPress={handlePress}>
+      <Row>
+        <IconTile icon={icon} tone={tone} />
+        <Column isFlexible>
+          <AppText variant="caption" color="textMuted">
+            {assignment.className}
+          </AppText>
+          <AppText variant="subheading">{assignment.title}</AppText>
+        </Column>
+      </Row>
+      <Row>
+        <Column isFlexible>
+          <AppText variant="secondary">{summary}</AppText>
+          <AppText
+            variant="secondary"
+            color="textMuted"
+          >{`${dueText} ${formatDeadline(assignment.dueAt, now)}`}</AppText>
+        </Column>
+        {badge}
+      </Row>
+    </Card>
   );
 }
