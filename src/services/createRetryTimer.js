@@ -1,20 +1,27 @@
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
-/** Schedules `retry` with exponential backoff and jitter. At most one retry is pending. */
+/**
+ * Schedules `retry` with exponential backoff and jitter. At most one retry is pending. The delay
+ * doubles per retry, not per `schedule` call, so a burst of failed requests does not lengthen it.
+ */
 export function createRetryTimer(retry, getRandom) {
-  let failureCount = 0;
+  let retryCount = 0;
   let timer;
+
+  function runRetry() {
+    retryCount += 1;
+    retry();
+  }
 
   return {
     schedule(maxDelayMs = MAX_RETRY_DELAY_MS) {
-      const delayMs = Math.min(maxDelayMs, FIRST_RETRY_DELAY_MS * 2 ** failureCount);
-      failureCount += 1;
+      const delayMs = Math.min(maxDelayMs, FIRST_RETRY_DELAY_MS * 2 ** retryCount);
       clearTimeout(timer);
-      timer = setTimeout(retry, delayMs * (0.5 + getRandom() / 2));
+      timer = setTimeout(runRetry, delayMs * (0.5 + getRandom() / 2));
     },
     reset() {
-      failureCount = 0;
+      retryCount = 0;
       clearTimeout(timer);
     },
   };
