@@ -70,6 +70,7 @@ export function ReviewPlayer({ work: { questions, misconceptions }, items, initi
         onHeightChange={setSheetHeight}
         onDismiss={closeExplanation}
         onContinue={closeExplanation}
+        onHeightChange={setSheetHeight}
       />
     </View>
   );
