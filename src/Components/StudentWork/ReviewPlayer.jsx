@@ -70,7 +70,6 @@ export function ReviewPlayer({ work: { questions, misconceptions }, items, initi
         onHeightChange={setSheetHeight}
         onDismiss={closeExplanation}
         onContinue={closeExplanation}
-        onHeightChange={setSheetHeight}
       />
     </View>
   );
