@@ -16,7 +16,7 @@ import { HeatGrid } from '@/Components/Insights/HeatGrid';
 import { InsightsHeader } from '@/Components/Insights/InsightsHeader';
 import { QuestionResultCard } from '@/Components/Insights/QuestionResultCard';
 import { StudentAnswersSheet } from '@/Components/Insights/StudentAnswersSheet';
-import { StudentResultCard } from '@/Components/Insights/StudentResultCard';
+import { sortByOutcome, StudentResultCard } from '@/Components/Insights/StudentResultCard';
 import { useInsights } from '@/hooks/useInsights';
 import { useAssignmentDetail } from '@/hooks/useTeacherAssignments';
 import { formatCount } from '@/utils/formatText';
@@ -67,7 +67,7 @@ export function AssignmentInsightsScreen({ navigation, route }) {
       ),
     },
     students: {
-      data: insights.students,
+      data: sortByOutcome(insights.students),
       renderItem: ({ item }) => (
         <StudentResultCard
           student={item}

@@ -23,7 +23,7 @@ export function FollowUpOutcomeCard({ followUp }) {
           <AppText variant="caption" color="textMuted">
             {label}
           </AppText>
-          <AppText variant="heading">{formatResolvedCount(resolvedCount, studentCount)}</AppText>
+          <AppText variant="subheading">{formatResolvedCount(resolvedCount, studentCount)}</AppText>
         </Column>
       </Row>
       {persistingCount + pendingCount > 0 && (

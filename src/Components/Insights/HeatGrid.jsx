@@ -68,10 +68,6 @@ export function HeatGrid({ block, isFirst, insights, onCellPress }) {
   const [labelHeights, setLabelHeights] = useState({});
   const [widths, setWidths] = useState({ viewport: 0, content: 0 });
   const isScrollable = widths.content > widths.viewport + 1;
-  const hints = [
-    isFirst && 'Students per cell. Tap one to see who.',
-    isScrollable && 'Swipe for more concepts.',
-  ].filter(Boolean);
 
   function recordLabelHeight(rowId, { nativeEvent }) {
     setLabelHeights((heights) => ({ ...heights, [rowId]: nativeEvent.layout.height }));
@@ -98,6 +94,14 @@ export function HeatGrid({ block, isFirst, insights, onCellPress }) {
     <Card style={styles.card}>
       <Row gap="sm" style={styles.bottomAligned}>
         <Column gap="xs" style={styles.labels}>
+          {isScrollable && (
+            <Row gap="xs" aria-hidden>
+              <AppText variant="smallLabel" color="primaryText" maxFontSizeMultiplier={1}>
+                Swipe for more
+              </AppText>
+              <Icon name="arrow-forward" size={12} color="primaryText" />
+            </Row>
+          )}
           {rows.map((row) => (
             <View
               key={String(row.id)}
@@ -141,9 +145,9 @@ export function HeatGrid({ block, isFirst, insights, onCellPress }) {
           </Row>
         </ScrollView>
       </Row>
-      {hints.length > 0 && (
+      {isFirst && (
         <AppText variant="secondary" color="textMuted">
-          {hints.join(' ')}
+          Students per cell. Tap one to see who.
         </AppText>
       )}
     </Card>
@@ -153,7 +157,7 @@ export function HeatGrid({ block, isFirst, insights, onCellPress }) {
 const styles = StyleSheet.create({
   card: { padding: SPACING.md },
   bottomAligned: { alignItems: 'flex-end' },
-  labels: { flexGrow: 1, flexShrink: 0, flexBasis: 112 },
+  labels: { flexGrow: 1, flexShrink: 0, flexBasis: 104 },
   label: { minHeight: MIN_CELL_HEIGHT, justifyContent: 'center', paddingVertical: 2 },
   columns: { flexGrow: 0, flexShrink: 1 },
   cell: { borderRadius: RADII.small },

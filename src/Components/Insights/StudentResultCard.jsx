@@ -8,6 +8,14 @@ const OUTCOME_LABELS = {
   persisting: { text: 'Made it again', color: 'danger' },
 };
 
+const OUTCOME_ORDER = ['persisting', 'pending', 'resolved'];
+
+/** In a follow-up, the students who still need help come first. Otherwise the order is unchanged. */
+export function sortByOutcome(students) {
+  const getRank = ({ followUpOutcome }) => OUTCOME_ORDER.indexOf(followUpOutcome);
+  return [...students].sort((first, second) => getRank(first) - getRank(second));
+}
+
 function formatProgress({ state, answered, correct, lateCount }, questionCount) {
   if (state === 'not_started') return 'Not started';
   const progress =
