@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
+import { startOfHour } from 'date-fns/startOfHour';
 
 import { getAssignment } from '../../src/assignments/assignmentService.js';
 import { createAssignment } from '../../src/assignments/draftService.js';
@@ -87,10 +88,10 @@ function simulateStudents(context, students, assignment, options) {
   return Promise.all(students.map(simulateStudent));
 }
 
-/** Publishes work `dayCount` days ago. It is due `durationDays` later. */
+/** Publishes work `dayCount` days ago. It is due on the hour, `durationDays` later. */
 function publishWork(context, { teacher, classId }, { dayCount, durationDays, ...fields }) {
   const pastContext = rewindClock(context, dayCount);
-  const dueAt = durationDays && addDays(pastContext.clock.getNow(), durationDays);
+  const dueAt = durationDays && startOfHour(addDays(pastContext.clock.getNow(), durationDays));
   return createAssignment(pastContext, teacher, { classId, state: 'published', dueAt, ...fields });
 }
 
