@@ -32,9 +32,11 @@ import { createUserRouter } from './users/userRoutes.js';
 const MAX_BODY_SIZE = '256kb';
 const MIN_COMPRESSED_SIZE = '8kb';
 
+/** A request passes through each router in turn, so the busiest two come first. */
 const ROUTER_FACTORIES = [
-  createAssignmentRouter,
   createAttemptRouter,
+  createProgressRouter,
+  createAssignmentRouter,
   createAuthRouter,
   createClassRouter,
   createContentRouter,
@@ -43,7 +45,6 @@ const ROUTER_FACTORIES = [
   createParentRouter,
   createPlanRouter,
   createInsightRouter,
-  createProgressRouter,
   createProviderRouter,
   createReportRouter,
   createSchoolRouter,

@@ -5,6 +5,10 @@ function serializeError({ name, message, code, constraint, stack }) {
   return { name, message, code, constraint, stack };
 }
 
-export function createLogger(level, destination) {
+/** Lines are buffered for up to a second, and flushed when the process exits. */
+const createBufferedOutput = () =>
+  pino.destination({ sync: false, minLength: 4096, periodicFlush: 1000 });
+
+export function createLogger(level, destination = createBufferedOutput()) {
   return pino({ level, serializers: { error: serializeError } }, destination);
 }

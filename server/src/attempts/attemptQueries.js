@@ -1,10 +1,16 @@
 import { queryRows } from '../database/query.js';
 
+/**
+ * Ids are passed as JSON here and below. With an array, whose length the planner can see, PostgreSQL
+ * would plan the statement again on every call.
+ */
 export function selectRecordedAttemptIds(client, userId, attemptIds) {
-  return queryRows(client, 'SELECT id FROM attempts WHERE user_id = $1 AND id = ANY ($2)', [
-    userId,
-    attemptIds,
-  ]);
+  return queryRows(
+    client,
+    `SELECT value AS id FROM json_array_elements_text($2)
+     WHERE (SELECT true FROM attempts WHERE user_id = $1 AND id = value::uuid)`,
+    [userId, JSON.stringify(attemptIds)],
+  );
 }
 
 /** Returns what grading needs. A retired question is still accepted from an offline queue. */
@@ -16,8 +22,9 @@ export function selectGradableQuestions(client, questionIds) {
        (SELECT coalesce(json_agg(json_build_object('id', id, 'isCorrect', is_correct,
           'misconceptionId', misconception_id)), '[]')
         FROM options WHERE question_id = questions.id) AS options
-     FROM questions WHERE id = ANY ($1) AND status IN ('published', 'retired')`,
-    [questionIds],
+     FROM questions WHERE id = ANY (ARRAY(SELECT json_array_elements_text($1)::uuid))
+       AND status IN ('published', 'retired')`,
+    [JSON.stringify(questionIds)],
   );
 }
 

@@ -1,3 +1,5 @@
+import { Socket } from 'node:net';
+
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -12,6 +14,13 @@ const TYPE_PARSERS = {
   [builtins.NUMERIC]: Number,
 };
 
+/** pg corks the socket around each query. Uncorking a tick later sends a pipeline in one system call. */
+class CoalescingSocket extends Socket {
+  uncork() {
+    process.nextTick(() => super.uncork());
+  }
+}
+
 export function createPool({ databaseUrl, databasePoolSize }, logger) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
@@ -19,6 +28,7 @@ export function createPool({ databaseUrl, databasePoolSize }, logger) {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // Queries that are issued together on one client share a round trip and still run in order.
     pipeline: true,
+    stream: () => new CoalescingSocket(),
     types: { getTypeParser: (oid, format) => TYPE_PARSERS[oid] ?? getTypeParser(oid, format) },
   });
   // Without listeners, a connection that the database closes would end the process.

@@ -1,6 +1,12 @@
 import { hash } from 'node:crypto';
 
-const convertToCamelCase = (name) => name.replace(/_(.)/g, (match, letter) => letter.toUpperCase());
+import { LRUCache } from 'lru-cache';
+
+const statementNames = new LRUCache({ max: 1000, memoMethod: (text) => hash('sha1', text) });
+const camelCaseNames = new LRUCache({
+  max: 1000,
+  memoMethod: (name) => name.replace(/_(.)/g, (match, letter) => letter.toUpperCase()),
+});
 
 /**
  * Runs `text` as a prepared statement and returns its rows with camelCase keys.
@@ -8,9 +14,9 @@ const convertToCamelCase = (name) => name.replace(/_(.)/g, (match, letter) => le
  * @param {import('pg').Pool | import('pg').PoolClient} database
  */
 export async function queryRows(database, text, values = []) {
-  const name = hash('sha1', text);
+  const name = statementNames.memo(text);
   const { fields, rows } = await database.query({ name, text, values, rowMode: 'array' });
-  const keys = fields.map((field) => convertToCamelCase(field.name));
+  const keys = fields.map((field) => camelCaseNames.memo(field.name));
   return rows.map((row) => {
     const record = {};
     keys.forEach((key, index) => (record[key] = row[index]));
@@ -29,7 +35,7 @@ export async function runTransaction(pool, work) {
   const client = await pool.connect();
   try {
     // BEGIN is pipelined with the first queries of `work`. If it fails, so do they.
-    client.query('BEGIN').catch(() => {});
+    queryRows(client, 'BEGIN').catch(() => {});
     const result = await work(client);
     await client.query('COMMIT');
     client.release();

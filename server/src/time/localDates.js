@@ -15,15 +15,26 @@ const timeZoneValidity = new LRUCache({
   },
 });
 
+/** Every zone's offset, and so its midnight, falls on a quarter of an hour. */
+const QUARTER_HOUR_MS = 15 * MS_PER_MINUTE;
+
+const localDates = new LRUCache({
+  max: 10_000,
+  memoMethod(key, staleValue, { context: { time, timeZone } }) {
+    const offsetMs = tzOffset(timeZone, new Date(time)) * MS_PER_MINUTE;
+    return new Date(time + offsetMs).toISOString().slice(0, 10);
+  },
+});
+
 export function isTimeZone(timeZone) {
   return typeof timeZone === 'string' && timeZoneValidity.memo(timeZone);
 }
 
 /** Returns the date, as `YYYY-MM-DD`, that a clock in `timeZone` shows at `instant`. */
 export function getLocalDate(instant, timeZone) {
-  const date = new Date(instant);
-  const offsetMs = tzOffset(timeZone, date) * MS_PER_MINUTE;
-  return new Date(date.getTime() + offsetMs).toISOString().slice(0, 10);
+  const time = new Date(instant).getTime();
+  const key = `${timeZone} ${Math.floor(time / QUARTER_HOUR_MS)}`;
+  return localDates.memo(key, { context: { time, timeZone } });
 }
 
 /** Returns the `YYYY-MM-DD` date that is `dayCount` days after `localDate`. */
