@@ -2,7 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { describe, expect, it } from 'vitest';
 
 import { setReviewerFlag } from '../../src/backoffice/session/setReviewerFlag.js';
-import { signUpUser, TEST_PASSWORD } from '../support/apiClient.js';
+import { createApiClient, signUpUser, TEST_PASSWORD } from '../support/apiClient.js';
 import {
   COMPLETE_FIELDS,
   createBackofficeClient,
@@ -51,6 +51,18 @@ describe('back office sign-in', () => {
     const reviewer = await signInReviewer(server);
     await reviewer.post('/sign-out');
     expect((await reviewer.get('/')).path).toMatch('/sign-in');
+  });
+
+  it("refuses the app's bearer token as a cookie", async () => {
+    const reviewer = await signInReviewer(server);
+    reviewer.cookies.set('secantly_session', reviewer.apiToken);
+    expect((await reviewer.get('/')).path).toMatch('/sign-in');
+  });
+
+  it('issues a cookie that the API refuses as a bearer token', async () => {
+    const { cookies } = await signInReviewer(server);
+    const client = createApiClient(server, cookies.get('secantly_session'));
+    expect((await client.get('/me')).status).toBe(401);
   });
 
   it('does not grant the flag to a student', async () => {

@@ -41,6 +41,7 @@ export async function createBackofficeClient(server) {
 
   const csrfToken = readInputValue((await sendRequest('/backoffice/sign-in')).html, 'csrfToken');
   return {
+    cookies,
     get: (path) => sendRequest(`/backoffice${path}`),
     post: (path, fields, headers) =>
       sendRequest(`/backoffice${path}`, {
@@ -58,11 +59,11 @@ export async function createBackofficeClient(server) {
 }
 
 export async function signInReviewer(server, overrides) {
-  const { user } = await signUpUser(server, { role: 'teacher', ...overrides });
+  const { user, token } = await signUpUser(server, { role: 'teacher', ...overrides });
   await setReviewerFlag(server.context, user.email, true);
   const client = await createBackofficeClient(server);
   await client.post('/sign-in', { email: user.email, password: TEST_PASSWORD });
-  return { ...client, user };
+  return { ...client, user, apiToken: token };
 }
 
 export function saveNewDraft(reviewer, overrides) {

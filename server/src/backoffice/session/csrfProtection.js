@@ -1,18 +1,16 @@
-import { hash, randomBytes, timingSafeEqual } from 'node:crypto';
+import { timingSafeEqual } from 'node:crypto';
 
 import { ApiError } from '../../ApiError.js';
+import { createToken, hashToken } from '../../auth/sessionService.js';
 import { readCookie, writeCookie } from './cookies.js';
 
 const CSRF_COOKIE = 'secantly_csrf';
-const TOKEN_BYTE_COUNT = 32;
 const SAFE_METHODS = ['GET', 'HEAD'];
-
-const hashText = (text) => hash('sha256', text, 'buffer');
 
 /** The token outlives a session, so an open form can still be saved after signing in again. */
 export function issueCsrfToken(request, response, next) {
   const storedToken = readCookie(request, CSRF_COOKIE);
-  response.locals.csrfToken = storedToken ?? randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  response.locals.csrfToken = storedToken ?? createToken();
   if (!storedToken) writeCookie(response, CSRF_COOKIE, response.locals.csrfToken);
   next();
 }
@@ -22,8 +20,8 @@ export function verifyCsrfToken(request, response, next) {
   if (SAFE_METHODS.includes(request.method)) return next();
   const isSameOrigin = (request.get('Sec-Fetch-Site') ?? 'same-origin') === 'same-origin';
   const hasToken = timingSafeEqual(
-    hashText(String(request.body?.csrfToken)),
-    hashText(response.locals.csrfToken),
+    hashToken(String(request.body?.csrfToken)),
+    hashToken(response.locals.csrfToken),
   );
   if (isSameOrigin && hasToken) return next();
   throw new ApiError(403, 'invalid_csrf_token', 'This form has expired. Reload it and try again.');

@@ -11,7 +11,7 @@ import { clearCookie, readCookie, writeCookie } from './cookies.js';
 import { verifyCsrfToken } from './csrfProtection.js';
 
 const SESSION_COOKIE = 'secantly_session';
-const SESSION_LIFETIME_DAYS = 1;
+const SESSION_AUDIENCE = 'backoffice';
 
 const NEXT_PATH = z
   .string()
@@ -39,7 +39,7 @@ export function createSignInRouter(context) {
         await ipLimiter.consume(request.ip);
         const user = await verifyCredentials({ email, password });
         if (!user.isReviewer) throw new ApiError(403, 'forbidden', 'The user is not a reviewer');
-        const { token } = await startSession(context, user, SESSION_LIFETIME_DAYS);
+        const { token } = await startSession(context, user, SESSION_AUDIENCE);
         writeCookie(response, SESSION_COOKIE, token);
         response.redirect(303, next);
       } catch (error) {
@@ -60,7 +60,7 @@ export function createSignInRouter(context) {
 export function requireReviewer(context) {
   return async (request, response, next) => {
     const token = readCookie(request, SESSION_COOKIE);
-    const user = token && (await findSessionUser(context, token));
+    const user = token && (await findSessionUser(context, token, SESSION_AUDIENCE));
     if (user?.isReviewer) {
       request.user = response.locals.user = user;
       return next();
