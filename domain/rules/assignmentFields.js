@@ -2,6 +2,7 @@
 export const ASSIGNMENT_TYPES = ['homework', 'exam', 'checkin'];
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_TIME_LIMIT_MIN = 300;
+export const MAX_DUE_DAYS = 366;
 export const MAX_REPEAT_DAYS = 180;
 export const MAX_FOLLOW_UP_QUESTION_COUNT = 3;
 
@@ -42,7 +43,9 @@ export function checkQuestionCount(type, questionCount) {
 
 export function checkDueAt(dueAt, now) {
   if (!dueAt) return 'due_date_required';
-  return new Date(dueAt) > new Date(now) ? null : 'due_date_in_past';
+  const dayCount = (new Date(dueAt) - new Date(now)) / MS_PER_DAY;
+  if (dayCount > MAX_DUE_DAYS) return 'due_date_too_late';
+  return dayCount > 0 ? null : 'due_date_in_past';
 }
 
 function checkRepeat(repeat, localDate) {

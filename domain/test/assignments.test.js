@@ -1,4 +1,4 @@
-import { listAssignmentProblems, listRepeatDates } from '../rules/assignmentFields.js';
+import { checkDueAt, listAssignmentProblems, listRepeatDates } from '../rules/assignmentFields.js';
 import { normalizeCode } from '../rules/codes.js';
 import { getExamClosesAt, getExamDeadline, isExamAnswerLate } from '../rules/examTiming.js';
 
@@ -44,6 +44,13 @@ describe('assignment fields', () => {
       { field: 'dueAt', code: 'due_date_required' },
       { field: 'timeLimitMin', code: 'invalid_time_limit' },
     ]);
+  });
+
+  it.each([
+    ['2028-03-10T09:00:00.000Z', null],
+    ['2028-03-10T09:00:00.001Z', 'due_date_too_late'],
+  ])('checks the due date %s, at the limit of 366 days, as %s', (dueAt, expected) => {
+    expect(checkDueAt(dueAt, TIME.now)).toBe(expected);
   });
 
   it('needs no due date for a check-in', () => {

@@ -107,7 +107,8 @@ paths:
       summary: Moves the due date later, which reopens closed homework and check-ins
       description: >-
         A check-in's `dueAt` moves on to the next midnight.
-        Errors: 400 `due_date_in_past`, 400 `due_date_not_later` (for open work), 409 `exam_closed`,
+        Errors: 400 `due_date_in_past`, 400 `due_date_too_late`,
+        400 `due_date_not_later` (for open work), 409 `exam_closed`,
         409 `not_published`, 409 `class_archived`, and when reopening 403 `assignment_limit_reached`.
       security: [{ bearerAuth: [teacher] }]
       requestBody:
@@ -216,7 +217,8 @@ schemas:
       (default now) in the teacher's time zone, and a repeating one ignores `dueAt`.
       `listAssignmentProblems` in domain/rules/assignmentFields.js gives these 400 errors, each with
       its `field`: `no_questions`, `too_many_questions`, `checkin_question_count`,
-      `invalid_level_range`, `due_date_required`, `due_date_in_past`, `invalid_time_limit`,
+      `invalid_level_range`, `due_date_required`, `due_date_in_past`, `due_date_too_late`,
+      `invalid_time_limit`,
       `repeat_has_no_days`, `repeat_too_long`. The server adds 400 `question_unavailable` for a
       question that is unknown, retired or in the wrong pool.
     additionalProperties: false

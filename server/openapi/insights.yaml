@@ -74,7 +74,7 @@ paths:
         It has up to 3 practice questions, unseen ones first, and leaves out students who have an
         open follow-up from this cell. `title` and `dueAt` default to those of FollowUpOffer.
         Errors: 409 with the offer's `blocker` as its code, 400 `due_date_in_past`,
-        403 `assignment_limit_reached`.
+        400 `due_date_too_late`, 403 `assignment_limit_reached`.
       security: [{ bearerAuth: [teacher] }]
       requestBody:
         required: true

@@ -5,7 +5,7 @@ import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { createApp } from '../src/createApp.js';
 import { releaseClosedExams } from '../src/progress/examRelease.js';
 import { selectProgress } from '../src/progress/progressQueries.js';
-import { createApiClient } from './support/apiClient.js';
+import { createApiClient, TEST_PASSWORD } from './support/apiClient.js';
 import { createCorrectAttempt, postAttempts } from './support/attempts.js';
 import {
   answerQuestions,
@@ -114,6 +114,11 @@ describe('the deadline', () => {
     await student.delete(`/me/classes/${classroom.schoolClass.id}`);
     await joinClass(student, classroom.schoolClass);
     expect((await startExam()).deadlineAt).toBe(deadlineAt);
+  });
+
+  it('cannot be extended by more than a year', async () => {
+    const { body } = await extendExam('2999-01-01T00:00:00Z');
+    expect(body.error).toMatchObject({ code: 'due_date_too_late', field: 'dueAt' });
   });
 
   it('follows an extension while it is running', async () => {
@@ -271,6 +276,13 @@ describe('the close', () => {
     await closeAssignment(teacher, exam);
     await answerQuestions(student, exam, [true]);
     expect(await fetchResult()).toMatchObject({ correct: 1, lateCount: 1 });
+  });
+
+  it("is brought forward by deleting the teacher's account", async () => {
+    await readBody(teacher.delete('/me', { password: TEST_PASSWORD }));
+    const { attempts } = await readBody(student.get('/attempts'));
+    expect(attempts).toMatchObject([{ correct: false }, { correct: true }]);
+    expect((await fetchProgress()).mistakes).toMatchObject([{ questionId: exam.questions[0].id }]);
   });
 
   it('is final', async () => {

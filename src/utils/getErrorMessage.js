@@ -51,6 +51,7 @@ const MESSAGES_BY_CODE = {
   checkin_question_count: `A check-in has ${QUESTION_COUNT_LIMITS.checkin.min} to ${QUESTION_COUNT_LIMITS.checkin.max} questions.`,
   question_unavailable: 'One of these questions has been withdrawn. Pick the questions again.',
   due_date_in_past: 'That time has passed. Choose a later one.',
+  due_date_too_late: 'Choose a date within the next year.',
   due_date_not_later: 'Choose a time after the current due date.',
   invalid_time_limit: `Set a time limit from 1 to ${MAX_TIME_LIMIT_MIN} minutes.`,
   repeat_has_no_days: 'None of these weekdays falls before the last day.',

@@ -1,4 +1,5 @@
 import {
+  MAX_DUE_DAYS,
   MAX_REPEAT_DAYS,
   MAX_TIME_LIMIT_MIN,
   QUESTION_COUNT_LIMITS,
@@ -17,6 +18,7 @@ const MESSAGES_BY_CODE = {
   invalid_level_range: 'must not exceed maxLevel',
   due_date_required: 'is required',
   due_date_in_past: 'is in the past',
+  due_date_too_late: `must be within ${MAX_DUE_DAYS} days`,
   due_date_not_later: 'must be later than the current due date',
   invalid_time_limit: `must be from 1 to ${MAX_TIME_LIMIT_MIN} for an exam`,
   repeat_has_no_days: 'includes no date from today until repeat.until',

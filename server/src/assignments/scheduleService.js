@@ -3,6 +3,7 @@ import { getExamClosesAt, getExamDeadline } from '@secantly/domain/rules/examTim
 import { max as getLatestDate } from 'date-fns/max';
 
 import { ApiError, createNotFoundError } from '../ApiError.js';
+import { selectClasses } from '../classes/classQueries.js';
 import { selectEnrollments } from '../classes/enrollmentQueries.js';
 import {
   assertCanActivateAssignment,
@@ -92,6 +93,14 @@ export function closeAssignment(context, teacher, assignmentId) {
     if (getAssignmentState(assignment, now) === 'closed') return;
     const activeId = assignment.seriesId ?? assignment.id;
     await closeOpenAssignments(database, { classId: assignment.classId, activeId, now });
+  });
+}
+
+export function closeAllAssignments(context, teacher) {
+  return runTeacherTransaction(context, teacher, async ({ database, now }) => {
+    for (const { id: classId } of await selectClasses(database, teacher.id)) {
+      await closeOpenAssignments(database, { classId, now });
+    }
   });
 }
 
