@@ -47,6 +47,12 @@ describe('POST /auth/signup', () => {
     expect(response).toMatchObject({ status: 400, body: { error: { field } } });
   });
 
+  it('names displayName when Unicode normalisation makes it too long', async () => {
+    const fields = createAccountFields({ displayName: '\u0958'.repeat(31) });
+    const { body } = await createApiClient(server).post('/auth/signup', fields);
+    expect(body.error.field).toBe('displayName');
+  });
+
   it('stores the password as an Argon2id hash', async () => {
     const { user } = await signUpUser(server);
     const row = await queryRow(

@@ -33,6 +33,11 @@ describe('POST /schools', () => {
     expect(body.name).toBe(SCHOOL.name);
   });
 
+  it('names name when Unicode normalisation makes it too long', async () => {
+    const { body } = await anonymous.post('/schools', { name: '\u0958'.repeat(61), country: 'IN' });
+    expect(body.error.field).toBe('name');
+  });
+
   it('names country when it is not a known code', async () => {
     const { body } = await anonymous.post('/schools', { name: 'New School', country: 'QQ' });
     expect(body.error.field).toBe('country');

@@ -1,5 +1,3 @@
-import { MAX_SCHOOL_NAME_LENGTH } from '@secantly/domain/rules/accountLimits.js';
-
 import { ApiError } from '../ApiError.js';
 import { CsvFileError, readCsvTable } from '../csv/readCsvTable.js';
 import { insertSchools } from './schoolQueries.js';
@@ -9,9 +7,6 @@ function convertRow({ rowNumber, values }) {
   const createResult = (message) => ({ problem: `Row ${rowNumber}: ${message}` });
   if (!/^[a-z]{2}$/i.test(values.country)) {
     return createResult(`country must be a two-letter code such as GB, not "${values.country}"`);
-  }
-  if (values.name.length > MAX_SCHOOL_NAME_LENGTH) {
-    return createResult(`name must have at most ${MAX_SCHOOL_NAME_LENGTH} characters`);
   }
   try {
     return { school: normalizeSchool(values) };

@@ -1,3 +1,5 @@
+import { MAX_SCHOOL_NAME_LENGTH } from '@secantly/domain/rules/accountLimits.js';
+
 import { createFieldError } from '../ApiError.js';
 import { normalizeName } from '../normalizeText.js';
 import { selectSchools, upsertSchool } from './schoolQueries.js';
@@ -24,10 +26,14 @@ export function searchSchools({ pool }, query) {
 
 export function normalizeSchool(school) {
   const country = school.country.toUpperCase();
-  const searchName = getSearchName(school.name);
+  const name = normalizeName(school.name);
+  const searchName = getSearchName(name);
+  if ([...name].length > MAX_SCHOOL_NAME_LENGTH) {
+    throw createFieldError('name', `must have at most ${MAX_SCHOOL_NAME_LENGTH} characters`);
+  }
   if (searchName === '') throw createFieldError('name', 'must contain a letter or a digit');
   if (!REGION_NAMES.of(country)) throw createFieldError('country', 'must be an ISO 3166-1 code');
-  return { name: normalizeName(school.name), country, searchName };
+  return { name, country, searchName };
 }
 
 export function addSchool({ pool }, school) {

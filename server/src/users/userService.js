@@ -14,6 +14,8 @@ function rethrowConstraintError(error) {
       throw new ApiError(409, 'email_taken', 'email already has an account', { field: 'email' });
     case 'users_school_id_fkey':
       throw createFieldError('schoolId', 'is not the id of a school');
+    case 'users_display_name_check':
+      throw createFieldError('displayName', 'is too long after Unicode normalisation');
     case 'student_has_course':
       throw createFieldError('curriculum', 'is required for a student');
     default:
