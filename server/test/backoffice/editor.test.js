@@ -73,6 +73,7 @@ describe('sending a draft for review', () => {
     [{ 'params.figure': '{' }, 'params.figure', 'must be valid JSON'],
     [{ kind: 'secant' }, 'params.secant.curve', 'needs at least one term'],
     [{ kind: 'solid' }, 'params.solid.range', 'must be two numbers'],
+    [{ kind: 'solid', 'params.solid.sliceAt': 'x' }, 'params.solid.sliceAt', 'must be a number'],
     [
       {
         kind: 'unit_circle',
@@ -87,6 +88,13 @@ describe('sending a draft for review', () => {
     const page = await submitNewQuestion(author, overrides);
     expect(page.path).toMatch('/edit');
     expect(readFieldError(page.html, field)).toContain(message);
+  });
+
+  it('lists the problems in the order of their fields', () => {
+    const fields = { ...COMPLETE_FIELDS, stem: '$\\frac{1}$', solution: '', correctIndex: '' };
+    const knownIds = { conceptIds: new Set(['chain-rule']), misconceptionIds: new Set() };
+    const sections = checkFormFields(fields, knownIds).map(({ field }) => field.split('.')[0]);
+    expect([...new Set(sections)]).toEqual(['stem', 'options', 'solution']);
   });
 
   it('puts a complete question in review', async () => {
@@ -111,6 +119,13 @@ describe('the editor’s fields', () => {
     const copies = bank.questions.map((question) => parseFormFields(createFormFields(question)));
     expect(new Set(copies.map(({ kind }) => kind)).size).toBe(4);
     expect(copies.map(getContent)).toEqual(bank.questions.map(getContent));
+  });
+
+  it('keep a solid’s sliceAt', () => {
+    const question = bank.questions.find(({ kind }) => kind === 'solid');
+    const solid = { ...question.params.solid, sliceAt: 0.5 };
+    const fields = createFormFields({ ...question, params: { solid } });
+    expect(parseFormFields(fields).params.solid.sliceAt).toBe(0.5);
   });
 
   it('accept each seed widget’s still drawing as a figure', () => {

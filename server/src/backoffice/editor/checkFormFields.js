@@ -17,6 +17,18 @@ const MAX_TEXT_LENGTHS = [
   ...OPTION_INDEXES.map((index) => [`options.${index}.text`, 600]),
 ];
 
+/** The editor's sections from top to bottom, by the start of their fields' names. */
+const SECTION_PATTERNS = [
+  /^isOriginalWrong/,
+  /^stem/,
+  /^(correctAnswer|tolerance|params\.(?!figure))/,
+  /^options/,
+  /^solution/,
+  /^params\.figure/,
+];
+
+const getSectionIndex = ({ field }) => SECTION_PATTERNS.findIndex((pattern) => pattern.test(field));
+
 /** Checks the fields without which even a draft cannot be stored. */
 export function checkClassification(fields, { conceptIds }) {
   const level = Number(fields.level);
@@ -67,6 +79,7 @@ export function checkFormFields(fields, knownIds, { isCorrection = false } = {})
   if (isCorrection && !['true', 'false'].includes(fields.isOriginalWrong)) {
     problems.push({ field: 'isOriginalWrong', message: 'must be marked as right or wrong' });
   }
+  problems.sort((first, second) => getSectionIndex(first) - getSectionIndex(second));
   return [
     ...checkClassification(fields, knownIds),
     ...problems.map((problem) => describeProblem(problem, fields)),

@@ -21,12 +21,14 @@ const FIELD_LABELS = {
   'params.solid.range': 'Limits',
   'params.solid.outerCurve': 'Outer curve',
   'params.solid.innerCurve': 'Inner curve',
+  'params.solid.sliceAt': 'Highlighted slice',
 };
 
 /** The checks speak of a question's data. These messages say the same of the editor's fields. */
 const MESSAGE_REPLACEMENTS = [
   [/^must be a list of terms.*/, 'needs at least one term, each with a function and valid numbers'],
   [/^must be \[minimum.*/, 'must be two numbers, the smaller one first'],
+  [/^must be within range/, 'must be between the limits'],
   [/^must have at least 1 rule/, 'need at least one angle with its misconception'],
   [/^is the same as option (\d)/, (match, number) => `is the same as option ${'ABCD'[number - 1]}`],
 ];

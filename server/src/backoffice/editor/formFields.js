@@ -26,7 +26,7 @@ const FIELD_NAMES = [
   ...['correctAnswer.angleDegrees', 'tolerance', 'params.showsAngle'],
   ...listRowFieldNames('params.rules', ROW_INDEXES, RULE_NAMES),
   ...['params.secant.x', 'params.secant.maxStep'],
-  ...['axis', 'axisOffset', 'range.0', 'range.1'].map((name) => `params.solid.${name}`),
+  ...['axis', 'axisOffset', 'range.0', 'range.1', 'sliceAt'].map((name) => `params.solid.${name}`),
   ...CURVE_PATHS.flatMap((path) =>
     listRowFieldNames(path, ROW_INDEXES, ['type', ...TERM_NUMBER_NAMES]),
   ),

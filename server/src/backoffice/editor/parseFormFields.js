@@ -64,6 +64,7 @@ const parseSolid = (fields) => ({
   range: [0, 1].map((index) => parseNumber(fields[`params.solid.range.${index}`])),
   outerCurve: parseCurve(fields, 'params.solid.outerCurve'),
   innerCurve: parseCurve(fields, 'params.solid.innerCurve'),
+  sliceAt: parseNumber(fields['params.solid.sliceAt']),
 });
 
 const KIND_PARSERS = new Map([
