@@ -20,8 +20,8 @@ import { groupItems, sortByName } from '../collections.js';
 import { selectMisconceptions } from '../content/contentQueries.js';
 import { listQuestionMisconceptions } from '../content/contentService.js';
 import { normalizeName } from '../normalizeText.js';
-import { getLocalDate } from '../time/localDates.js';
-import { getDayStart } from '../time/midnights.js';
+import { getLocalDate, shiftLocalDate } from '../time/localDates.js';
+import { getDayEnd } from '../time/midnights.js';
 import { selectCellAnswers } from './insightQueries.js';
 import { loadFollowUpSnapshots, loadFollowUpSummary } from './loadResults.js';
 import { selectFollowUpQuestions } from './selectFollowUpQuestions.js';
@@ -95,12 +95,12 @@ async function planFollowUp({ database, teacher: { timeZone }, now }, cell) {
     cell.misconception && studentIds.length > 0
       ? await selectFollowUpQuestions(database, cell, studentIds)
       : [];
-  const midnight = getDayStart(getLocalDate(now, timeZone), timeZone, FOLLOW_UP_DUE_DAYS + 1);
+  const dueDate = shiftLocalDate(getLocalDate(now, timeZone), FOLLOW_UP_DUE_DAYS);
   const subject = cell.misconception?.label ?? cell.concept.title;
   return {
     blocker: findBlocker(cell, { studentIds, questionIds, now }),
     title: `Follow-up: ${subject}`.slice(0, MAX_TITLE_LENGTH),
-    dueAt: subMinutes(midnight, 1).toISOString(),
+    dueAt: subMinutes(getDayEnd(dueDate, timeZone), 1).toISOString(),
     studentIds,
     questionIds,
   };

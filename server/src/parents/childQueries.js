@@ -22,9 +22,3 @@ export function selectAttemptsSince(database, studentId, since) {
 export function selectConceptTitles(database, conceptIds) {
   return queryRows(database, 'SELECT id, title FROM concepts WHERE id = ANY ($1)', [conceptIds]);
 }
-
-export function selectMisconceptionLabels(database, misconceptionIds) {
-  return queryRows(database, 'SELECT id, label FROM misconceptions WHERE id = ANY ($1)', [
-    misconceptionIds,
-  ]);
-}

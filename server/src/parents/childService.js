@@ -1,14 +1,10 @@
 import { createNotFoundError } from '../ApiError.js';
 import { groupItems, indexById } from '../collections.js';
+import { selectMisconceptions } from '../content/contentQueries.js';
 import { loadProgress } from '../progress/progressService.js';
 import { listStudentAssignments } from '../submissions/submissionService.js';
 import { getLocalDate } from '../time/localDates.js';
-import {
-  selectAttemptsSince,
-  selectChild,
-  selectConceptTitles,
-  selectMisconceptionLabels,
-} from './childQueries.js';
+import { selectAttemptsSince, selectChild, selectConceptTitles } from './childQueries.js';
 import { listWeekDays, summarizeWeek } from './summarizeWeek.js';
 
 function sortNewestFirst(items, field) {
@@ -22,7 +18,7 @@ async function describeProgress(pool, { concepts, mistakes }) {
       pool,
       [...concepts, ...mistakes].map(({ conceptId }) => conceptId),
     ).then(indexById),
-    selectMisconceptionLabels(
+    selectMisconceptions(
       pool,
       mistakes.map(({ misconceptionId }) => misconceptionId),
     ).then(indexById),

@@ -1,15 +1,15 @@
 import { TZDate } from '@date-fns/tz';
 
-import { getLocalDate } from './localDates.js';
+import { getLocalDate, shiftLocalDate } from './localDates.js';
 
-/** Returns the instant at which the day `dayOffset` days after `localDate` starts in `timeZone`. */
-export function getDayStart(localDate, timeZone, dayOffset = 0) {
+/** Returns the instant at which `localDate` starts in `timeZone`. */
+export function getDayStart(localDate, timeZone) {
   const [year, month, day] = localDate.split('-').map(Number);
-  return new Date(new TZDate(year, month - 1, day + dayOffset, timeZone).getTime()).toISOString();
+  return new Date(new TZDate(year, month - 1, day, timeZone).getTime()).toISOString();
 }
 
 export function getDayEnd(localDate, timeZone) {
-  return getDayStart(localDate, timeZone, 1);
+  return getDayStart(shiftLocalDate(localDate, 1), timeZone);
 }
 
 /** Returns the first midnight in `timeZone` at or after `instant`. */

@@ -1,5 +1,6 @@
 import { MAX_QUESTION_LEVEL } from '@secantly/domain/rules/levels.js';
 
+import { groupItems } from '../../collections.js';
 import { listConcepts } from '../../content/contentService.js';
 import { selectLevelCounts } from './coverageQueries.js';
 
@@ -7,13 +8,10 @@ const LEVELS = Array.from({ length: MAX_QUESTION_LEVEL }, (_, index) => index + 
 const ZERO_COUNTS = { practiceCount: 0, examCount: 0, seedReviewCount: 0 };
 
 function groupByChapter(concepts) {
-  const chaptersById = new Map();
-  for (const concept of concepts) {
-    const { chapterId: id, chapter: title, topic } = concept;
-    if (!chaptersById.has(id)) chaptersById.set(id, { id, title, topic, concepts: [] });
-    chaptersById.get(id).concepts.push(concept);
-  }
-  return [...chaptersById.values()];
+  return [...groupItems(concepts, ({ chapterId }) => chapterId)].map(([id, chapterConcepts]) => {
+    const [{ chapter: title, topic }] = chapterConcepts;
+    return { id, title, topic, concepts: chapterConcepts };
+  });
 }
 
 export async function listChapters(context) {

@@ -1,4 +1,5 @@
 import { createNotFoundError } from '../../ApiError.js';
+import { groupItems } from '../../collections.js';
 import { listConcepts } from '../../content/contentService.js';
 import { loadCoverage } from '../coverage/coverageService.js';
 import { loadQuestionViews, searchQuestions } from '../questions/questionPages.js';
@@ -31,8 +32,7 @@ const listApprovable = (views) =>
   views.filter(({ status, isOwn }) => status === 'review' && !isOwn);
 
 function groupByTemplate(views) {
-  return [...new Set(views.map(({ templateId }) => templateId))].map((id) => {
-    const variants = views.filter(({ templateId }) => templateId === id);
+  return [...groupItems(views, ({ templateId }) => templateId)].map(([id, variants]) => {
     const published = variants.filter(({ status }) => status === 'published');
     return {
       name: id.split('/')[1],
