@@ -19,6 +19,12 @@ import {
   signInReviewer,
   submitNewQuestion,
 } from '../support/backofficeClient.js';
+import {
+  answerQuestions,
+  createAssignment,
+  createClassroom,
+  fetchInsights,
+} from '../support/classes.js';
 import { useTestServer } from '../support/useTestServer.js';
 
 const server = useTestServer();
@@ -100,6 +106,45 @@ describe('a correction', () => {
       results: [{ status: 'recorded' }],
       progress: { mistakes: [] },
     });
+  });
+});
+
+describe('a wrong correct answer that 2 students chose and 8 did not', () => {
+  let classroom, homework;
+
+  beforeEach(async () => {
+    const studentNames = Array.from({ length: 10 }, (_, index) => `Student ${index + 1}`);
+    classroom = await createClassroom(server, { studentNames });
+    const [otherQuestion] = await fetchQuestions(student, { level: 2 });
+    homework = await createAssignment(classroom, { questionIds: [question.id, otherQuestion.id] });
+    for (const [index, classmate] of classroom.students.entries()) {
+      await postAttempts(
+        classmate,
+        [1, 2, 3].map(() => createCorrectAttempt(question)),
+      );
+      await answerQuestions(classmate, homework, [index < 2, true]);
+    }
+  });
+
+  it('leaves the scores and Insights of all 10 once corrected', async () => {
+    const fetchResults = () => fetchInsights(classroom.teacher, homework);
+    expect(await fetchResults()).toMatchObject({
+      averagePercent: 60,
+      cells: [{ studentCount: 8 }],
+    });
+    await publishCorrection('true');
+    expect(await fetchResults()).toMatchObject({
+      cells: [],
+      students: Array(10).fill({ correct: 1, scorePercent: 100 }),
+    });
+  });
+
+  it('leaves all 10 with their level and no mistake entry once corrected', async () => {
+    await publishCorrection('true');
+    const responses = await Promise.all(classroom.students.map(({ get }) => get('/progress')));
+    expect(responses).toMatchObject(
+      Array(10).fill({ body: { mistakes: [], concepts: [{ level: 2 }] } }),
+    );
   });
 });
 

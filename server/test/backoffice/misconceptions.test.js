@@ -26,6 +26,14 @@ describe('the misconception editor', () => {
     });
   });
 
+  it('refuses an explanation that names an option letter, since options are shuffled', async () => {
+    const page = await reviewer.post('/misconceptions/new', {
+      ...FIELDS,
+      explanation: 'See option B.',
+    });
+    expect(page.html).toContain('Explanation names an option letter');
+  });
+
   it('sends an edit to a phone that has the chapter cached', async () => {
     const student = await signUpUser(server);
     const path = '/questions?conceptId=chain-rule';
