@@ -1,7 +1,11 @@
 import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 
+import { rescheduleOpenExams } from '../src/assignments/scheduleService.js';
+import { updateExtraTimePercent } from '../src/classes/enrollmentQueries.js';
+import { runTeacherTransaction } from '../src/classes/teacherAccess.js';
 import { createApp } from '../src/createApp.js';
 import { releaseClosedExams } from '../src/progress/examRelease.js';
 import { selectProgress } from '../src/progress/progressQueries.js';
@@ -155,6 +159,20 @@ describe('extra time', () => {
       deadlineAt: getInstantAfter(45, startedAt),
       assignment: { timeLimitMin: 45, closesAt: getInstantAfter(15.5, exam.dueAt) },
     });
+  });
+
+  it('applies to an exam that starts while it is being saved', async () => {
+    const classId = classroom.schoolClass.id;
+    let startRequest;
+    await runTeacherTransaction(server.context, teacher.user, async (scope) => {
+      const change = { classId, studentId: student.user.id, extraTimePercent: 50 };
+      await updateExtraTimePercent(scope.database, change);
+      await rescheduleOpenExams(scope, classId);
+      startRequest = startExam();
+      await Promise.race([startRequest, sleep(1000)]);
+    });
+    const { startedAt, deadlineAt } = await startRequest;
+    expect(deadlineAt).toBe(getInstantAfter(45, startedAt));
   });
 
   it('does not reopen a submission whose deadline has passed', async () => {

@@ -96,6 +96,11 @@ export function deleteAssignment(client, assignmentId) {
   return queryRows(client, 'DELETE FROM assignments WHERE id = $1', [assignmentId]);
 }
 
+/** Waits for a change to the assignment's times, and blocks another until the transaction ends. */
+export function lockAssignmentTimes(client, assignmentId) {
+  return queryRows(client, 'SELECT FROM assignments WHERE id = $1 FOR SHARE', [assignmentId]);
+}
+
 export function updateAssignmentTimes(client, { id, dueAt, closesAt }) {
   return queryRows(client, 'UPDATE assignments SET due_at = $2, closes_at = $3 WHERE id = $1', [
     id,

@@ -33,13 +33,14 @@ export async function calculateClosesAt(database, assignment) {
 /** Stores an open exam's times and running deadlines. Nothing moves into the past or restarts. */
 async function rescheduleExam({ database, now }, exam) {
   const closesAt = getLatestDate([await calculateClosesAt(database, exam), now]);
+  // The update waits for starts in progress, so that their submissions are read below.
+  await updateAssignmentTimes(database, { ...exam, closesAt });
   const deadlines = (await selectAssignmentStudents(database, exam.id))
     .filter(({ submittedAt, deadlineAt }) => !submittedAt && Date.parse(deadlineAt) > now)
     .map((student) => ({
       studentId: student.studentId,
       deadlineAt: getLatestDate([getExamDeadline(exam, student), now]),
     }));
-  await updateAssignmentTimes(database, { ...exam, closesAt });
   await updateDeadlines(database, exam.id, deadlines);
 }
 

@@ -8,6 +8,7 @@ import {
 } from '@secantly/domain/rules/examTiming.js';
 
 import { ApiError, createNotFoundError } from '../ApiError.js';
+import { lockAssignmentTimes } from '../assignments/assignmentQueries.js';
 import { selectAssignmentQuestions } from '../assignments/assignmentQuestionQueries.js';
 import {
   getAssignmentState,
@@ -120,6 +121,7 @@ export async function getStudentWork({ pool, clock }, student, assignmentId) {
 async function changeSubmission(context, student, assignmentId, work) {
   await runTransaction(context.pool, async (client) => {
     await lockStudent(client, student.id);
+    await lockAssignmentTimes(client, assignmentId);
     const now = context.clock.getNow();
     await work(client, await findStudentAssignment(client, student.id, { assignmentId, now }), now);
   });
