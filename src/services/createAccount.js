@@ -86,6 +86,14 @@ export function createAccount({ adapters: deviceAdapters, sessionStore }) {
     ]);
   }
 
+  /** Only a student has unsent work to keep. The other roles' caches hold students' data. */
+  function clearAfterSignOut() {
+    return Promise.allSettled([
+      student ? student.reminderStore.getState().cancelReminders() : storage.erase(),
+      adapters.sharing.removeSharedFiles(),
+    ]);
+  }
+
   return {
     apiClient,
     queryClient,
@@ -122,7 +130,7 @@ export function createAccount({ adapters: deviceAdapters, sessionStore }) {
       connection.stop();
       student?.stop();
       const isSignedOut = sessionStore.getState().session?.user.id !== user.id;
-      if (isSignedOut) student?.reminderStore.getState().cancelReminders();
+      if (isSignedOut) clearAfterSignOut();
     },
   };
 }

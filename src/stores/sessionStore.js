@@ -42,7 +42,7 @@ export function createSessionStore({ storage, secureStorage }) {
       saveUser(user).catch(() => {});
     },
 
-    /** The user's queue, snapshot and cache stay on the device for their next sign-in. */
+    /** A student's queue, snapshot and cache stay on the device for their next sign-in. */
     async endSession({ hasExpired = false } = {}) {
       set({ session: null, hasExpired });
       await secureStorage.removeItem(CREDENTIALS_KEY);
