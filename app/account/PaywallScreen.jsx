@@ -1,36 +1,60 @@
+import { useState } from 'react';
+
 import { Button } from '@/Components/Common/Button';
 import { QueryState } from '@/Components/Common/LoadState';
 import { Notice } from '@/Components/Common/Notice';
 import { Screen } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
+import { PlanChoices } from '@/Components/Plans/PlanChoices';
+import { PlanLinks } from '@/Components/Plans/PlanLinks';
 import { PlanPitch } from '@/Components/Plans/PlanPitch';
-import { PlanPurchaseForm } from '@/Components/Plans/PlanPurchaseForm';
+import { PurchaseFooter } from '@/Components/Plans/PurchaseFooter';
 import { PLAN_TEXTS } from '@/constants/plans';
-import { usePlans } from '@/hooks/usePlans';
+import { usePlans, usePurchasePlan } from '@/hooks/usePlans';
 import { useCurrentUser } from '@/hooks/useSession';
-
-function renderPlans(plans) {
-  if (plans.length > 0) return <PlanPurchaseForm plans={plans} />;
-  return (
-    <Notice tone="info">
-      Plans can’t be bought in this version of Secantly. If your school has a licence, ask it to add
-      you.
-    </Notice>
-  );
-}
 
 export function PaywallScreen({ navigation }) {
   const { role, tier } = useCurrentUser();
   const plansQuery = usePlans();
+  const purchase = usePurchasePlan();
+  const [selectedPlanId, setSelectedPlanId] = useState(null);
   const { name, headline, benefits } = PLAN_TEXTS[role];
-  const isPaid = tier !== 'free';
+  const plans = plansQuery.data ?? [];
+  const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
+  const header = <ScreenHeader onClose={navigation.goBack} />;
+
+  if (tier !== 'free') {
+    return (
+      <Screen header={header} footer={<Button label="Done" onPress={navigation.goBack} />}>
+        <PlanPitch headline={`You’re on ${name}`} benefits={benefits} />
+      </Screen>
+    );
+  }
+
+  const renderPlans = () =>
+    selectedPlan ? (
+      <>
+        <PlanChoices
+          plans={plans}
+          value={selectedPlan.id}
+          isDisabled={purchase.isPending}
+          onChange={setSelectedPlanId}
+        />
+        <PlanLinks />
+      </>
+    ) : (
+      <Notice tone="info">
+        Plans can’t be bought in this version of Secantly. If your school has a licence, ask it to
+        add you.
+      </Notice>
+    );
   return (
     <Screen
-      header={<ScreenHeader onClose={navigation.goBack} />}
-      footer={isPaid && <Button label="Done" onPress={navigation.goBack} />}
+      header={header}
+      footer={selectedPlan && <PurchaseFooter plan={selectedPlan} purchase={purchase} />}
     >
-      <PlanPitch headline={isPaid ? `You’re on ${name}` : headline} benefits={benefits} />
-      {!isPaid && <QueryState query={plansQuery}>{renderPlans}</QueryState>}
+      <PlanPitch headline={headline} benefits={benefits} />
+      <QueryState query={plansQuery}>{renderPlans}</QueryState>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/Components/Common/AppText';
 import { Card } from '@/Components/Common/Card';
@@ -7,14 +7,20 @@ import { Column, Row } from '@/Components/Common/Stack';
 import { RADII, SPACING } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
+/** In a shorter window the emblem would push the prices out of view. */
+const MIN_EMBLEM_WINDOW_HEIGHT = 760;
+
 export function PlanPitch({ headline, benefits }) {
   const colors = useColors();
+  const showsEmblem = useWindowDimensions().height >= MIN_EMBLEM_WINDOW_HEIGHT;
   return (
     <>
       <Column gap="md" isCentered>
-        <View style={[styles.ring, { borderColor: colors.energy }]}>
-          <Icon name="infinite" size={52} color="energy" />
-        </View>
+        {showsEmblem && (
+          <View style={[styles.ring, { borderColor: colors.energy }]}>
+            <Icon name="infinite" size={52} color="energy" />
+          </View>
+        )}
         <AppText variant="title" role="heading" isCentered>
           {headline}
         </AppText>
