@@ -99,7 +99,7 @@ export function SignUpScreen({ navigation, route }) {
   const step = steps[stepIndex];
   const isLastStep = stepIndex === steps.length - 1;
   const createSetter = (name) => (value) => form.setValue(name, value);
-  usePreventRemove(stepIndex > 0, () => setStepIndex(stepIndex - 1));
+  usePreventRemove(stepIndex > 0 && !signUp.isSuccess, () => setStepIndex(stepIndex - 1));
 
   function showRequestError(error) {
     setRequestError(form, error);
@@ -107,6 +107,7 @@ export function SignUpScreen({ navigation, route }) {
   }
 
   async function submitStep() {
+    if (signUp.isPending) return;
     form.clearErrors('root');
     if (step === 'account' && !(await form.trigger(ACCOUNT_FIELDS, { shouldFocus: true }))) return;
     if (isLastStep)

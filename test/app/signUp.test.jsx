@@ -31,6 +31,18 @@ describe('sign-up', () => {
     ).toBeOnTheScreen();
   });
 
+  it('takes a teacher to Classes', async () => {
+    await fillAccountStep({ role: 'Teacher', email: 'teacher@example.com' });
+    await pressButton('Create account');
+    expect(await screen.findByText('Start with a class')).toBeOnTheScreen();
+  });
+
+  it('returns to the previous step on Back', async () => {
+    await fillAccountStep({ role: 'Parent', email: 'parent@example.com' });
+    await pressButton('Back');
+    expect(await screen.findByRole('heading', { name: 'Who are you?' })).toBeOnTheScreen();
+  });
+
   it('shows the error beside a short password', async () => {
     await fillAccountStep({ role: 'Student', email: 'short@example.com', password: 'short' });
     await pressButton('Next');
