@@ -1,6 +1,5 @@
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
-import { startOfHour } from 'date-fns/startOfHour';
 
 import { getAssignment } from '../../src/assignments/assignmentService.js';
 import { createAssignment } from '../../src/assignments/draftService.js';
@@ -41,6 +40,7 @@ const CLASSMATE_NAMES = [
   'Oscar Novak',
 ];
 const RULE_CONCEPT_IDS = ['chain-rule', 'product-rule', 'standard-derivatives'];
+const DUE_HOUR_UTC = 16;
 const DEMO_STUDENT_ACCURACY_PERCENT = 85;
 
 const getAccuracyPercent = (index) => 45 + ((index * 17) % 50);
@@ -88,10 +88,11 @@ function simulateStudents(context, students, assignment, options) {
   return Promise.all(students.map(simulateStudent));
 }
 
-/** Publishes work `dayCount` days ago. It is due on the hour, `durationDays` later. */
+/** Publishes work `dayCount` days ago. It is due in the afternoon, `durationDays` later. */
 function publishWork(context, { teacher, classId }, { dayCount, durationDays, ...fields }) {
   const pastContext = rewindClock(context, dayCount);
-  const dueAt = durationDays && startOfHour(addDays(pastContext.clock.getNow(), durationDays));
+  const dueAt = durationDays && addDays(pastContext.clock.getNow(), durationDays);
+  dueAt?.setUTCHours(DUE_HOUR_UTC, 0, 0, 0);
   return createAssignment(pastContext, teacher, { classId, state: 'published', dueAt, ...fields });
 }
 
