@@ -42,6 +42,9 @@ async function playDemoParent({ openPhone, capture }) {
   await page.getByRole('button', { name: /^Homework/ }).tap();
   await capture(page, 'homework');
   await tapButton(page, 'Back');
+  await tapButton(page, 'Profile');
+  await capture(page, 'profile');
+  await tapButton(page, 'Back');
   await openTab(page, 'Leo');
   await waitForText(page, 'Leo’s week');
   await goOffline();
@@ -69,9 +72,6 @@ async function playNewParent({ server, openPhone, capture }) {
   await page.reload();
   await tapButton(page, 'Share progress card');
   await capture(page, 'long-name-card');
-  await tapButton(page, 'Close');
-  await tapButton(page, 'Profile');
-  await capture(page, 'profile');
 }
 
 export default async function play(scene) {

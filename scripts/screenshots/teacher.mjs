@@ -27,6 +27,9 @@ export default async function playTeacher({ openPhone, capture }) {
   await capture(page, 'limit');
   await tapButton(page, 'Not now');
 
+  await openTab(page, 'Profile');
+  await capture(page, 'profile');
+
   await openTab(page, 'Assign');
   await waitForText(page, 'Drafts');
   await capture(page, 'assign');
