@@ -1,15 +1,14 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 import { AppText } from '@/Components/Common/AppText';
 import { Button } from '@/Components/Common/Button';
-import { Notice } from '@/Components/Common/Notice';
 import { Screen } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
 import { ProgressCard } from '@/Components/Parent/ProgressCard';
 import { useShareView } from '@/hooks/useShareView';
 import { MAX_CONTENT_WIDTH, RADII, SCREEN_PADDING } from '@/theme/tokens';
-import { getErrorMessage } from '@/utils/getErrorMessage';
 
 /** Lets the screen slide in and the card draw before it is captured. */
 const SHARE_DELAY_MS = 800;
@@ -31,7 +30,7 @@ export function ProgressCardScreen({ navigation, route }) {
       header={<ScreenHeader title="Progress card" onClose={navigation.goBack} />}
       footer={
         <>
-          <Notice tone="danger">{error && getErrorMessage(error)}</Notice>
+          <RequestErrorNotice error={error} />
           <Button
             label="Share progress card"
             icon="share-outline"

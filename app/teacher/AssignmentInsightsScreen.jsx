@@ -121,7 +121,9 @@ export function AssignmentInsightsScreen({ navigation, route }) {
         }
         ListHeaderComponent={
           <Column gap="md">
-            {followUp && <FollowUpOutcomeCard followUp={followUp} />}
+            {followUp && (
+              <FollowUpOutcomeCard followUp={followUp} isClosed={assignment.state === 'closed'} />
+            )}
             <CompletionCard insights={insights} />
             {followUps.map((summary) => (
               <FollowUpCard

@@ -1,10 +1,9 @@
+import { hasResults } from '@/Components/Teacher/assignmentText';
 import { EmptyState } from '@/Components/Common/EmptyState';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
 import { AssignmentCard } from '@/Components/Teacher/AssignmentCard';
 import { AssignmentListScreen } from '@/Components/Teacher/AssignmentListScreen';
 import { useAssignmentList } from '@/hooks/useTeacherAssignments';
-
-const hasResults = ({ state }) => state === 'published' || state === 'closed';
 
 /** The Insights tab, or with a `classId` parameter the same list for one class. */
 export function InsightsListScreen({ navigation, route }) {

@@ -1,5 +1,6 @@
 import { useForm, useWatch } from 'react-hook-form';
 
+import { LimitOrErrorNotice } from '@/Components/Teacher/LimitOrErrorNotice';
 import { CurriculumPicker } from '@/Components/Account/CurriculumPicker';
 import { ClassNameField } from '@/Components/Classes/ClassNameField';
 import { AppText } from '@/Components/Common/AppText';
@@ -7,8 +8,6 @@ import { Button } from '@/Components/Common/Button';
 import { DiscardGuard } from '@/Components/Common/DiscardGuard';
 import { Screen } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
-import { isLimitError, LimitSheet } from '@/Components/Teacher/LimitSheet';
-import { RequestErrorNotice } from '@/Components/Teacher/RequestErrorNotice';
 import { useCreateClass } from '@/hooks/useTeacherClasses';
 
 export function NewClassScreen({ navigation }) {
@@ -24,11 +23,7 @@ export function NewClassScreen({ navigation }) {
       header={<ScreenHeader title="New class" onClose={navigation.goBack} />}
       footer={
         <>
-          {isLimitError(error) ? (
-            <LimitSheet code={error.code} onClose={reset} />
-          ) : (
-            <RequestErrorNotice error={error} />
-          )}
+          <LimitOrErrorNotice error={error} onClose={reset} />
           <Button label="Create class" isLoading={isPending} onPress={submitForm} />
         </>
       }

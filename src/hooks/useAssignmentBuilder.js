@@ -10,7 +10,7 @@ import { getErrorMessage } from '@/utils/getErrorMessage';
 
 import { useAccount } from './useAccount';
 import { useAdapters } from './useAdapters';
-import { usePublishDraft, useSaveDraft } from './useTeacherAssignments';
+import { useDeleteDraft, usePublishDraft, useSaveDraft } from './useTeacherAssignments';
 
 /**
  * Holds the builder's values. Every action saves the draft first, so a refused publication loses
@@ -21,6 +21,7 @@ export function useAssignmentBuilder({ initialValues, initialDraftId }) {
   const { clock } = useAdapters();
   const saveMutation = useSaveDraft();
   const publishMutation = usePublishDraft();
+  const deleteMutation = useDeleteDraft();
   const [values, setValues] = useState(initialValues);
   const [saved, setSaved] = useState({ draftId: initialDraftId, values: initialValues });
   const [pendingAction, setPendingAction] = useState(null);
@@ -44,7 +45,8 @@ export function useAssignmentBuilder({ initialValues, initialDraftId }) {
     setRequestError(null);
     try {
       const draft = await saveMutation.mutateAsync({ draftId: saved.draftId, fields });
-      setSaved({ draftId: draft.id, values });
+      const isTemporary = actionName === 'select' && (!saved.draftId || saved.isTemporary);
+      setSaved({ draftId: draft.id, values, isTemporary });
       return await continueWithDraft(draft);
     } catch (error) {
       setRequestError(error);
@@ -80,5 +82,7 @@ export function useAssignmentBuilder({ initialValues, initialDraftId }) {
     publishDraft: () => runAction('publish', ({ id }) => publishMutation.mutateAsync(id)),
     /** Replaces the concepts with the questions that the server selects for them. */
     selectQuestions: () => runAction('select', pickDraftQuestions),
+    /** Deletes a draft that only `selectQuestions` has saved. After a failure it stays in Assign. */
+    deleteTemporaryDraft: () => saved.isTemporary && deleteMutation.mutate(saved.draftId),
   };
 }

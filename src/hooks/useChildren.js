@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import {
   deleteChild,
@@ -8,6 +8,7 @@ import {
 } from '@/services/parentService';
 
 import { useApiClient } from './useAccount';
+import { useRefetchingMutation } from './useRefetchingMutation';
 
 const CHILDREN_KEY = ['children'];
 const CHILD_PROGRESS_KEY = ['childProgress'];
@@ -49,20 +50,10 @@ export function useChildProgress(studentId) {
   });
 }
 
-/** Refetches after a failure too, since a request can succeed and lose its response. */
-function useChildrenMutation(sendRequest) {
-  const apiClient = useApiClient();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (variables) => sendRequest(apiClient, variables),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: CHILDREN_KEY }),
-  });
-}
-
 export function useRedeemLinkCode() {
-  return useChildrenMutation(postLinkRedemption);
+  return useRefetchingMutation(postLinkRedemption, CHILDREN_KEY);
 }
 
 export function useUnlinkChild() {
-  return useChildrenMutation(deleteChild);
+  return useRefetchingMutation(deleteChild, CHILDREN_KEY);
 }

@@ -1,8 +1,9 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { deleteParent, fetchParentLinks, postLinkCode } from '@/services/parentService';
 
 import { useApiClient } from './useAccount';
+import { useRefetchingMutation } from './useRefetchingMutation';
 
 const PARENT_LINKS_KEY = ['parentLinks'];
 const REDEMPTION_POLL_INTERVAL_MS = 5000;
@@ -19,19 +20,10 @@ export function useParentLinks() {
   });
 }
 
-function useParentLinksMutation(sendRequest) {
-  const apiClient = useApiClient();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (variables) => sendRequest(apiClient, variables),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: PARENT_LINKS_KEY }),
-  });
-}
-
 export function useCreateLinkCode() {
-  return useParentLinksMutation(postLinkCode);
+  return useRefetchingMutation(postLinkCode, PARENT_LINKS_KEY);
 }
 
 export function useUnlinkParent() {
-  return useParentLinksMutation(deleteParent);
+  return useRefetchingMutation(deleteParent, PARENT_LINKS_KEY);
 }

@@ -107,6 +107,15 @@ describe('the builder', () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
+  it('leaves no draft when previewed questions are discarded', async () => {
+    await chooseConcept();
+    await pressButton('See and adjust the questions');
+    await pressButton('Done (10)');
+    await pressButton('Close');
+    await pressButton('Yes, discard them');
+    await waitFor(async () => expect(await fetchAssignments(classroom.teacher)).toEqual([]));
+  });
+
   it('keeps its values after a failed request', async () => {
     await chooseConcept();
     device.goOffline();
@@ -136,6 +145,17 @@ describe('the assignment menu', () => {
     await pressButton('Edit and publish');
     await typeText('Title', 'Week 3');
     expect(await publishAssignment()).toMatchObject({ id, title: 'Week 3', questionCount: 3 });
+  });
+
+  it('keeps a saved draft when changes to it are discarded', async () => {
+    await openMenu({ state: 'draft' });
+    await pressButton('Edit and publish');
+    await pressButton('See and adjust the questions');
+    await pressButton('Done (3)');
+    await pressButton('Close');
+    await pressButton('Yes, discard them');
+    await screen.findByRole('heading', { name: 'Drafts' });
+    expect(await fetchAssignments(classroom.teacher)).toHaveLength(1);
   });
 
   it('deletes a draft', async () => {

@@ -4,11 +4,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { INSIGHTS_POLL_INTERVAL_MS } from '@/hooks/useInsights';
 
+import { signUpUser } from '../../server/test/support/apiClient';
 import {
   answerQuestions,
   createAssignment,
   createClassroom,
   fetchInsights,
+  joinClass,
 } from '../../server/test/support/classes';
 import { launchAppAs, openTab, pressButton } from '../support/device';
 import { setUpTestServer } from '../support/setUpTestServer';
@@ -41,6 +43,17 @@ it('lists only the students of a cell', async () => {
   await openCell();
   await screen.findByText('Zoë');
   expect(screen.queryByText('=1+1')).toBeNull();
+});
+
+it('shows the rest of a large cell’s students on request', async () => {
+  for (let index = 0; index < 12; index += 1) {
+    const student = await signUpUser(server, { displayName: `Student ${index}` });
+    await joinClass(student, classroom.schoolClass);
+    await answerQuestions(student, homework, [false]);
+  }
+  await pressButton('Assign a follow-up to 13 students');
+  await pressButton('Show 1 more');
+  expect(screen.getAllByText(/^(Student \d+|Zoë)$/)).toHaveLength(13);
 });
 
 it('opens the question that a cell’s students met', async () => {

@@ -1,12 +1,12 @@
 import { useWatch } from 'react-hook-form';
 
+import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 import { AppText } from '@/Components/Common/AppText';
 import { Button } from '@/Components/Common/Button';
 import { QueryState } from '@/Components/Common/LoadState';
 import { Notice } from '@/Components/Common/Notice';
 import { useRequestSignInCode, useSignInOptions } from '@/hooks/useAuth';
 import { useProviderProof } from '@/hooks/useProviderAuth';
-import { getErrorMessage } from '@/utils/getErrorMessage';
 
 import { PasswordField, SignInCodeField } from './AccountFields';
 import { CodesUnavailableNotice } from './CodesUnavailableNotice';
@@ -33,7 +33,7 @@ function RequestCodeButton({ form, email, ...props }) {
         onPress={() => requestCode.mutate(email, { onSuccess: showCodeField })}
         {...props}
       />
-      <Notice tone="danger">{requestCode.error && getErrorMessage(requestCode.error)}</Notice>
+      <RequestErrorNotice error={requestCode.error} />
     </>
   );
 }
@@ -62,7 +62,7 @@ function ProviderProofButton({ form, providerName, isConfirmed }) {
         isLoading={requestProof.isPending}
         onPress={() => requestProof.mutate(undefined, { onSuccess: saveProof })}
       />
-      <Notice tone="danger">{requestProof.error && getErrorMessage(requestProof.error)}</Notice>
+      <RequestErrorNotice error={requestProof.error} />
     </>
   );
 }

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 import { Button } from '@/Components/Common/Button';
-import { Notice } from '@/Components/Common/Notice';
 import { useSignInOptions } from '@/hooks/useAuth';
 import { useProviderSignIn } from '@/hooks/useProviderAuth';
-import { getErrorMessage } from '@/utils/getErrorMessage';
 
 const NEXT_SCREENS_BY_STATUS = { sign_up_required: 'SignUp', link_required: 'LinkProvider' };
 
@@ -29,7 +28,7 @@ export function ProviderSignInButton() {
         isLoading={signIn.isPending}
         onPress={() => signIn.mutate(undefined, { onSuccess: openNextScreen })}
       />
-      <Notice tone="danger">{signIn.error && getErrorMessage(signIn.error)}</Notice>
+      <RequestErrorNotice error={signIn.error} />
     </>
   );
 }

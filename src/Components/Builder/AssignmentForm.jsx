@@ -1,6 +1,7 @@
 import { MAX_TITLE_LENGTH } from '@secantly/domain/rules/assignmentFields.js';
 import { StyleSheet } from 'react-native';
 
+import { LimitOrErrorNotice } from '@/Components/Teacher/LimitOrErrorNotice';
 import { AppText } from '@/Components/Common/AppText';
 import { Button } from '@/Components/Common/Button';
 import { Notice } from '@/Components/Common/Notice';
@@ -10,8 +11,6 @@ import { SectionHeader } from '@/Components/Common/SectionHeader';
 import { SegmentedControl } from '@/Components/Common/SegmentedControl';
 import { Row } from '@/Components/Common/Stack';
 import { TextField } from '@/Components/Common/TextField';
-import { isLimitError, LimitSheet } from '@/Components/Teacher/LimitSheet';
-import { RequestErrorNotice } from '@/Components/Teacher/RequestErrorNotice';
 import { ASSIGNMENT_TYPES } from '@/constants/assignmentTypes';
 
 import { ClassField } from './ClassField';
@@ -53,11 +52,11 @@ export function AssignmentForm({
       footer={
         <>
           <Notice tone="danger">{builder.hasProblems && 'Check the fields marked above.'}</Notice>
-          {isLimitError(requestError) ? (
-            <LimitSheet code={requestError.code} isDraftSaved onClose={builder.clearRequestError} />
-          ) : (
-            <RequestErrorNotice error={requestError} />
-          )}
+          <LimitOrErrorNotice
+            error={requestError}
+            isDraftSaved
+            onClose={builder.clearRequestError}
+          />
           <Row>
             <Button
               label="Save"

@@ -5,8 +5,8 @@ import { useForm } from 'react-hook-form';
 import { Button } from '@/Components/Common/Button';
 import { MenuItem } from '@/Components/Common/MenuItem';
 import { Sheet } from '@/Components/Common/Sheet';
-import { ConfirmMutationSheet } from '@/Components/Teacher/ConfirmMutationSheet';
-import { RequestErrorNotice } from '@/Components/Teacher/RequestErrorNotice';
+import { ConfirmMutationSheet } from '@/Components/Common/ConfirmMutationSheet';
+import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 import { useReplaceJoinCode, useUpdateClass } from '@/hooks/useTeacherClasses';
 
 import { ClassNameField } from './ClassNameField';

@@ -1,5 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { MAX_EXTRA_TIME_PERCENT } from '@secantly/domain/rules/classLimits.js';
+import { MAX_QUESTION_LEVEL } from '@secantly/domain/rules/levels.js';
 import { useState } from 'react';
 
 import { AppText } from '@/Components/Common/AppText';
@@ -8,8 +9,8 @@ import { Sheet } from '@/Components/Common/Sheet';
 import { Row } from '@/Components/Common/Stack';
 import { StatTile } from '@/Components/Common/StatTile';
 import { Stepper } from '@/Components/Common/Stepper';
-import { ConfirmMutationSheet } from '@/Components/Teacher/ConfirmMutationSheet';
-import { RequestErrorNotice } from '@/Components/Teacher/RequestErrorNotice';
+import { ConfirmMutationSheet } from '@/Components/Common/ConfirmMutationSheet';
+import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 import { useAccount } from '@/hooks/useAccount';
 import { useRemoveStudent, useUpdateExtraTime } from '@/hooks/useTeacherClasses';
 import { formatCount } from '@/utils/formatText';
@@ -17,6 +18,12 @@ import { formatCount } from '@/utils/formatText';
 import { formatLastActivity } from './RosterCard';
 
 const EXTRA_TIME_STEP_PERCENT = 25;
+
+/** A mastered concept counts as one level above the highest, which has no number in the app. */
+function formatAverageLevel(averageLevel) {
+  if (averageLevel > MAX_QUESTION_LEVEL) return `${MAX_QUESTION_LEVEL}+`;
+  return averageLevel?.toFixed(1) ?? '–';
+}
 
 export function RosterStudentSheet({ schoolClass, student, onClose }) {
   const { getNow } = useAccount();
@@ -49,7 +56,7 @@ export function RosterStudentSheet({ schoolClass, student, onClose }) {
         <StatTile tone="info" value={student.practicedCount} label="practised" />
         <StatTile
           tone="primary"
-          value={student.averageLevel?.toFixed(1) ?? '–'}
+          value={formatAverageLevel(student.averageLevel)}
           label="average level"
         />
       </Row>

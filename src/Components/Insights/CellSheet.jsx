@@ -1,11 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/Components/Common/AppText';
-import { Badge } from '@/Components/Common/Badge';
 import { QueryState } from '@/Components/Common/LoadState';
 import { Sheet } from '@/Components/Common/Sheet';
-import { Row } from '@/Components/Common/Stack';
 import { DueDateSheet } from '@/Components/Teacher/DueDateSheet';
 import { isLimitError, LimitSheet } from '@/Components/Teacher/LimitSheet';
 import { QuestionCard } from '@/Components/Teacher/QuestionCard';
@@ -18,6 +15,10 @@ import { showSuccessToast } from '@/utils/showToast';
 
 import { FollowUpCard } from './FollowUpCard';
 import { FollowUpOffer } from './FollowUpOffer';
+import { NameBadges } from './NameBadges';
+
+/** More names would push the follow-up button out of view on a small phone. */
+const INITIAL_NAME_COUNT = 12;
 
 function formatAnswer(question, { optionId, angleDegrees }) {
   const option = question.options.find(({ id }) => id === optionId);
@@ -85,11 +86,7 @@ export function CellSheet({ assignmentId, cell, title, onOpenQuestion, onOpenFol
       <AppText variant="caption" color="textMuted">
         {`${detail.concept.title} · ${formatCount(detail.students.length, 'student')}`}
       </AppText>
-      <Row gap="xs" wraps>
-        {detail.students.map(({ id, name }) => (
-          <Badge key={id} tone="primary" label={name} style={styles.name} />
-        ))}
-      </Row>
+      <NameBadges students={detail.students} tone="primary" initialCount={INITIAL_NAME_COUNT} />
       {detail.followUps.map((followUp) => (
         <FollowUpCard
           key={followUp.id}
@@ -131,7 +128,3 @@ export function CellSheet({ assignmentId, cell, title, onOpenQuestion, onOpenFol
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  name: { maxWidth: '100%' },
-});

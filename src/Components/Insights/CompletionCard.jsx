@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Notice } from '@/Components/Common/Notice';
 import { AppText } from '@/Components/Common/AppText';
-import { Badge } from '@/Components/Common/Badge';
 import { Button } from '@/Components/Common/Button';
 import { Card } from '@/Components/Common/Card';
 import { Sheet } from '@/Components/Common/Sheet';
@@ -12,14 +12,12 @@ import { CompletionBar, formatHandedIn } from '@/Components/Teacher/CompletionBa
 import { useAccount } from '@/hooks/useAccount';
 import { MIN_TARGET_SIZE, SPACING } from '@/theme/tokens';
 
+import { NameBadges } from './NameBadges';
+
 function NotStartedSheet({ students, onClose }) {
   return (
     <Sheet title="Not started" onClose={onClose}>
-      <Row gap="sm" wraps>
-        {students.map(({ id, name }) => (
-          <Badge key={id} label={name} style={styles.name} />
-        ))}
-      </Row>
+      <NameBadges students={students} />
       {students.length === 0 && <AppText color="textMuted">Everyone has started now.</AppText>}
       <Button label="Done" variant="secondary" onPress={onClose} />
     </Sheet>
@@ -30,18 +28,18 @@ export function CompletionCard({ insights }) {
   const { getNow } = useAccount();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { assignment, completion, averagePercent, students } = insights;
+  const schedule = formatSchedule(assignment, getNow());
+  if (completion.total === 0) return <Notice icon="calendar">{schedule}</Notice>;
   return (
     <Card style={styles.card}>
       <Row gap="xs" wraps style={styles.spread}>
-        <AppText variant="heading">
-          {completion.total > 0 ? formatHandedIn(completion) : 'No students yet'}
-        </AppText>
+        <AppText variant="heading">{formatHandedIn(completion)}</AppText>
         {averagePercent !== null && (
           <AppText variant="secondary" color="textMuted">{`Average ${averagePercent}%`}</AppText>
         )}
       </Row>
       <AppText variant="secondary" color="textMuted">
-        {formatSchedule(assignment, getNow())}
+        {schedule}
       </AppText>
       <CompletionBar completion={completion} style={styles.bar} />
       <Row gap="xs" wraps style={[styles.spread, styles.counts]}>
@@ -73,5 +71,4 @@ const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
   bar: { height: 12, marginTop: SPACING.md },
   counts: { minHeight: MIN_TARGET_SIZE, alignContent: 'center' },
-  name: { maxWidth: '100%' },
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Button } from '@/Components/Common/Button';
 import { Notice } from '@/Components/Common/Notice';
-import { ConfirmMutationSheet } from '@/Components/Teacher/ConfirmMutationSheet';
+import { ConfirmMutationSheet } from '@/Components/Common/ConfirmMutationSheet';
 import { useSetQuestionDropped } from '@/hooks/useTeacherAssignments';
 import { showErrorToast, showSuccessToast } from '@/utils/showToast';
 

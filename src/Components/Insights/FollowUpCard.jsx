@@ -1,5 +1,6 @@
 import { ListCard } from '@/Components/Common/ListCard';
 import { ProgressBar } from '@/Components/Common/ProgressBar';
+import { SPACING } from '@/theme/tokens';
 
 export const formatResolvedCount = (resolvedCount, studentCount) =>
   `${resolvedCount} of ${studentCount} no longer make it`;
@@ -16,6 +17,7 @@ export function FollowUpCard({ followUp, onPress }) {
       onPress={onPress}
     >
       <ProgressBar
+        style={{ marginVertical: SPACING.xs }}
         parts={[{ share: resolvedCount / Math.max(studentCount, 1), color: 'success' }]}
       />
     </ListCard>

@@ -3,7 +3,7 @@ import { Button } from '@/Components/Common/Button';
 import { Card } from '@/Components/Common/Card';
 import { Notice } from '@/Components/Common/Notice';
 import { Column } from '@/Components/Common/Stack';
-import { RequestErrorNotice } from '@/Components/Teacher/RequestErrorNotice';
+import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 import { useAccount } from '@/hooks/useAccount';
 import { formatDeadline } from '@/utils/formatDeadlines';
 import { formatCount } from '@/utils/formatText';

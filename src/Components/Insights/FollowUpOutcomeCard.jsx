@@ -6,7 +6,7 @@ import { ProgressRing } from '@/Components/Progress/ProgressRing';
 
 import { formatResolvedCount } from './FollowUpCard';
 
-export function FollowUpOutcomeCard({ followUp }) {
+export function FollowUpOutcomeCard({ followUp, isClosed }) {
   const { label, resolvedCount, persistingCount, pendingCount } = followUp;
   const studentCount = resolvedCount + persistingCount + pendingCount;
   const share = resolvedCount / Math.max(studentCount, 1);
@@ -32,7 +32,10 @@ export function FollowUpOutcomeCard({ followUp }) {
             <Badge tone="danger" icon="repeat" label={`${persistingCount} made it again`} />
           )}
           {pendingCount > 0 && (
-            <Badge icon="time-outline" label={`${pendingCount} still to finish`} />
+            <Badge
+              icon="time-outline"
+              label={`${pendingCount} ${isClosed ? 'didn’t finish' : 'still to finish'}`}
+            />
           )}
         </Row>
       )}

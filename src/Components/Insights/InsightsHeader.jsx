@@ -7,7 +7,7 @@ import { ScreenHeader } from '@/Components/Common/ScreenHeader';
 import { Row } from '@/Components/Common/Stack';
 import { AssignmentMenu } from '@/Components/Teacher/AssignmentMenu';
 import { formatAssignmentCaption } from '@/Components/Teacher/assignmentText';
-import { RequestErrorNotice } from '@/Components/Teacher/RequestErrorNotice';
+import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 import { useIsOnline } from '@/hooks/useAccount';
 
 export function InsightsHeader({ query, onBack }) {

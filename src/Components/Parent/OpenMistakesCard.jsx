@@ -1,3 +1,5 @@
+import { RETRIES_TO_CLEAR } from '@secantly/domain/rules/mistakes.js';
+
 import { AppText } from '@/Components/Common/AppText';
 import { Column } from '@/Components/Common/Stack';
 import { formatRelativeDay } from '@/utils/formatDates';
@@ -17,7 +19,7 @@ export function OpenMistakesCard({ mistakes, now }) {
   return (
     <ExpandableCard
       title="Still working on"
-      description="Mistakes are part of learning. Each clears after three correct retries."
+      description={`Mistakes are part of learning. Each clears after ${RETRIES_TO_CLEAR} correct retries.`}
       items={mistakes}
       renderItem={renderMistake}
     />

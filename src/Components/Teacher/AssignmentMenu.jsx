@@ -6,10 +6,11 @@ import { Sheet } from '@/Components/Common/Sheet';
 import { useExportResults } from '@/hooks/useInsights';
 import { useCloseAssignment, useDeleteDraft } from '@/hooks/useTeacherAssignments';
 
-import { ConfirmMutationSheet } from './ConfirmMutationSheet';
+import { ConfirmMutationSheet } from '@/Components/Common/ConfirmMutationSheet';
+import { hasResults } from './assignmentText';
 import { CopyAssignmentSheet } from './CopyAssignmentSheet';
 import { ExtendAssignmentSheet } from './ExtendAssignmentSheet';
-import { RequestErrorNotice } from './RequestErrorNotice';
+import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 
 function getCloseMessage({ type, seriesId }) {
   if (type === 'exam')
@@ -52,7 +53,6 @@ export function AssignmentMenu({ assignment, linksToInsights, onClose }) {
   const exportResults = useExportResults();
   const [{ ActionSheet }, setAction] = useState({});
   const { id, state, type } = assignment;
-  const hasResults = state === 'published' || state === 'closed';
   const canExtend = state === 'published' || (state === 'closed' && type !== 'exam');
 
   function openScreen(name, params) {
@@ -70,7 +70,7 @@ export function AssignmentMenu({ assignment, linksToInsights, onClose }) {
           onPress={() => openScreen('Builder', { draftId: id })}
         />
       )}
-      {hasResults && linksToInsights && (
+      {hasResults(assignment) && linksToInsights && (
         <MenuItem
           icon="stats-chart"
           label="Open Insights"
@@ -89,7 +89,7 @@ export function AssignmentMenu({ assignment, linksToInsights, onClose }) {
         label="Copy to a class"
         onPress={() => setAction({ ActionSheet: CopyAssignmentSheet })}
       />
-      {hasResults && (
+      {hasResults(assignment) && (
         <MenuItem
           icon="share"
           label="Export results (CSV)"

@@ -9,7 +9,7 @@ import { useCopyAssignment } from '@/hooks/useTeacherAssignments';
 import { useClasses } from '@/hooks/useTeacherClasses';
 
 import { ClassChoices } from './ClassChoices';
-import { RequestErrorNotice } from './RequestErrorNotice';
+import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 
 export function CopyAssignmentSheet({ assignment, onClose }) {
   const navigation = useNavigation();

@@ -5,6 +5,8 @@ import { formatCount } from '@/utils/formatText';
 
 const FOLLOW_UP_APPEARANCE = { label: 'Follow-up', icon: 'locate', tone: 'energy' };
 
+export const hasResults = ({ state }) => state === 'published' || state === 'closed';
+
 export function getAssignmentAppearance({ type, isFollowUp }) {
   return isFollowUp ? FOLLOW_UP_APPEARANCE : ASSIGNMENT_TYPES[type];
 }

@@ -1,26 +1,18 @@
-import { ConfirmSheet } from '@/Components/Common/ConfirmSheet';
 import { showSuccessToast } from '@/utils/showToast';
 
+import { ConfirmSheet } from './ConfirmSheet';
 import { RequestErrorNotice } from './RequestErrorNotice';
 
 /** Runs `mutation` with `variables` once confirmed. It stays open after a failure, with the error. */
-export function ConfirmMutationSheet({
-  mutation,
-  variables,
-  successMessage,
-  onSuccess,
-  onClose,
-  ...props
-}) {
+export function ConfirmMutationSheet({ mutation, variables, successMessage, onClose, ...props }) {
   function closeSheet() {
     mutation.reset();
     onClose();
   }
 
   function handleSuccess() {
-    showSuccessToast(successMessage);
+    if (successMessage) showSuccessToast(successMessage);
     closeSheet();
-    onSuccess?.();
   }
 
   return (

@@ -1,5 +1,6 @@
-import { Notice } from '@/Components/Common/Notice';
 import { getErrorMessage } from '@/utils/getErrorMessage';
+
+import { Notice } from './Notice';
 
 /** Renders nothing without an `error`. */
 export function RequestErrorNotice({ error }) {

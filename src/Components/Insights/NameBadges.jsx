@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Badge } from '@/Components/Common/Badge';
+import { Button } from '@/Components/Common/Button';
+import { Row } from '@/Components/Common/Stack';
+
+/** The names of `students`. Those after the first `initialCount` appear on request. */
+export function NameBadges({ students, tone, initialCount = students.length }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleStudents = isExpanded ? students : students.slice(0, initialCount);
+  const hiddenCount = students.length - visibleStudents.length;
+  return (
+    <Row gap="xs" wraps>
+      {visibleStudents.map(({ id, name }) => (
+        <Badge key={id} tone={tone} label={name} style={styles.name} />
+      ))}
+      {hiddenCount > 0 && (
+        <Button
+          label={`Show ${hiddenCount} more`}
+          variant="link"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { maxWidth: '100%' },
+});
