@@ -59,6 +59,7 @@ connectPage((content) => {
   renderExplanation(content.explanation);
   if (content.scrollKey !== scrollKey) window.scrollTo(0, 0);
   scrollKey = content.scrollKey;
-  if (content.fillsScreen)
+  // Only a teacher's preview has notes, and it is read from the stem down.
+  if (content.fillsScreen && !main.querySelector('.option-note'))
     main.querySelector('.option.correct')?.scrollIntoView({ block: 'nearest' });
 });
