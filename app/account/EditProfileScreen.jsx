@@ -30,7 +30,7 @@ function StudentFields({ form, schoolName }) {
 
   function selectSchool(school) {
     form.setValue('newSchool', school, { shouldDirty: true });
-    setIsPickingSchool(false);
+    if (school) setIsPickingSchool(false);
   }
 
   return (

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 
+import { LegalLinks } from '@/Components/Account/LegalLinks';
+import { RestoreButton } from '@/Components/Plans/RestoreButton';
 import { Button } from '@/Components/Common/Button';
 import { QueryState } from '@/Components/Common/LoadState';
 import { Notice } from '@/Components/Common/Notice';
 import { Screen } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
 import { PlanChoices } from '@/Components/Plans/PlanChoices';
-import { PlanLinks } from '@/Components/Plans/PlanLinks';
 import { PlanPitch } from '@/Components/Plans/PlanPitch';
 import { PurchaseFooter } from '@/Components/Plans/PurchaseFooter';
 import { PLAN_TEXTS } from '@/constants/plans';
@@ -40,7 +41,9 @@ export function PaywallScreen({ navigation }) {
           isDisabled={purchase.isPending}
           onChange={setSelectedPlanId}
         />
-        <PlanLinks />
+        <LegalLinks>
+          <RestoreButton variant="link" />
+        </LegalLinks>
       </>
     ) : (
       <Notice tone="info">

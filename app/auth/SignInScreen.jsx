@@ -6,13 +6,14 @@ import { useForm } from 'react-hook-form';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { EmailField, PasswordField } from '@/Components/Account/AccountFields';
 import { ProviderSignInButton } from '@/Components/Account/ProviderSignInButton';
 import { AppText } from '@/Components/Common/AppText';
 import { Button } from '@/Components/Common/Button';
 import { Logo } from '@/Components/Common/Logo';
 import { Notice } from '@/Components/Common/Notice';
-import { Column } from '@/Components/Common/Stack';
+import { Column, Row } from '@/Components/Common/Stack';
 import { JoinLinkNotice } from '@/Components/StudentWork/JoinLinkNotice';
 import { useSignIn } from '@/hooks/useAuth';
 import { useSession } from '@/hooks/useSession';
@@ -22,6 +23,15 @@ import { setRequestError } from '@/utils/formRules';
 
 function BrandHeader() {
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
+  const brand = (
+    <>
+      <Logo />
+      <AppText variant="display" style={styles.brandText}>
+        Secantly
+      </AppText>
+    </>
+  );
   return (
     <LinearGradient
       colors={[BRAND_COLORS.gradientStart, BRAND_COLORS.gradientEnd]}
@@ -29,15 +39,16 @@ function BrandHeader() {
       end={{ x: 0.7, y: 1 }}
       style={[styles.header, { paddingTop: insets.top + SPACING.xl }]}
     >
-      <Column gap="xs" style={styles.column}>
-        <Logo />
-        <AppText variant="display" style={styles.brandText}>
-          Secantly
-        </AppText>
-        <AppText variant="lead" style={styles.brandText}>
-          {'Find out why you got it wrong.\nThen master it.'}
-        </AppText>
-      </Column>
+      {isShortWindow ? (
+        <Row style={styles.column}>{brand}</Row>
+      ) : (
+        <Column gap="xs" style={styles.column}>
+          {brand}
+          <AppText variant="lead" style={styles.brandText}>
+            {'Find out why you got it wrong.\nThen master it.'}
+          </AppText>
+        </Column>
+      )}
     </LinearGradient>
   );
 }

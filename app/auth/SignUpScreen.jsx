@@ -8,6 +8,7 @@ import {
   NAME_HINTS,
   PasswordField,
 } from '@/Components/Account/AccountFields';
+import { LegalLinks } from '@/Components/Account/LegalLinks';
 import { CurriculumPicker } from '@/Components/Account/CurriculumPicker';
 import { LeaderboardSwitch } from '@/Components/Account/LeaderboardSwitch';
 import { RolePicker } from '@/Components/Account/RolePicker';
@@ -144,17 +145,21 @@ export function SignUpScreen({ navigation, route }) {
       </AppText>
       {step === 'role' && <RolePicker value={role} onChange={createSetter('role')} />}
       {step === 'account' && (
-        <AccountStep form={form} role={role} identity={identity} onSubmit={submitStep} />
+        <>
+          <AccountStep form={form} role={role} identity={identity} onSubmit={submitStep} />
+          {role === 'student' && (
+            <LeaderboardSwitch
+              isOn={isOnLeaderboards}
+              onChange={createSetter('isOnLeaderboards')}
+            />
+          )}
+          <LegalLinks />
+        </>
       )}
       {step === 'curriculum' && (
         <CurriculumPicker value={curriculum} onChange={createSetter('curriculum')} />
       )}
-      {step === 'school' && (
-        <>
-          <SchoolPicker value={school} onChange={createSetter('school')} />
-          <LeaderboardSwitch isOn={isOnLeaderboards} onChange={createSetter('isOnLeaderboards')} />
-        </>
-      )}
+      {step === 'school' && <SchoolPicker value={school} onChange={createSetter('school')} />}
     </Screen>
   );
 }

@@ -34,6 +34,7 @@ export default async function playEntry({ openPhone, capture }) {
   await fillField(page, 'Country', 'uni');
   await capture(page, 'add-school');
   await tapButton(page, 'Back to search');
+  await tapRole(page, 'radio', /Harbour/);
   await tapButton(page, 'Create account');
 
   await waitForText(page, 'Start your first chapter');

@@ -31,6 +31,16 @@ describe('sign-up', () => {
     ).toBeOnTheScreen();
   });
 
+  it('drops the chosen school when the student starts adding another', async () => {
+    await (await signUpUser(server)).post('/schools', { name: 'Lake School', country: 'NZ' });
+    await fillAccountStep({ role: 'Student', email: 'lake@example.com' });
+    await pressButton('Next');
+    await pressButton('Next');
+    await pressRole('radio', /^Lake School/);
+    await pressButton('Add my school');
+    expect(screen.getByRole('button', { name: 'Create account' })).toBeDisabled();
+  });
+
   it('takes a teacher to Classes', async () => {
     await fillAccountStep({ role: 'Teacher', email: 'teacher@example.com' });
     await pressButton('Create account');

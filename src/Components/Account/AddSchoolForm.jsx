@@ -68,7 +68,7 @@ export function AddSchoolForm({ initialName, onAdded, onCancel }) {
         onSubmitEditing={submitForm}
       />
       {suggestions.length > 0 && (
-        <Row gap="lg" wraps>
+        <Row gap="lg" wraps style={{ rowGap: 0 }}>
           {suggestions.map((name) => (
             <Button
               key={name}

@@ -22,6 +22,12 @@ export function SchoolPicker({ value, onChange }) {
   const [isAdding, setIsAdding] = useState(false);
   const schoolsQuery = useSchoolSearch(useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS));
 
+  /** Clears the choice, so that the form cannot be submitted with it in place of the new school. */
+  function startAdding() {
+    onChange(null);
+    setIsAdding(true);
+  }
+
   function selectAddedSchool(school) {
     onChange(school);
     setIsAdding(false);
@@ -65,7 +71,7 @@ export function SchoolPicker({ value, onChange }) {
         maxLength={MAX_SCHOOL_NAME_LENGTH}
       />
       <QueryState query={schoolsQuery}>{renderSchools}</QueryState>
-      <Button label="Add my school" variant="link" icon="add" onPress={() => setIsAdding(true)} />
+      <Button label="Add my school" variant="link" icon="add" onPress={startAdding} />
     </Column>
   );
 }

@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { AppText } from '@/Components/Common/AppText';
 import { Card } from '@/Components/Common/Card';
 import { Icon } from '@/Components/Common/Icon';
@@ -7,16 +8,13 @@ import { Column, Row } from '@/Components/Common/Stack';
 import { RADII, SPACING } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
-/** In a shorter window the emblem would push the prices out of view. */
-const MIN_EMBLEM_WINDOW_HEIGHT = 760;
-
 export function PlanPitch({ headline, benefits }) {
   const colors = useColors();
-  const showsEmblem = useWindowDimensions().height >= MIN_EMBLEM_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   return (
     <>
       <Column gap="md" isCentered>
-        {showsEmblem && (
+        {!isShortWindow && (
           <View style={[styles.ring, { borderColor: colors.energy }]}>
             <Icon name="infinite" size={52} color="energy" />
           </View>

@@ -4,13 +4,12 @@ import { Button } from '@/Components/Common/Button';
 import { Row } from '@/Components/Common/Stack';
 import { useAdapters } from '@/hooks/useAdapters';
 
-import { RestoreButton } from './RestoreButton';
-
-export function PlanLinks() {
+/** A row of `children` and the links to the server's terms and privacy pages. */
+export function LegalLinks({ children }) {
   const { apiUrl } = useAdapters();
   return (
     <Row wraps style={styles.links}>
-      <RestoreButton variant="link" />
+      {children}
       <Button label="Terms" variant="link" onPress={() => Linking.openURL(`${apiUrl}/terms`)} />
       <Button label="Privacy" variant="link" onPress={() => Linking.openURL(`${apiUrl}/privacy`)} />
     </Row>
