@@ -8,21 +8,18 @@ import { deviceAuthBrowser } from '@/adapters/deviceAuthBrowser';
 import { deviceClock } from '@/adapters/deviceClock';
 import { deviceHaptics } from '@/adapters/deviceHaptics';
 import { deviceLinks } from '@/adapters/deviceLinks';
-import { createDeviceNetwork } from '@/adapters/deviceNetwork';
+import { deviceNetwork } from '@/adapters/deviceNetwork';
 import { createDevicePush } from '@/adapters/devicePush';
 import { deviceRandom } from '@/adapters/deviceRandom';
 import { deviceSecureStorage } from '@/adapters/deviceSecureStorage';
 import { deviceSharing } from '@/adapters/deviceSharing';
-import { unavailableBilling } from '@/adapters/unavailableBilling';
 import { deviceViewCapture } from '@/adapters/deviceViewCapture';
+import { unavailableBilling } from '@/adapters/unavailableBilling';
 
 import { App } from './app/App';
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
-
 const adapters = {
-  apiUrl,
+  apiUrl: process.env.EXPO_PUBLIC_API_URL,
   authBrowser: deviceAuthBrowser,
   billing: unavailableBilling,
   clock: deviceClock,
@@ -30,7 +27,7 @@ const adapters = {
   haptics: deviceHaptics,
   links: deviceLinks,
   LottieView,
-  network: createDeviceNetwork(apiUrl),
+  network: deviceNetwork,
   push: createDevicePush(),
   random: deviceRandom,
   secureStorage: deviceSecureStorage,

@@ -5,7 +5,7 @@ import { WebView } from 'react-native-webview';
 import { deviceAuthBrowser } from '@/adapters/deviceAuthBrowser';
 import { deviceHaptics } from '@/adapters/deviceHaptics';
 import { deviceLinks } from '@/adapters/deviceLinks';
-import { createDeviceNetwork } from '@/adapters/deviceNetwork';
+import { deviceNetwork } from '@/adapters/deviceNetwork';
 import { deviceSecureStorage } from '@/adapters/deviceSecureStorage';
 import { deviceSharing } from '@/adapters/deviceSharing';
 import { deviceViewCapture } from '@/adapters/deviceViewCapture';
@@ -20,7 +20,7 @@ export const phoneAdapters = {
   haptics: deviceHaptics,
   links: deviceLinks,
   LottieView,
-  network: createDeviceNetwork(apiUrl),
+  network: deviceNetwork,
   secureStorage: deviceSecureStorage,
   sharing: deviceSharing,
   viewCapture: deviceViewCapture,

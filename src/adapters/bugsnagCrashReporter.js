@@ -41,22 +41,30 @@ async function deliverEvent(event, apiKey) {
   clearTimeout(timer);
 }
 
+/** Returns null if the SDK throws, as it does when secure storage cannot read its device id. */
+function createClient(apiKey) {
+  try {
+    return Bugsnag.createClient({
+      apiKey,
+      autoTrackSessions: false,
+      enabledBreadcrumbTypes: [],
+      logger: null,
+      async onError(event) {
+        await deliverEvent(event, apiKey);
+        return false;
+      },
+    });
+  } catch {
+    return null;
+  }
+}
+
 /** Reports unhandled errors, and those passed to `reportError`, when `apiKey` is set. */
 export function createBugsnagCrashReporter(apiKey) {
-  if (!apiKey) return { reportError: () => {} };
-  const client = Bugsnag.createClient({
-    apiKey,
-    autoTrackSessions: false,
-    enabledBreadcrumbTypes: [],
-    logger: null,
-    async onError(event) {
-      await deliverEvent(event, apiKey);
-      return false;
-    },
-  });
+  const client = apiKey ? createClient(apiKey) : null;
   return {
     reportError: (error) =>
-      client.notify(error, (event) => {
+      client?.notify(error, (event) => {
         event.unhandled = true;
       }),
   };

@@ -20,6 +20,13 @@ describe('createBugsnagCrashReporter', () => {
     expect(createClient).not.toHaveBeenCalled();
   });
 
+  it('does not stop the launch when Bugsnag fails to start', () => {
+    jest.spyOn(Bugsnag, 'createClient').mockImplementationOnce(() => {
+      throw new Error('Could not decrypt the value');
+    });
+    expect(() => createBugsnagCrashReporter(API_KEY)).not.toThrow();
+  });
+
   it('sends one request, without an e-mail address, token, user or device id', async () => {
     createBugsnagCrashReporter(API_KEY).reportError(new Error(`a@example.com ${'t'.repeat(43)}`));
     await waitForDelivery();
