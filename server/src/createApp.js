@@ -17,6 +17,7 @@ import { authenticate } from './middleware/authenticate.js';
 import { handleError } from './middleware/handleError.js';
 import { logRequests } from './middleware/logRequests.js';
 import { rejectUnstorableInput } from './middleware/rejectUnstorableInput.js';
+import { requireRevalidation } from './middleware/requireRevalidation.js';
 import { validateContract } from './middleware/validateContract.js';
 import { createAssetRouter } from './pages/assetRoutes.js';
 import { configureTemplates } from './pages/configureTemplates.js';
@@ -81,6 +82,7 @@ export function createApp(context, { validatesResponses = false } = {}) {
   app.use('/backoffice', createBackofficeRouter(context));
   app.use(createPublicPageRouter(context));
 
+  app.use(requireRevalidation);
   app.use(express.json({ limit: MAX_BODY_SIZE }));
   app.use(rejectUnstorableInput);
   app.use(authenticate(context));
