@@ -14,6 +14,7 @@ import { JoinLinkContext, useJoinLinkListener } from '@/hooks/useJoinLink';
 import { SessionContext } from '@/hooks/useSession';
 import { createSessionStore } from '@/stores/sessionStore';
 import { FONT_ASSETS } from '@/theme/typography';
+import { useColors } from '@/theme/useColors';
 
 import { AccountProvider } from './AccountProvider';
 import { AnonymousProvider } from './AnonymousProvider';
@@ -47,6 +48,8 @@ function SessionRoot({ adapters }) {
 
 /** `adapters` holds everything that touches the device. Each entry point passes its own. */
 export function App({ adapters }) {
+  const { background } = useColors();
+
   function handleError(error) {
     SplashScreen.hide();
     adapters.crashReporter.reportError(error);
@@ -54,7 +57,7 @@ export function App({ adapters }) {
 
   return (
     <AdaptersContext value={adapters}>
-      <GestureHandlerRootView>
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>
         <SafeAreaProvider>
           <StatusBar style="auto" />
           <ErrorBoundary onError={handleError}>

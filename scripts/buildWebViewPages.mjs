@@ -33,7 +33,7 @@ async function buildPage(name) {
   const script = await bundleScript(`${SOURCE_DIRECTORY}/${name}/page.js`);
   const css = await bundleCss([`${SOURCE_DIRECTORY}/${name}/page.css`]);
   const policy = `default-src 'none'; script-src 'sha256-${hash('sha256', script, 'base64')}'; style-src 'unsafe-inline'; font-src data:; img-src data:`;
-  const html = `<!doctype html><html lang="en-GB"><head><meta charset="utf-8"><title>${name}</title><meta http-equiv="Content-Security-Policy" content="${policy}"><meta name="viewport" content="width=device-width, initial-scale=1"><style>${css}</style></head><body><main></main><script>${script}</script></body></html>`;
+  const html = `<!doctype html><html lang="en-GB"><head><meta charset="utf-8"><title>${name}</title><meta http-equiv="Content-Security-Policy" content="${policy}"><meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1"><style>${css}</style></head><body><main></main><script>${script}</script></body></html>`;
   await writeFile(`${OUTPUT_DIRECTORY}/${name}Page.json`, JSON.stringify({ html }));
 }
 

@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
+import { SheetHost } from '@/Components/Common/SheetHost';
 import { useColors } from '@/theme/useColors';
 
 import { AuthNavigator } from './AuthNavigator';
@@ -24,12 +24,12 @@ export function RootNavigator({ role }) {
   }, []);
 
   return (
-    <BottomSheetModalProvider>
+    <SheetHost>
       <NavigationContainer
         theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
       >
         <Navigator />
       </NavigationContainer>
-    </BottomSheetModalProvider>
+    </SheetHost>
   );
 }

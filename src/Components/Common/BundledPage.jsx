@@ -52,6 +52,7 @@ export function BundledPage({ source, content, onEvent, label, ...webViewProps }
       setSupportMultipleWindows={false}
       setBuiltInZoomControls={false}
       automaticallyAdjustContentInsets={false}
+      contentMode="mobile"
       bounces={false}
       overScrollMode="never"
       textZoom={100}

@@ -21,7 +21,12 @@ function Spinner({ onRetry }) {
 
   return (
     <Column gap="lg" isCentered style={styles.spinner}>
-      <ActivityIndicator size="large" color={colors.primary} aria-label="Loading" />
+      <ActivityIndicator
+        size="large"
+        color={colors.primary}
+        accessible
+        accessibilityLabel="Loading"
+      />
       {isSlow && <AppText color="textMuted">This is taking longer than usual.</AppText>}
       {isSlow && <Button label="Retry" variant="secondary" onPress={onRetry} />}
     </Column>

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { RADII, SPACING, TONES } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
@@ -11,15 +12,17 @@ import { Row } from './Stack';
 export function Notice({
   tone = 'neutral',
   icon = tone === 'danger' ? 'alert-circle' : 'information-circle',
+  isAnnounced = tone === 'danger',
   children,
 }) {
   const colors = useColors();
   const { foreground, background } = TONES[tone];
+  useAnnouncement(isAnnounced && children);
   if (!children) return null;
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
+      aria-live={isAnnounced ? undefined : 'polite'}
       accessible
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >

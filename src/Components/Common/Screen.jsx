@@ -12,17 +12,15 @@ export function ScreenFrame({ header, footer, hasFooterDivider, children }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, which would otherwise be a gap above it.
+      keyboardVerticalOffset={-bottomInset}
       style={[styles.flexible, { backgroundColor: colors.background }]}
     >
-      <View
-        style={[
-          styles.flexible,
-          { paddingTop: insets.top, paddingBottom: isAboveTabBar ? 0 : insets.bottom },
-        ]}
-      >
+      <View style={[styles.flexible, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
         {header && <View style={styles.header}>{header}</View>}
         {children}
         {footer && hasFooterDivider && (

@@ -40,6 +40,8 @@ export function Stepper({
           value={String(value)}
           onChangeText={(text) => onChange(Number(text.replace(/\D/g, '')))}
           inputMode="numeric"
+          // The number pad of iOS has no return key, and this adds a Done button above it.
+          returnKeyType="done"
           maxLength={String(max).length}
           maxFontSizeMultiplier={1.4}
           selectTextOnFocus

@@ -12,7 +12,8 @@ export function SwitchCard({ title, isOn, onChange, isDisabled, ...props }) {
       title={title}
       trailing={
         <Switch
-          aria-label={title}
+          // The native switch does not map `aria-label`.
+          accessibilityLabel={title}
           value={isOn}
           onValueChange={onChange}
           disabled={isDisabled}

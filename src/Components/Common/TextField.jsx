@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { BORDER_WIDTH, RADII, SPACING } from '@/theme/tokens';
 import { FONTS } from '@/theme/typography';
 import { useColors } from '@/theme/useColors';
@@ -27,6 +28,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const restingBorderColor = isFocused ? colors.primary : colors.border;
+  useAnnouncement(errorMessage);
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -71,7 +73,7 @@ export function TextField({
         )}
       </Row>
       {errorMessage ? (
-        <AppText variant="label" color="danger" role="alert" aria-live="polite">
+        <AppText variant="label" color="danger" role="alert">
           {errorMessage}
         </AppText>
       ) : (

@@ -9,7 +9,9 @@ import { Notice } from './Notice';
 function renderToast(noticeProps, { text1, isVisible }) {
   return (
     <View style={styles.toast} aria-hidden={!isVisible}>
-      <Notice {...noticeProps}>{text1}</Notice>
+      <Notice {...noticeProps} isAnnounced={isVisible}>
+        {text1}
+      </Notice>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,7 @@ import { Icon } from '@/Components/Common/Icon';
 import { IconTile } from '@/Components/Common/IconTile';
 import { Column, Row } from '@/Components/Common/Stack';
 import { SHEET_HANDLE_HEIGHT, useSheetProps } from '@/Components/Common/useSheetProps';
+import { useSheetVisibility } from '@/Components/Common/useSheetVisibility';
 import { MathView } from '@/Components/Question/MathView';
 import { hasFeedbackDrawing } from '@/Components/Question/QuestionView';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
@@ -44,7 +45,6 @@ function SheetHeading({ misconception, caption }) {
  * @param {(height: number) => void} [props.onHeightChange] of the open sheet, above the safe area
  */
 export function ExplanationSheet({ content, onDismiss, onContinue, onHeightChange }) {
-  const sheetRef = useRef(null);
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const isOpen = content !== null;
@@ -59,10 +59,7 @@ export function ExplanationSheet({ content, onDismiss, onContinue, onHeightChang
     : MAX_TEXT_HEIGHT_SHARE;
 
   useAndroidBack(isOpen, onDismiss);
-  useEffect(() => {
-    if (isOpen) sheetRef.current.expand();
-    else sheetRef.current.close();
-  }, [isOpen]);
+  const visibilityProps = useSheetVisibility(isOpen, onDismiss);
   useEffect(() => {
     if (content?.misconception)
       AccessibilityInfo.announceForAccessibility(content.misconception.label);
@@ -70,12 +67,10 @@ export function ExplanationSheet({ content, onDismiss, onContinue, onHeightChang
 
   return (
     <BottomSheet
-      ref={sheetRef}
-      index={-1}
+      {...visibilityProps}
       {...sheetProps}
       topInset={insets.top}
       enableContentPanningGesture={false}
-      onClose={() => isOpen && onDismiss()}
     >
       <BottomSheetView>
         <View
