@@ -55,11 +55,10 @@ export function convertDraftToValues(draft) {
   const { classId, type, title, selection, repeat } = draft;
   const values = createFormValues({ classId });
   const { conceptIds = [], ...selectionValues } = selection ?? {};
-  return {
+  const draftValues = {
     ...values,
     ...selectionValues,
     type,
-    title,
     repeat,
     source: selection ? 'concepts' : 'questions',
     concepts: draft.concepts.filter(({ id }) => conceptIds.includes(id)),
@@ -67,6 +66,7 @@ export function convertDraftToValues(draft) {
     dueAt: type === 'checkin' ? null : draft.dueAt,
     timeLimitMin: draft.timeLimitMin ?? DEFAULT_TIME_LIMIT_MIN,
   };
+  return { ...draftValues, title: title === getDefaultTitle(draftValues) ? null : title };
 }
 
 export const getPickedPreviews = ({ previewsByPool, type }) =>
