@@ -52,16 +52,27 @@
   font-weight: 500;
   text-align: center;
 }
+/* An inline fraction is taller than its line, and would touch one on the next line. */
+:is(.formula, .formula-short) .katex-base:has(.mfrac) {
+  margin-block: 3px;
+}
 .formula-short {
   white-space: nowrap;
 }
 .formula-display {
   display: block;
   overflow: auto hidden;
-  padding: 8px 0;
+  padding: 6px 0;
 }
 .formula-display .katex-display {
   margin: 0;
+}
+/* A formula that is cut off can look complete, so it wraps at its operators before it scrolls. */
+.formula-display .katex-display > .katex {
+  white-space: normal;
+}
+.formula-display .katex-base {
+  margin-block: 2px;
 }
 
 .stem {
