@@ -18,6 +18,7 @@ function useInvalidateDownloads() {
 export function useChapterContent(chapter) {
   const { apiClient, connectionStore, student } = useAccount();
   const { storage } = useAdapters();
+  const queryClient = useQueryClient();
   const invalidateDownloads = useInvalidateDownloads();
 
   async function downloadContent() {
@@ -37,12 +38,15 @@ export function useChapterContent(chapter) {
     return canUseCache ? cached.content : downloadContent().catch(() => cached.content);
   }
 
-  return useQuery({
-    queryKey: ['chapter', chapter.id, chapter.revision],
+  const queryKey = ['chapter', chapter.id, chapter.revision];
+  const { data, error, isFetching } = useQuery({
+    queryKey,
     queryFn: loadContent,
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
+  // The query's own `refetch` would keep waiting for a first download that has stalled.
+  return { data, error, isFetching, refetch: () => queryClient.resetQueries({ queryKey }) };
 }
 
 export function useDownloadedChapters() {

@@ -2,6 +2,9 @@ import { createStore } from 'zustand/vanilla';
 
 import { createRetryTimer } from './createRetryTimer';
 
+/** `onReconnect` sends requests, and one failure among them would call it again at once. */
+export const MIN_RECONNECT_INTERVAL_MS = 3000;
+
 /**
  * Tracks whether the server answers. Requests decide: a failed one counts as offline whatever the
  * phone reports, and `checkServer` is then retried until one succeeds.
@@ -11,6 +14,18 @@ export function createConnectionMonitor({ network, random }, { checkServer, onRe
   const probeServer = () => checkServer().catch(() => {});
   const retryTimer = createRetryTimer(probeServer, random.getRandom);
   let unsubscribe = null;
+  let throttleTimer = null;
+  let isReconnectPending = false;
+
+  function notifyReconnect() {
+    isReconnectPending = throttleTimer !== null;
+    if (isReconnectPending) return;
+    throttleTimer = setTimeout(() => {
+      throttleTimer = null;
+      if (isReconnectPending) notifyReconnect();
+    }, MIN_RECONNECT_INTERVAL_MS);
+    onReconnect();
+  }
 
   function reportConnection(isOnline) {
     if (!unsubscribe) return;
@@ -18,7 +33,7 @@ export function createConnectionMonitor({ network, random }, { checkServer, onRe
     store.setState({ isOnline });
     if (!isOnline) return retryTimer.schedule();
     retryTimer.reset();
-    if (!wasOnline) onReconnect();
+    if (!wasOnline) notifyReconnect();
   }
 
   return {
@@ -33,6 +48,7 @@ export function createConnectionMonitor({ network, random }, { checkServer, onRe
     stop() {
       unsubscribe?.();
       unsubscribe = null;
+      clearTimeout(throttleTimer);
       retryTimer.reset();
     },
   };
