@@ -1,6 +1,11 @@
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../../server/dev/seed/demoAccounts.js';
+import {
+  closeAssignment,
+  createAssignment,
+  createClassroom,
+} from '../../server/test/support/classes.js';
 import { publishSampleQuestions } from '../../server/test/support/publishSampleQuestions.js';
-import { continueQuiz, signIn } from '../../test/e2e/support/actions.mjs';
+import { continueQuiz, signIn, tapButton } from '../../test/e2e/support/actions.mjs';
 import {
   dragFinger,
   dragThroughAngles,
@@ -12,6 +17,52 @@ import {
   waitForQuestion,
   waitForSweep,
 } from '../../test/e2e/support/widgetActions.mjs';
+
+async function playExam({ server, openPhone, capture }, { angle, secant, solid }) {
+  const questionIds = [angle.id, secant.id, solid.id];
+  await server.queryRows(`UPDATE questions SET question_pool = 'exam' WHERE id = ANY ($1)`, [
+    questionIds,
+  ]);
+  const classroom = await createClassroom(server);
+  const exam = await createAssignment(classroom, {
+    type: 'exam',
+    title: 'Mock paper',
+    conceptIds: undefined,
+    questionCount: undefined,
+    questionIds,
+  });
+  const { page } = await openPhone();
+
+  async function openQuestion(buttonName) {
+    await tapButton(page, buttonName);
+    await waitForQuestion(page);
+  }
+
+  await signIn(page, classroom.student.user.email);
+  await tapButton(page, /^Mock paper/);
+  await openQuestion('Start exam');
+  await dragThroughAngles(page, [0, 90, angle.params.rules.at(-1).angleDegrees]);
+  await capture(page, 'exam-circle');
+  await openQuestion('Next question');
+  await tapOption(page, secant, { isCorrect: true });
+  await capture(page, 'exam-secant');
+  await openQuestion('Next question');
+  await waitForSweep(page);
+  await tapOption(page, solid, { isCorrect: false });
+  await capture(page, 'exam-solid');
+
+  await closeAssignment(classroom.teacher, exam);
+  await page.reload();
+  await page.getByText('1/3').scrollIntoViewIfNeeded();
+  await capture(page, 'exam-just-closed');
+  await tapButton(page, /^Mock paper/);
+  await openQuestion(/^Question 1 /);
+  await capture(page, 'review-circle');
+  await openQuestion('Next question');
+  await capture(page, 'review-secant');
+  await openQuestion('Next question');
+  await capture(page, 'review-solid');
+}
 
 export default async function playWidgets({ server, openPhone, capture }) {
   const [hiddenAngle, angle, secant, solid] = await publishSampleQuestions(server.context.pool, {
@@ -63,4 +114,6 @@ export default async function playWidgets({ server, openPhone, capture }) {
   await showNextQuestion();
   await tapOption(page, solid, { isCorrect: false });
   await capture(page, 'solid-wrong');
+
+  await playExam({ server, openPhone, capture }, { angle, secant, solid });
 }

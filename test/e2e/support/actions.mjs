@@ -47,6 +47,12 @@ export async function answerQuestion(server, page, { isCorrect, frameLabel = 'Qu
 }
 
 export async function continueQuiz(page) {
+  // The closed explanation sheet has a disabled Continue of its own.
+  const button = page
+    .getByRole('button', { name: 'Continue', exact: true, disabled: false })
+    .last();
+  await button.waitFor();
+  // Counted from when the answer is shown, this outlasts the sheet's slide and the double-tap guard.
   await sleep(TAP_INTERVAL_MS);
-  await tapButton(page, 'Continue');
+  await button.tap();
 }
