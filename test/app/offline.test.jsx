@@ -76,7 +76,7 @@ describe('the attempt queue', () => {
     await finishQuiz();
     await screen.findByText(/2 answers waiting/);
     device.proxy.mode = 'forward';
-    await waitFor(() => expect(screen.queryByText(/answers waiting/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/answers waiting/)).not.toBeOnTheScreen());
     expect((await student.get('/progress')).body.energy.balance).toBe(38);
   });
 

@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 jest.mock(
@@ -6,6 +7,15 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// The query persister's last throttled write can follow an unmount by a second, and Jest gives a
+// worker half a second to exit.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 function ignoreLog(method, text) {
   const log = console[method];
