@@ -10,10 +10,21 @@ import { MistakeCard } from '@/Components/Practice/MistakeCard';
 import { SyncNotice } from '@/Components/Progress/SyncNotice';
 import { useAccount } from '@/hooks/useAccount';
 import { useConceptTitles } from '@/hooks/useConcepts';
-import { useMistakeItems, useProgress } from '@/hooks/useProgress';
+import { useEnergy, useMistakeItems, useProgress } from '@/hooks/useProgress';
 
 const compareNewestFirst = (first, second) =>
   Date.parse(second.lastMissedAt) - Date.parse(first.lastMissedAt);
+
+function RetryHint() {
+  const { isUnlimited } = useEnergy();
+  if (isUnlimited) return <Notice icon="repeat">Get one right three times to clear it.</Notice>;
+  return (
+    <Notice tone="energy" icon="flash">
+      Get one right three times to clear it and{' '}
+      <AppText variant="label">{`win back ${CLEARED_MISTAKE_ENERGY} energy`}</AppText>.
+    </Notice>
+  );
+}
 
 export function MistakesScreen({ navigation }) {
   const { refresh } = useAccount();
@@ -41,6 +52,7 @@ export function MistakesScreen({ navigation }) {
           />
         )
       }
+      hasFooterDivider
       data={entries}
       keyExtractor={({ questionId }) => questionId}
       renderItem={({ item: entry }) => (
@@ -51,14 +63,7 @@ export function MistakesScreen({ navigation }) {
           onPress={() => startRetry([entry.questionId])}
         />
       )}
-      ListHeaderComponent={
-        entries.length > 0 ? (
-          <Notice tone="energy" icon="flash">
-            Get one right three times to clear it and{' '}
-            <AppText variant="label">{`win back ${CLEARED_MISTAKE_ENERGY} energy`}</AppText>.
-          </Notice>
-        ) : null
-      }
+      ListHeaderComponent={entries.length > 0 ? <RetryHint /> : null}
       ListEmptyComponent={
         <EmptyState
           illustration="success"

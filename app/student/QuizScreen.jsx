@@ -43,9 +43,13 @@ function PracticeSession({ concept, questions, misconceptions }) {
   );
 }
 
-/** Opened from a list of the course's concepts, so that list is always in the query cache. */
+/**
+ * Opened from a list of the course's concepts, so that list is in the query cache. It keeps that
+ * course even if another device changes the student's.
+ */
 export function QuizScreen({ navigation, route }) {
-  const { data: concepts } = useConcepts(useCurrentUser().curriculum);
+  const [curriculum] = useState(useCurrentUser().curriculum);
+  const { data: concepts } = useConcepts(curriculum);
   const concept = concepts.find(({ id }) => id === route.params.conceptId);
   const contentQuery = useChapterContent(
     listChapters(concepts).find(({ id }) => id === concept.chapterId),

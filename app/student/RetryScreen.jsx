@@ -27,11 +27,13 @@ function RetryHeader({ question, onClose }) {
 
 export function RetryScreen({ route }) {
   const session = useRetrySession(route.params.questionIds);
+  const clearedCount = session.results.filter(({ effects }) => effects.isMistakeCleared).length;
   return (
     <QuizPlayer
       title="Mistake retries"
       session={session}
       renderHeader={(onClose) => <RetryHeader question={session.question} onClose={onClose} />}
+      summaryProps={{ extraStat: { value: clearedCount, label: 'cleared' } }}
     />
   );
 }

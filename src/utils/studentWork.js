@@ -1,6 +1,10 @@
+const RECENT_CLOSE_WINDOW_MS = 2 * 86_400_000;
+
 export const isExam = ({ type }) => type === 'exam';
 export const isOpen = ({ state }) => state === 'published';
 export const isSubmitted = ({ submission }) => submission.state === 'submitted';
+export const formatScore = ({ submission, questionCount }) =>
+  `${submission.correct}/${questionCount}`;
 
 const hasPassed = (instant, now) => Date.parse(instant) <= now.getTime();
 
@@ -71,6 +75,17 @@ export function listToDo(assignments, now) {
   return assignments
     .filter((assignment) => isToDo(assignment, now))
     .sort((first, second) => getPriority(second) - getPriority(first));
+}
+
+/** Returns the exams with a new score, and the unfinished homework, that closed in the last 2 days. */
+export function listRecentlyClosed(assignments, now) {
+  const needsAttention = (assignment) =>
+    isExam(assignment)
+      ? !isOpen(assignment) && assignment.submission.startedAt !== null
+      : assignment.type === 'homework' && !isSubmitted(assignment) && !isToDo(assignment, now);
+  return assignments
+    .filter(({ closesAt }) => now - Date.parse(closesAt) < RECENT_CLOSE_WINDOW_MS)
+    .filter(needsAttention);
 }
 
 /** Returns `{ question, number, savedAnswer }` for each question whose solution may be shown. */

@@ -2,8 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as classes from '../../server/test/support/classes';
 import { createFakeClock } from '../fakes/createFakeClock';
-import { launchAppAs, pressButton } from '../support/device';
-import { answerQuestion, waitForAttempts } from '../support/quiz';
+import { launchAppAs, openTab, pressButton } from '../support/device';
+import { answerQuestion, finishQuiz, openConcept, waitForAttempts } from '../support/quiz';
 import { setUpTestServer } from '../support/setUpTestServer';
 import {
   findOptionItems,
@@ -69,6 +69,22 @@ describe('an exam', () => {
     device.goOffline();
     await pressButton('Start exam');
     expect(await screen.findByText(/We can’t reach Secantly/)).toBeOnTheScreen();
+  });
+
+  it('is not started while a practice answer is unsent', async () => {
+    await setUpExam();
+    await screen.findByText('Before you start');
+    await pressButton('Close');
+    await openConcept();
+    await screen.findByTestId('stem');
+    device.goOffline();
+    await selectOption(true);
+    await finishQuiz();
+    await openTab('Home');
+    await openAssignment(exam);
+    await pressButton('Start exam');
+    await screen.findByText(/We can’t reach Secantly/);
+    expect(device.proxy.requests).not.toContain(`POST /assignments/${exam.id}/start`);
   });
 
   it('marks a wrong option as selected and reveals nothing', async () => {

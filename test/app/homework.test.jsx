@@ -61,6 +61,21 @@ describe('homework', () => {
     expect(await screen.findByText('Question 3 of 3')).toBeOnTheScreen();
   });
 
+  it('ends with the score over all sessions', async () => {
+    await classes.answerQuestions(student, homework, [true, false]);
+    const device = await launchAppAs(server, student);
+    await openAssignment(homework);
+    await answerQuestions(server, device, { count: 1, isCorrect: true });
+    expect(await screen.findByText('2/3')).toBeOnTheScreen();
+  });
+
+  it('stays on Home after it closes unfinished', async () => {
+    await classes.closeAssignment(classroom.teacher, homework);
+    await launchAppAs(server, student);
+    await screen.findByText('Just closed');
+    expect(screen.getByRole('button', { name: homework.title })).toHaveTextContent(/Missed/);
+  });
+
   it('reviews a wrong answer with its explanation', async () => {
     await classes.answerQuestions(student, homework, [true, false, true]);
     const { answers, misconceptions } = await classes.fetchStudentWork(student, homework);

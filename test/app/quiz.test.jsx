@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { signUpUser } from '../../server/test/support/apiClient';
 import { launchAppAs, pressButton } from '../support/device';
@@ -38,6 +39,26 @@ describe('Quiz', () => {
     await answerQuestion(server, device, { isCorrect: true });
     expect(screen.getByTestId('lottie', { includeHiddenElements: true })).toBeTruthy();
     expect(device.adapters.haptics.calls).toContain('success');
+  });
+
+  it('announces a correct answer to screen readers', async () => {
+    const device = await openQuiz();
+    await answerQuestion(server, device, { isCorrect: true });
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Correct. 2 more in a row to move up',
+    );
+  });
+
+  it('continues when another device changes the course', async () => {
+    const device = await openQuiz();
+    await screen.findByTestId('stem');
+    await student.patch('/me', { curriculum: 'BC' });
+    device.goOffline();
+    device.goOnline();
+    // Practice, below the quiz, no longer finds the concept.
+    await screen.findByText('No concept found', { includeHiddenElements: true });
+    await answerQuestion(server, device, { isCorrect: true });
+    expect(screen.getByLabelText('Streak 1 of 3')).toBeOnTheScreen();
   });
 
   it('celebrates Mastered with 60 points after the third correct answer at L5', async () => {

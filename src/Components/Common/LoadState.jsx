@@ -27,7 +27,11 @@ function Spinner({ onRetry }) {
         accessible
         accessibilityLabel="Loading"
       />
-      {isSlow && <AppText color="textMuted">This is taking longer than usual.</AppText>}
+      {isSlow && (
+        <AppText color="textMuted" isCentered>
+          This is taking longer than usual.
+        </AppText>
+      )}
       {isSlow && <Button label="Retry" variant="secondary" onPress={onRetry} />}
     </Column>
   );

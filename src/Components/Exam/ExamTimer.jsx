@@ -1,7 +1,7 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/Components/Common/Badge';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useRemainingSeconds } from '@/hooks/useServerTime';
 import { formatCountdown } from '@/utils/formatDeadlines';
 
@@ -15,10 +15,7 @@ export function ExamTimer({ deadlineAt }) {
   const remainingSeconds = useRemainingSeconds(deadlineAt);
   const { tone, announcement } = STAGES.find(({ maxSeconds }) => remainingSeconds <= maxSeconds);
   const countdown = formatCountdown(remainingSeconds);
-
-  useEffect(() => {
-    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(announcement);
 
   return (
     <Badge

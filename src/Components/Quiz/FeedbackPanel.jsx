@@ -9,16 +9,20 @@ import { Card } from '@/Components/Common/Card';
 import { IconTile } from '@/Components/Common/IconTile';
 import { Column, Row } from '@/Components/Common/Stack';
 import { LevelBars } from '@/Components/Progress/LevelBars';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useEnergy } from '@/hooks/useProgress';
 import { isMastered } from '@/utils/conceptSummaries';
 
 import { SuccessAnimation } from './SuccessAnimation';
 
-function describeResult({ correct, misconception, effects }) {
+function describeResult({ correct, misconception, effects }, { isUnlimited }) {
   const { newLevel, points, isMistakeCleared, concept, mistake } = effects;
   if (!correct) return { title: misconception.label, detail: 'Saved to your mistake book' };
   if (newLevel) return { title: `Level ${newLevel} unlocked`, detail: `+${points} points` };
-  if (isMistakeCleared)
-    return { title: 'Mistake cleared', detail: `+${CLEARED_MISTAKE_ENERGY} energy` };
+  if (isMistakeCleared) {
+    const detail = isUnlimited ? 'You turned it around' : `+${CLEARED_MISTAKE_ENERGY} energy`;
+    return { title: 'Mistake cleared', detail };
+  }
   if (mistake)
     return {
       title: 'Correct',
@@ -33,13 +37,15 @@ function describeResult({ correct, misconception, effects }) {
 
 /** Follows a correct answer, and a wrong one whose explanation has been swiped away. */
 export function FeedbackPanel({ result, onShowExplanation, onContinue }) {
-  const { title, detail } = describeResult(result);
+  const { title, detail } = describeResult(result, useEnergy());
   const tone = result.correct ? 'success' : 'danger';
+  // The explanation sheet announces a wrong answer.
+  useAnnouncement(result.correct && `${title}. ${detail}`);
   return (
     <Card backgroundColor={`${tone}Tint`} borderColor={tone} style={styles.panel}>
       <Row>
         {result.correct ? <SuccessAnimation size={56} /> : <IconTile icon="bulb" tone="danger" />}
-        <Column isFlexible accessible role="alert">
+        <Column isFlexible accessible>
           <AppText variant="heading" color={tone}>
             {title}
           </AppText>

@@ -6,10 +6,12 @@ import { Button } from '@/Components/Common/Button';
 import { Screen } from '@/Components/Common/Screen';
 import { Column } from '@/Components/Common/Stack';
 import { LevelBars } from '@/Components/Progress/LevelBars';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { SuccessAnimation } from './SuccessAnimation';
 
 export function MasteredOverlay({ conceptTitle, effects, onFinish, onContinue }) {
+  useAnnouncement(`Correct. You’ve mastered ${conceptTitle}.`);
   const footer = (
     <>
       <Button label="Finish" onPress={onFinish} />

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/Components/Common/AppText';
 import { Badge } from '@/Components/Common/Badge';
@@ -14,6 +14,9 @@ import { ReminderPrompt } from '@/Components/Reminders/ReminderPrompt';
 import { SPACING } from '@/theme/tokens';
 import { groupBy } from '@/utils/groupBy';
 
+/** In a shorter window, the illustration would push the figures behind the footer. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 640;
+
 /** `extraStat` holds the props of a `StatTile` that replaces the points. */
 export function SessionSummary({
   heading = 'Session complete',
@@ -22,18 +25,14 @@ export function SessionSummary({
   extraStat,
   onDone,
 }) {
-  const countResults = (isCounted) => results.filter(isCounted).length;
+  const { height: windowHeight } = useWindowDimensions();
+  const correctCount = results.filter(({ correct }) => correct).length;
   const points = results.reduce((sum, { effects }) => sum + effects.points, 0);
-  const clearedCount = countResults(({ effects }) => effects.isMistakeCleared);
   const misconceptions = groupBy(
     results.filter(({ correct }) => !correct),
     ({ misconception }) => misconception.label,
   );
 
-  const rewardStat =
-    clearedCount > 0
-      ? { value: clearedCount, label: 'cleared' }
-      : { value: points, label: 'points' };
   const footer = (
     <>
       {results.length > 0 && <ReminderPrompt />}
@@ -44,7 +43,7 @@ export function SessionSummary({
   return (
     <Screen footer={footer}>
       <Column gap="lg" isCentered style={styles.hero}>
-        <Illustration name="success" />
+        {windowHeight >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <Illustration name="success" />}
         <Column gap="xs">
           <AppText variant="title" role="heading" isCentered>
             {heading}
@@ -56,8 +55,8 @@ export function SessionSummary({
       </Column>
       <Row gap="sm">
         <StatTile tone="info" value={results.length} label="answered" />
-        <StatTile tone="success" value={countResults(({ correct }) => correct)} label="correct" />
-        <StatTile tone="energy" {...(extraStat ?? rewardStat)} />
+        <StatTile tone="success" value={correctCount} label="correct" />
+        <StatTile tone="energy" {...(extraStat ?? { value: points, label: 'points' })} />
       </Row>
       <SyncNotice />
       {misconceptions.length > 0 && <SectionHeader title="Watch out for" />}

@@ -10,7 +10,7 @@ import { StatTile } from '@/Components/Common/StatTile';
 import { SyncNotice } from '@/Components/Progress/SyncNotice';
 import { findMisconception } from '@/constants/misconceptions';
 import { formatCount } from '@/utils/formatText';
-import { listReviewItems } from '@/utils/studentWork';
+import { formatScore, listReviewItems } from '@/utils/studentWork';
 
 import { AssignmentHeader } from './AssignmentHeader';
 
@@ -23,15 +23,11 @@ export function describeOutcome(savedAnswer, misconceptions) {
 }
 
 function ResultsSummary({ work: { assignment, hiddenQuestionCount }, notice }) {
-  const { submission, questionCount } = assignment;
+  const { submission } = assignment;
   return (
     <>
       <Row gap="sm">
-        <StatTile
-          tone="success"
-          value={`${submission.correct}/${questionCount}`}
-          label="your score"
-        />
+        <StatTile tone="success" value={formatScore(assignment)} label="your score" />
         <StatTile tone="info" value={submission.answered} label="answered" />
       </Row>
       <SyncNotice />

@@ -7,13 +7,13 @@ import { SectionHeader } from '@/Components/Common/SectionHeader';
 import { useJoinedClasses } from '@/hooks/useJoinedClasses';
 import { useNow } from '@/hooks/useServerTime';
 import { useStudentAssignments } from '@/hooks/useStudentAssignments';
-import { listToDo } from '@/utils/studentWork';
+import { listRecentlyClosed, listToDo } from '@/utils/studentWork';
 
 import { StudentAssignmentCard } from './StudentAssignmentCard';
 
 const MAX_CARD_COUNT = 3;
 
-function NothingDueCard() {
+function NothingDueCard({ onJoinPress }) {
   const hasNoClass = useJoinedClasses().data?.length === 0;
   return hasNoClass ? (
     <ListCard
@@ -21,13 +21,14 @@ function NothingDueCard() {
       tone="info"
       title="Got a class code?"
       subtitle="Join, and your teacher’s work shows up here."
+      onPress={onJoinPress}
     />
   ) : (
     <ListCard
       icon="checkmark-done"
       tone="success"
       title="Nothing due"
-      subtitle="You’re all caught up."
+      subtitle="New work shows up here."
     />
   );
 }
@@ -36,16 +37,25 @@ export function DueSoonSection() {
   const navigation = useNavigation();
   const now = useNow();
   const assignmentsQuery = useStudentAssignments();
+  const openJoinClass = () => navigation.navigate('JoinClass');
+
+  const renderCards = (assignments) =>
+    assignments
+      .slice(0, MAX_CARD_COUNT)
+      .map((assignment) => (
+        <StudentAssignmentCard key={assignment.id} assignment={assignment} now={now} />
+      ));
 
   function renderAssignments(assignments) {
     const dueAssignments = listToDo(assignments, now);
+    const closedAssignments = listRecentlyClosed(assignments, now);
     const hiddenCount = dueAssignments.length - MAX_CARD_COUNT;
     return (
       <>
-        {dueAssignments.length === 0 && <NothingDueCard />}
-        {dueAssignments.slice(0, MAX_CARD_COUNT).map((assignment) => (
-          <StudentAssignmentCard key={assignment.id} assignment={assignment} now={now} />
-        ))}
+        {dueAssignments.length === 0 && <NothingDueCard onJoinPress={openJoinClass} />}
+        {renderCards(dueAssignments)}
+        {closedAssignments.length > 0 && <SectionHeader title="Just closed" />}
+        {renderCards(closedAssignments)}
         {assignments.length > 0 && (
           <Button
             label={
@@ -59,9 +69,7 @@ export function DueSoonSection() {
     );
   }
 
-  const joinButton = (
-    <Button label="Join a class" variant="link" onPress={() => navigation.navigate('JoinClass')} />
-  );
+  const joinButton = <Button label="Join a class" variant="link" onPress={openJoinClass} />;
   return (
     <>
       <SectionHeader title="Due soon" action={joinButton} />

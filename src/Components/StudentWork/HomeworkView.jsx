@@ -9,7 +9,7 @@ import { ASSIGNMENT_TYPES } from '@/constants/assignmentTypes';
 import { useHomeworkSession } from '@/hooks/useHomeworkSession';
 import { useHasPassed } from '@/hooks/useServerTime';
 import { formatCount } from '@/utils/formatText';
-import { listUnansweredQuestions } from '@/utils/studentWork';
+import { formatScore, listUnansweredQuestions } from '@/utils/studentWork';
 
 import { AssignmentResults } from './AssignmentResults';
 
@@ -19,6 +19,13 @@ function HomeworkPlayer({ work, isClosed }) {
   const { label, tone } = ASSIGNMENT_TYPES[assignment.type];
   const remainingCount = listUnansweredQuestions(work).length;
   const questionNumber = questions.findIndex(({ id }) => id === session.question?.id) + 1;
+  const summaryProps =
+    remainingCount > 0
+      ? { heading: 'Saved for later', extraStat: { value: remainingCount, label: 'to go' } }
+      : {
+          heading: `${label} complete`,
+          extraStat: { value: formatScore(assignment), label: 'score' },
+        };
 
   const renderHeader = (onClose) => (
     <>
@@ -38,10 +45,7 @@ function HomeworkPlayer({ work, isClosed }) {
       title={assignment.title}
       session={session}
       renderHeader={renderHeader}
-      summaryProps={{
-        heading: remainingCount === 0 ? `${label} complete` : 'Saved for later',
-        extraStat: { value: remainingCount, label: 'to go' },
-      }}
+      summaryProps={summaryProps}
     />
   );
 }

@@ -9,7 +9,14 @@ import { Column, Row } from '@/Components/Common/Stack';
 import { ASSIGNMENT_TYPES } from '@/constants/assignmentTypes';
 import { countDaysLeft, formatDeadline, formatDeadlineDay } from '@/utils/formatDeadlines';
 import { formatCount } from '@/utils/formatText';
-import { isExam, isExamRunning, isOpen, isSubmitted, isToDo } from '@/utils/studentWork';
+import {
+  formatScore,
+  isExam,
+  isExamRunning,
+  isOpen,
+  isSubmitted,
+  isToDo,
+} from '@/utils/studentWork';
 
 function describeProgress({ submission: { answered }, questionCount }) {
   return answered > 0
@@ -18,7 +25,7 @@ function describeProgress({ submission: { answered }, questionCount }) {
 }
 
 function getBadgeProps(assignment, now) {
-  const { submission, questionCount, dueAt } = assignment;
+  const { submission, dueAt } = assignment;
   if (isExamRunning(assignment, now)) return { tone: 'danger', label: 'Running' };
   if (isToDo(assignment, now)) {
     const tone = countDaysLeft(dueAt, now) === 0 ? 'danger' : 'neutral';
@@ -30,7 +37,7 @@ function getBadgeProps(assignment, now) {
     if (!isSubmitted(assignment)) return { tone: 'energy', label: 'Overdue' };
     if (submission.lateCount > 0) return { tone: 'energy', label: 'Late' };
   }
-  return { tone: 'success', label: `${submission.correct}/${questionCount}` };
+  return { tone: 'success', label: formatScore(assignment) };
 }
 
 /** `showsDetails` adds the class and the exact due time. `isReadOnly` is for a parent. */
