@@ -73,7 +73,17 @@ export function DueSoonSection() {
   return (
     <>
       <SectionHeader title="Due soon" action={joinButton} />
-      <QueryState query={assignmentsQuery}>{renderAssignments}</QueryState>
+      {assignmentsQuery.isLoadingError ? (
+        <ListCard
+          icon="refresh"
+          tone="danger"
+          title="Your class work didn’t load"
+          subtitle="Tap to try again."
+          onPress={() => assignmentsQuery.refetch()}
+        />
+      ) : (
+        <QueryState query={assignmentsQuery}>{renderAssignments}</QueryState>
+      )}
     </>
   );
 }
