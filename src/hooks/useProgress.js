@@ -1,12 +1,12 @@
 import { refillEnergy } from '@secantly/domain/rules/energy.js';
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useAccount } from './useAccount';
+import { useStoreWhileFocused } from './useStoreWhileFocused';
 
 /** Selects from the student's progress store. Screens inside `ProgressGate` always have `progress`. */
 export function useProgress(selector) {
-  return useStore(useAccount().student.progressStore, selector);
+  return useStoreWhileFocused(useAccount().student.progressStore, selector);
 }
 
 export function selectEnergy({ progress, localDate, isUnlimited }) {
@@ -19,7 +19,10 @@ export function useEnergy() {
 }
 
 export function useMistakeItems() {
-  return useStore(useAccount().student.mistakeStore, ({ itemsByQuestionId }) => itemsByQuestionId);
+  return useStoreWhileFocused(
+    useAccount().student.mistakeStore,
+    ({ itemsByQuestionId }) => itemsByQuestionId,
+  );
 }
 
 export function useQueuedAttemptCount() {

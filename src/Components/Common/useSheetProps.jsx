@@ -5,7 +5,7 @@ import { ReduceMotion, useReducedMotion } from 'react-native-reanimated';
 import { RADII, SPACING } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
-const SLIDE_DURATION_MS = 220;
+const SLIDE_DURATION_MS = 180;
 const HANDLE_BAR_HEIGHT = 5;
 
 export const SHEET_HANDLE_HEIGHT = HANDLE_BAR_HEIGHT + 2 * SPACING.md;
