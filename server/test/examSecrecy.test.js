@@ -119,6 +119,21 @@ describe('a missed question that is in a second, open exam', () => {
     ]);
   });
 
+  it('is hidden when the open exam uses its correction', async () => {
+    const [missedQuestion, otherQuestion] = firstExam.questions;
+    await closeAssignment(classroom.teacher, secondExam);
+    await createAssignment(classroom, { type: 'exam', questionIds: [otherQuestion.id] });
+    const setOriginalId = (originalId) =>
+      server.context.pool.query('UPDATE questions SET original_id = $2 WHERE id = $1', [
+        otherQuestion.id,
+        originalId,
+      ]);
+    await setOriginalId(missedQuestion.id);
+    const { body } = await student.get('/mistakes');
+    await setOriginalId(null);
+    expect(body.mistakes).toEqual([]);
+  });
+
   it('is hidden from a parent', async () => {
     const [, childProgress] = await readParentEndpoints(student);
     expect(childProgress).toMatchObject({ openMistakeCount: 0, mistakes: [] });

@@ -3,7 +3,8 @@ import { subWeeks } from 'date-fns/subWeeks';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { queryRows, runTransaction } from '../src/database/query.js';
-import { addWeeklyPoints } from '../src/progress/progressQueries.js';
+import { selectProgress } from '../src/progress/progressQueries.js';
+import { ProgressUpdate } from '../src/progress/ProgressUpdate.js';
 import { signUpUser } from './support/apiClient.js';
 import { createWrongAttempt, fetchQuestions, postAttempts } from './support/attempts.js';
 import { createSchool, insertRankedStudents, postLevelUp } from './support/leaderboards.js';
@@ -159,8 +160,12 @@ describe('school totals', () => {
   it('records a level-up while another transaction has the school’s subtotal locked', async () => {
     const classmate = await signUpUser(server, { schoolId: school.id });
     await runTransaction(server.context.pool, async (client) => {
-      const weeks = [{ weekStart: getWeekStart(new Date()), points: 10 }];
-      await addWeeklyPoints(client, student.user.id, weeks);
+      const update = new ProgressUpdate(
+        student.user.id,
+        await selectProgress(client, student.user.id),
+      );
+      update.addPoints(new Date(), 10);
+      await update.save(client);
       await postLevelUp(classmate);
     });
     expect((await fetchBoard('inter')).rows).toMatchObject([{ points: 15, studentCount: 2 }]);

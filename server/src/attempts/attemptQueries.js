@@ -28,6 +28,23 @@ export function selectGradableQuestions(client, questionIds) {
   );
 }
 
+function pickStoredFields(attempt) {
+  const { id, questionId, answer, correct, misconceptionId, source, assignmentId } = attempt;
+  const { at, durationMs, points } = attempt;
+  return {
+    id,
+    questionId,
+    answer,
+    correct,
+    misconceptionId,
+    source,
+    assignmentId,
+    at,
+    durationMs,
+    points,
+  };
+}
+
 /** Record numbers follow the order of `attempts`. */
 export function insertAttempts(client, userId, attempts, receivedAt) {
   return queryRows(
@@ -37,7 +54,7 @@ export function insertAttempts(client, userId, attempts, receivedAt) {
      SELECT $1, $2, * FROM json_to_recordset($3) AS attempt (id uuid, "questionId" uuid,
        answer jsonb, correct boolean, "misconceptionId" text, source text, "assignmentId" uuid,
        at timestamptz, "durationMs" integer, points smallint)`,
-    [userId, receivedAt, JSON.stringify(attempts)],
+    [userId, receivedAt, JSON.stringify(attempts.map(pickStoredFields))],
   );
 }
 

@@ -67,7 +67,7 @@ function applyGradedAttempt(attempt, progressUpdate, submissionUpdate) {
 /** Grades and applies a batch in order, in one transaction. A repeated id changes nothing. */
 export function recordAttempts({ pool, clock }, user, batch) {
   const attempts = batch.attempts.map(normalizeIds);
-  return runTransaction(pool, async (client) => {
+  return runTransaction(pool, async (client, commit) => {
     const { progress, assignments, recordedIds, questionsById } = await lockAndLoad(
       client,
       user.id,
@@ -102,6 +102,7 @@ export function recordAttempts({ pool, clock }, user, batch) {
         insertAttempts(client, user.id, attemptRows, now),
         update.save(client),
         submissionUpdate.save(client),
+        commit(),
       ]);
     }
     return { results, progress: serializeProgress(user, update.progress, now) };

@@ -30,14 +30,19 @@ export async function queryRow(database, text, values) {
   return row;
 }
 
-/** Runs `work(client)` in a transaction, which commits unless `work` throws. */
+/**
+ * Runs `work(client, commit)` in a transaction, which commits unless `work` throws. To save a round
+ * trip, `work` may call `commit` once its last queries are issued: if one fails, it rolls back.
+ */
 export async function runTransaction(pool, work) {
   const client = await pool.connect();
   try {
     // BEGIN is pipelined with the first queries of `work`. If it fails, so do they.
     queryRows(client, 'BEGIN').catch(() => {});
-    const result = await work(client);
-    await client.query('COMMIT');
+    let committed;
+    const commit = () => (committed ??= queryRows(client, 'COMMIT'));
+    const result = await work(client, commit);
+    await commit();
     client.release();
     return result;
   } catch (error) {

@@ -1,12 +1,7 @@
 import { applyAttempt } from '@secantly/domain/rules/applyAttempt.js';
 import { getWeekStart } from '@secantly/domain/rules/points.js';
 
-import {
-  addWeeklyPoints,
-  updateEnergyLedger,
-  upsertConceptProgress,
-  upsertMistakeEntries,
-} from './progressQueries.js';
+import { updateProgress } from './progressQueries.js';
 
 /** Applies attempts to a locked student's progress in memory, then saves only what changed. */
 export class ProgressUpdate {
@@ -46,20 +41,18 @@ export class ProgressUpdate {
     this.progress = { ...this.progress, energy };
   }
 
-  /** Issues the writes together, under a new revision. */
+  /** Saves the changes under a new revision. */
   save(client) {
     this.progress = { ...this.progress, revision: this.progress.revision + 1 };
     const weeks = [...this.#pointsByWeekStart].map(([weekStart, points]) => ({
       weekStart,
       points,
     }));
-    const saveRows = (upsertRows, rows) =>
-      rows.length > 0 && upsertRows(client, this.#userId, rows);
-    return Promise.all([
-      updateEnergyLedger(client, this.#userId, this.progress),
-      saveRows(upsertConceptProgress, [...this.#concepts.values()]),
-      saveRows(upsertMistakeEntries, [...this.#mistakes.values()]),
-      saveRows(addWeeklyPoints, weeks),
-    ]);
+    return updateProgress(client, this.#userId, {
+      ...this.progress,
+      concepts: [...this.#concepts.values()],
+      mistakes: [...this.#mistakes.values()],
+      weeks,
+    });
   }
 }

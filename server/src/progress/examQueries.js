@@ -5,19 +5,24 @@ const RELEASABLE_SUBMISSIONS = `submissions JOIN assignments ON assignments.id =
 
 /**
  * Returns `secretQuestionIds`, the questions of the student's open exams (including one that they
- * started before leaving its class), and `releasableExamIds`, closed exams still to be released.
+ * started before leaving its class) and those that they correct, and `releasableExamIds`, closed
+ * exams still to be released.
  */
 export function selectExamStatus(database, studentId, now) {
   return queryRow(
     database,
-    `SELECT
-       ARRAY(SELECT question_id FROM assignment_questions WHERE assignment_id = ANY (ARRAY(
+    `WITH RECURSIVE secret AS (
+       SELECT question_id FROM assignment_questions WHERE assignment_id = ANY (ARRAY(
          SELECT id FROM enrollments JOIN assignments USING (class_id)
          WHERE student_id = $2 AND type = 'exam' AND closes_at > $1
          UNION ALL
          SELECT id FROM submissions JOIN assignments ON id = assignment_id
          WHERE student_id = $2 AND is_release_pending AND closes_at > $1
-       ))) AS secret_question_ids,
+       ))
+       UNION
+       SELECT (SELECT original_id FROM questions WHERE id = question_id) FROM secret
+     )
+     SELECT ARRAY(SELECT question_id FROM secret WHERE question_id IS NOT NULL) AS secret_question_ids,
        ARRAY(SELECT assignment_id FROM ${RELEASABLE_SUBMISSIONS} AND student_id = $2)
          AS releasable_exam_ids`,
     [now, studentId],

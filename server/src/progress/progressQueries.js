@@ -39,48 +39,38 @@ export function selectProgress(database, userId) {
   );
 }
 
-export function updateEnergyLedger(client, userId, { energy, revision }) {
+/** Writes the ledger, and the given changed `concepts`, changed `mistakes` and points per week. */
+export function updateProgress(client, userId, { energy, revision, concepts, mistakes, weeks }) {
   return queryRows(
     client,
-    'UPDATE energy_ledgers SET balance = $2, last_refill_date = $3, revision = $4 WHERE user_id = $1',
-    [userId, energy.balance, energy.lastRefillDate, revision],
-  );
-}
-
-export function upsertConceptProgress(client, userId, concepts) {
-  return queryRows(
-    client,
-    `INSERT INTO concept_progress (user_id, concept_id, level, streak, last_practiced_at)
-     SELECT $1, * FROM json_to_recordset($2) AS concept ("conceptId" text, level smallint,
-       streak smallint, "lastPracticedAt" timestamptz)
-     ON CONFLICT (user_id, concept_id) DO UPDATE SET level = excluded.level,
-       streak = excluded.streak, last_practiced_at = excluded.last_practiced_at`,
-    [userId, JSON.stringify(concepts)],
-  );
-}
-
-export function upsertMistakeEntries(client, userId, mistakes) {
-  return queryRows(
-    client,
-    `INSERT INTO mistake_entries (user_id, created_at, question_id, concept_id, misconception_id,
-       correct_retries, state, last_missed_at, cleared_at)
-     SELECT $1, "lastMissedAt", * FROM json_to_recordset($2) AS mistake ("questionId" uuid,
-       "conceptId" text, "misconceptionId" text, "correctRetries" smallint, state text,
-       "lastMissedAt" timestamptz, "clearedAt" timestamptz)
-     ON CONFLICT (user_id, question_id) DO UPDATE SET misconception_id = excluded.misconception_id,
-       correct_retries = excluded.correct_retries, state = excluded.state,
-       last_missed_at = excluded.last_missed_at, cleared_at = excluded.cleared_at`,
-    [userId, JSON.stringify(mistakes)],
-  );
-}
-
-export function addWeeklyPoints(client, userId, weeks) {
-  return queryRows(
-    client,
-    `INSERT INTO weekly_points (user_id, week_start, points)
-     SELECT $1, * FROM json_to_recordset($2) AS week ("weekStart" date, points integer)
-     ON CONFLICT (user_id, week_start) DO UPDATE SET points = weekly_points.points + excluded.points
-       WHERE excluded.points > 0`,
-    [userId, JSON.stringify(weeks)],
+    `WITH saved_concepts AS (
+       INSERT INTO concept_progress (user_id, concept_id, level, streak, last_practiced_at)
+       SELECT $1, * FROM json_to_recordset($5) AS concept ("conceptId" text, level smallint,
+         streak smallint, "lastPracticedAt" timestamptz)
+       ON CONFLICT (user_id, concept_id) DO UPDATE SET level = excluded.level,
+         streak = excluded.streak, last_practiced_at = excluded.last_practiced_at
+     ), saved_mistakes AS (
+       INSERT INTO mistake_entries (user_id, created_at, question_id, concept_id, misconception_id,
+         correct_retries, state, last_missed_at, cleared_at)
+       SELECT $1, "lastMissedAt", * FROM json_to_recordset($6) AS mistake ("questionId" uuid,
+         "conceptId" text, "misconceptionId" text, "correctRetries" smallint, state text,
+         "lastMissedAt" timestamptz, "clearedAt" timestamptz)
+       ON CONFLICT (user_id, question_id) DO UPDATE SET misconception_id = excluded.misconception_id,
+         correct_retries = excluded.correct_retries, state = excluded.state,
+         last_missed_at = excluded.last_missed_at, cleared_at = excluded.cleared_at
+     ), saved_weeks AS (
+       INSERT INTO weekly_points (user_id, week_start, points)
+       SELECT $1, * FROM json_to_recordset($7) AS week ("weekStart" date, points integer)
+       ON CONFLICT (user_id, week_start) DO UPDATE SET points = weekly_points.points + excluded.points
+         WHERE excluded.points > 0
+     )
+     UPDATE energy_ledgers SET balance = $2, last_refill_date = $3, revision = $4 WHERE user_id = $1`,
+    [
+      userId,
+      energy.balance,
+      energy.lastRefillDate,
+      revision,
+      ...[concepts, mistakes, weeks].map((rows) => JSON.stringify(rows)),
+    ],
   );
 }

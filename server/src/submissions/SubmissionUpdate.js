@@ -53,8 +53,9 @@ export class SubmissionUpdate {
     this.#answers.set(key, { ...attempt, isLate: attempt.at >= assignment.closesAt });
   }
 
-  async save(client) {
-    if (this.#answers.size === 0) return;
-    await upsertAnswers(client, this.#studentId, [...this.#answers.values()], this.#now);
+  /** Issues its query at once, because the caller pipelines COMMIT behind it. */
+  save(client) {
+    if (this.#answers.size === 0) return null;
+    return upsertAnswers(client, this.#studentId, [...this.#answers.values()], this.#now);
   }
 }
