@@ -5,13 +5,12 @@ import { ConfirmSheet } from '@/Components/Common/ConfirmSheet';
 import { EmptyState } from '@/Components/Common/EmptyState';
 import { ListCard } from '@/Components/Common/ListCard';
 import { QueryState } from '@/Components/Common/LoadState';
-import { Notice } from '@/Components/Common/Notice';
+import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 import { OfflineNotice } from '@/Components/Common/OfflineNotice';
 import { ListScreen } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
 import { CURRICULUM_NAMES } from '@/constants/curricula';
 import { useJoinedClasses, useLeaveClass } from '@/hooks/useJoinedClasses';
-import { getErrorMessage } from '@/utils/getErrorMessage';
 
 function describeEnrollment({ teacherName, rosterName, extraTimePercent }) {
   const extraTime = extraTimePercent > 0 ? `\n${extraTimePercent}% extra time in exams` : '';
@@ -29,7 +28,7 @@ function LeaveClassSheet({ joinedClass, onClose }) {
       onConfirm={() => leaveClass.mutate(joinedClass.id, { onSuccess: onClose })}
       onClose={onClose}
     >
-      <Notice tone="danger">{leaveClass.error && getErrorMessage(leaveClass.error)}</Notice>
+      <RequestErrorNotice error={leaveClass.error} />
     </ConfirmSheet>
   );
 }

@@ -5,6 +5,7 @@ import { Button } from '@/Components/Common/Button';
 import { Card } from '@/Components/Common/Card';
 import { Icon } from '@/Components/Common/Icon';
 import { Notice } from '@/Components/Common/Notice';
+import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 import { Screen } from '@/Components/Common/Screen';
 import { Row } from '@/Components/Common/Stack';
 import { StatTile } from '@/Components/Common/StatTile';
@@ -13,7 +14,6 @@ import { useNow } from '@/hooks/useServerTime';
 import { useStartExam } from '@/hooks/useStudentWork';
 import { formatDeadline } from '@/utils/formatDeadlines';
 import { formatCount } from '@/utils/formatText';
-import { getErrorMessage } from '@/utils/getErrorMessage';
 
 const MS_PER_MINUTE = 60_000;
 
@@ -33,7 +33,7 @@ export function ExamInstructions({ assignment }) {
 
   const footer = (
     <>
-      <Notice tone="danger">{startExam.error && getErrorMessage(startExam.error)}</Notice>
+      <RequestErrorNotice error={startExam.error} />
       <Button label="Start exam" isLoading={startExam.isPending} onPress={startExam.mutate} />
     </>
   );

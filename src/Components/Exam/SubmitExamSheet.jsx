@@ -1,8 +1,8 @@
 import { ConfirmSheet } from '@/Components/Common/ConfirmSheet';
 import { Notice } from '@/Components/Common/Notice';
+import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 import { useSubmitExam } from '@/hooks/useStudentWork';
 import { formatCount } from '@/utils/formatText';
-import { getErrorMessage } from '@/utils/getErrorMessage';
 import { listUnansweredQuestions } from '@/utils/studentWork';
 
 export function SubmitExamSheet({ work, onClose }) {
@@ -21,7 +21,7 @@ export function SubmitExamSheet({ work, onClose }) {
       <Notice tone="energy" icon="alert-circle">
         {unansweredCount > 0 && `You haven’t answered ${formatCount(unansweredCount, 'question')}.`}
       </Notice>
-      <Notice tone="danger">{submitExam.error && getErrorMessage(submitExam.error)}</Notice>
+      <RequestErrorNotice error={submitExam.error} />
     </ConfirmSheet>
   );
 }

@@ -15,7 +15,7 @@ function describeRanking(user, board, now) {
   if (!user.schoolId) return { title: 'No school yet', subtitle: 'Add yours to get a rank' };
   if (!board || new Date(board.resetsAt) <= now)
     return { title: 'School ranking', subtitle: 'See who leads this week' };
-  if (!board.currentUserRow)
+  if (!board.currentUserRow?.points)
     return { title: 'Not ranked yet', subtitle: `Each level earns ${LEVEL_UP_POINTS} points` };
   const { rank, points } = board.currentUserRow;
   return {

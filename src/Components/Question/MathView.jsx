@@ -12,6 +12,7 @@ const INITIAL_HEIGHT = 96;
  * @param {{ stem: string, params: object }} [props.stem]
  * @param {{ items: object[], isDisabled: boolean }} [props.options] from `getOptionsContent`
  * @param {{ explanation?: string, solution: string }} [props.explanation]
+ * @param {string} [props.preloadText] typeset in advance, so that it shows sooner when it is needed
  * @param {unknown} [props.scrollKey] the page scrolls to the top when this changes
  */
 export function MathView({

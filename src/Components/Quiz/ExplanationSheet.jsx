@@ -42,9 +42,10 @@ function SheetHeading({ misconception, caption }) {
  * Explains an answer. It stays mounted while closed, so that its WebView is ready for the first tap.
  * @param {{ question: object, misconception: object | null, caption?: string } | null} props.content
  *   null closes it
+ * @param {string} [props.nextSolution] the solution that the sheet will show next
  * @param {(height: number) => void} [props.onHeightChange] of the open sheet, above the safe area
  */
-export function ExplanationSheet({ content, onDismiss, onContinue, onHeightChange }) {
+export function ExplanationSheet({ content, nextSolution, onDismiss, onContinue, onHeightChange }) {
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const isOpen = content !== null;
@@ -85,6 +86,7 @@ export function ExplanationSheet({ content, onDismiss, onContinue, onHeightChang
           <MathView
             label="Explanation"
             maxHeight={windowHeight * textHeightShare}
+            preloadText={nextSolution}
             scrollKey={question?.id}
             explanation={
               question && { explanation: misconception?.explanation, solution: question.solution }

@@ -81,6 +81,7 @@ export function QuizPlayer({ title, session, renderHeader, summaryProps }) {
       </View>
       <ExplanationSheet
         content={explanation.content}
+        nextSolution={question.solution}
         onHeightChange={setSheetHeight}
         onDismiss={explanation.toggle}
         onContinue={showNextQuestion}

@@ -7,12 +7,11 @@ import { useState } from 'react';
 
 import { Button } from '@/Components/Common/Button';
 import { ChoiceCard } from '@/Components/Common/ChoiceCard';
-import { Notice } from '@/Components/Common/Notice';
+import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 import { Sheet } from '@/Components/Common/Sheet';
 import { Column } from '@/Components/Common/Stack';
 import { TextField } from '@/Components/Common/TextField';
 import { useReportQuestion } from '@/hooks/useQuestionReports';
-import { getErrorMessage } from '@/utils/getErrorMessage';
 import { showSuccessToast } from '@/utils/showToast';
 
 /** A sheet's content renders a frame after its owner, so the input's state has to live in here. */
@@ -46,7 +45,7 @@ function ReportForm({ initialReport, onChange, onSent, onCancel }) {
         value={report.comment}
         onChangeText={(comment) => updateReport({ comment })}
       />
-      <Notice tone="danger">{reportQuestion.error && getErrorMessage(reportQuestion.error)}</Notice>
+      <RequestErrorNotice error={reportQuestion.error} />
       <Button
         label="Send report"
         isDisabled={!report.reason}

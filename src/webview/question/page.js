@@ -3,11 +3,19 @@ import katex from 'katex';
 import renderA11yString from 'katex/contrib/render-a11y-string';
 import MarkdownIt from 'markdown-it';
 
+import { memoize } from '../memoize';
 import { connectPage, sendEvent } from '../pageBridge';
 
 const MAX_SHORT_OPTION_SYMBOL_COUNT = 5;
+/** Long enough for the question to be drawn first. */
+const PRELOAD_DELAY_MS = 400;
 
-const renderer = createQuestionRenderer({ MarkdownIt, katex, renderA11yString });
+// After a tap, the options and the preloaded solution are drawn again without being typeset again.
+const renderer = createQuestionRenderer({
+  MarkdownIt,
+  katex: { renderToString: memoize(katex.renderToString) },
+  renderA11yString: memoize(renderA11yString),
+});
 const main = document.querySelector('main');
 
 /** Returns a function that redraws one part of the page, only when its data has changed. */
@@ -57,6 +65,7 @@ connectPage((content) => {
   renderStem(content.stem);
   renderOptions(content.options);
   renderExplanation(content.explanation);
+  if (content.preloadText) setTimeout(renderer.renderBlock, PRELOAD_DELAY_MS, content.preloadText);
   if (content.scrollKey !== scrollKey) window.scrollTo(0, 0);
   scrollKey = content.scrollKey;
   // Only a teacher's preview has notes, and it is read from the stem down.
