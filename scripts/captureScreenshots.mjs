@@ -13,7 +13,7 @@ import { PHONE_VIEWPORT, startPreview } from '../test/e2e/support/startPreview.m
 const SCENE_DIRECTORY = new URL('./screenshots/', import.meta.url);
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const ANIMATION_DURATION_MS = 700;
-const REPAINT_DURATION_MS = 200;
+const REPAINT_DURATION_MS = 350;
 
 async function findAxeViolations(page) {
   await page.evaluate(axe.source);

@@ -3,6 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { fillField, getPageFrame, openTab, tapButton } from './actions.mjs';
 
 const MOVE_INTERVAL_MS = 20;
+/** Chromium treats a finger that lifts while moving as a fling, and spends the next tap on stopping it. */
+const REST_DURATION_MS = 200;
 const SEGMENT_MOVE_COUNT = 5;
 /** Lets the WebViews report their heights, and the app's double-tap guard expire. */
 const LAYOUT_DURATION_MS = 800;
@@ -54,6 +56,7 @@ export async function dragFinger(locator, points, onBeforeLift) {
       await sleep(MOVE_INTERVAL_MS);
     }
   }
+  await sleep(REST_DURATION_MS);
   await onBeforeLift?.();
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
