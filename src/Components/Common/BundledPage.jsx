@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useAdapters } from '@/hooks/useAdapters';
@@ -26,7 +26,8 @@ export function BundledPage({ source, content, onEvent, label, ...webViewProps }
     appearance: { schemeName: useSchemeName(), fontScale },
   });
 
-  useEffect(() => {
+  // A layout effect sends the message before the next frame, not after it.
+  useLayoutEffect(() => {
     if (loadCount > 0) webViewRef.current?.postMessage(message);
   }, [loadCount, message]);
 
