@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { RADII, SPACING, TONES } from '@/theme/tokens';
+import { BORDER_WIDTH, RADII, SPACING, TONES } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
 import { AppText } from './AppText';
@@ -13,6 +13,7 @@ export function Notice({
   tone = 'neutral',
   icon = tone === 'danger' ? 'alert-circle' : 'information-circle',
   isAnnounced = tone === 'danger',
+  hasBorder,
   children,
 }) {
   const colors = useColors();
@@ -24,7 +25,11 @@ export function Notice({
       role={tone === 'danger' ? 'alert' : undefined}
       aria-live={isAnnounced ? undefined : 'polite'}
       accessible
-      style={[styles.notice, { backgroundColor: colors[background] }]}
+      style={[
+        styles.notice,
+        { backgroundColor: colors[background] },
+        hasBorder && { borderWidth: BORDER_WIDTH, borderColor: colors[foreground] },
+      ]}
     >
       <Icon name={icon} color={foreground} />
       <AppText variant="secondary" style={styles.text}>

@@ -2,14 +2,16 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { CONTENT_COLUMN, SCREEN_PADDING, SPACING } from '@/theme/tokens';
+import { CONTENT_COLUMN, MIN_TARGET_SIZE, SCREEN_PADDING, SPACING } from '@/theme/tokens';
 
 import { Notice } from './Notice';
+
+const HEADER_HEIGHT = MIN_TARGET_SIZE + 2 * SPACING.md;
 
 function renderToast(noticeProps, { text1, isVisible }) {
   return (
     <View style={styles.toast} aria-hidden={!isVisible}>
-      <Notice {...noticeProps} isAnnounced={isVisible}>
+      <Notice {...noticeProps} hasBorder isAnnounced={isVisible}>
         {text1}
       </Notice>
     </View>
@@ -21,11 +23,12 @@ const TOAST_CONFIG = {
   error: (toast) => renderToast({ tone: 'danger' }, toast),
 };
 
+/** A toast shows below the header, clear of footers and the keyboard, and lets touches through. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.sm} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_HEIGHT} swipeable={false} />;
 }
 
 const styles = StyleSheet.create({
-  toast: { ...CONTENT_COLUMN, paddingHorizontal: SCREEN_PADDING },
+  toast: { ...CONTENT_COLUMN, paddingHorizontal: SCREEN_PADDING, pointerEvents: 'none' },
 });
