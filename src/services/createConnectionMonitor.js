@@ -1,19 +1,27 @@
 import { createStore } from 'zustand/vanilla';
 
+import { REQUEST_TIMEOUT_MS } from './apiClient';
 import { createRetryTimer } from './createRetryTimer';
 
 /** `onReconnect` sends requests, and one failure among them would call it again at once. */
 export const MIN_RECONNECT_INTERVAL_MS = 3000;
 
+/** Longer than a request's timeout, so that the requests of a reconnection have all ended. */
+export const RECOVERY_DELAY_MS = REQUEST_TIMEOUT_MS + 2000;
+
 /**
  * Tracks whether the server answers. Requests decide: a failed one counts as offline whatever the
- * phone reports, and `checkServer` is then retried until one succeeds.
+ * phone reports, and `checkServer` is then retried until one succeeds. `onReconnect` runs at once,
+ * but `isOnline` returns only after `RECOVERY_DELAY_MS` without a failure, or when the phone has
+ * joined a network that works, so that the offline notice does not flicker on a lossy link.
  */
 export function createConnectionMonitor({ network, random }, { checkServer, onReconnect }) {
   const store = createStore(() => ({ isOnline: true }));
   const probeServer = () => checkServer().catch(() => {});
   const retryTimer = createRetryTimer(probeServer, random.getRandom);
   let unsubscribe = null;
+  let isReachable = true;
+  let recoveryTimer;
   let throttleTimer = null;
   let isReconnectPending = false;
 
@@ -27,13 +35,23 @@ export function createConnectionMonitor({ network, random }, { checkServer, onRe
     onReconnect();
   }
 
-  function reportConnection(isOnline) {
+  function publishReachability() {
+    clearTimeout(recoveryTimer);
+    store.setState({ isOnline: isReachable });
+  }
+
+  function reportConnection(hasServerAnswered) {
     if (!unsubscribe) return;
-    const wasOnline = store.getState().isOnline;
-    store.setState({ isOnline });
-    if (!isOnline) return retryTimer.schedule();
-    retryTimer.reset();
-    if (!wasOnline) notifyReconnect();
+    const wasReachable = isReachable;
+    isReachable = hasServerAnswered;
+    if (!isReachable) {
+      publishReachability();
+      retryTimer.schedule();
+    } else if (!wasReachable) {
+      retryTimer.reset();
+      recoveryTimer = setTimeout(publishReachability, RECOVERY_DELAY_MS);
+      notifyReconnect();
+    }
   }
 
   return {
@@ -42,13 +60,14 @@ export function createConnectionMonitor({ network, random }, { checkServer, onRe
     start() {
       unsubscribe = network.subscribe((isConnected) => {
         if (!isConnected) reportConnection(false);
-        else if (!store.getState().isOnline) probeServer();
+        else if (!store.getState().isOnline) probeServer().then(publishReachability);
       });
     },
     stop() {
       unsubscribe?.();
       unsubscribe = null;
       clearTimeout(throttleTimer);
+      clearTimeout(recoveryTimer);
       retryTimer.reset();
     },
   };

@@ -1,30 +1,36 @@
 import {
   createConnectionMonitor,
   MIN_RECONNECT_INTERVAL_MS,
+  RECOVERY_DELAY_MS,
 } from '@/services/createConnectionMonitor';
 
 import { createFakeNetwork } from '../fakes/createFakeNetwork';
 
 let monitor;
+let network;
 let onReconnect;
 
 beforeEach(() => {
   jest.useFakeTimers();
+  network = createFakeNetwork();
   onReconnect = jest.fn();
   monitor = createConnectionMonitor(
-    { network: createFakeNetwork(), random: { getRandom: () => 0 } },
-    { checkServer: async () => {}, onReconnect },
+    { network, random: { getRandom: () => 0 } },
+    { checkServer: async () => monitor.reportConnection(true), onReconnect },
   );
   monitor.start();
-  for (let index = 0; index < 10; index += 1) {
-    monitor.reportConnection(false);
-    monitor.reportConnection(true);
-  }
 });
 
 afterEach(() => jest.useRealTimers());
 
 describe('after 10 reconnections in a burst', () => {
+  beforeEach(() => {
+    for (let index = 0; index < 10; index += 1) {
+      monitor.reportConnection(false);
+      monitor.reportConnection(true);
+    }
+  });
+
   it('has called onReconnect once', () => {
     expect(onReconnect).toHaveBeenCalledTimes(1);
   });
@@ -37,5 +43,32 @@ describe('after 10 reconnections in a burst', () => {
   it('leaves no timer when stopped', () => {
     monitor.stop();
     expect(jest.getTimerCount()).toBe(0);
+  });
+});
+
+describe('isOnline', () => {
+  it('changes once while failures recur within RECOVERY_DELAY_MS', () => {
+    const values = new Set();
+    monitor.store.subscribe(({ isOnline }) => values.add(isOnline));
+    for (let index = 0; index < 5; index += 1) {
+      monitor.reportConnection(false);
+      monitor.reportConnection(true);
+      jest.advanceTimersByTime(RECOVERY_DELAY_MS - 1);
+    }
+    expect([...values]).toEqual([false]);
+  });
+
+  it('is true after RECOVERY_DELAY_MS without a failure', () => {
+    monitor.reportConnection(false);
+    monitor.reportConnection(true);
+    jest.advanceTimersByTime(RECOVERY_DELAY_MS);
+    expect(monitor.store.getState().isOnline).toBe(true);
+  });
+
+  it('is true at once when the phone joins a network that works', async () => {
+    network.emitStatus(false);
+    network.emitStatus(true);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(monitor.store.getState().isOnline).toBe(true);
   });
 });
