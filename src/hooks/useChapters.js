@@ -18,7 +18,6 @@ function useInvalidateDownloads() {
 export function useChapterContent(chapter) {
   const { apiClient, connectionStore, student } = useAccount();
   const { storage } = useAdapters();
-  const queryClient = useQueryClient();
   const invalidateDownloads = useInvalidateDownloads();
 
   async function downloadContent() {
@@ -38,15 +37,12 @@ export function useChapterContent(chapter) {
     return canUseCache ? cached.content : downloadContent().catch(() => cached.content);
   }
 
-  const queryKey = ['chapter', chapter.id, chapter.revision];
-  const { data, error, isFetching } = useQuery({
-    queryKey,
+  return useQuery({
+    queryKey: ['chapter', chapter.id, chapter.revision],
     queryFn: loadContent,
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
-  // The query's own `refetch` would keep waiting for a first download that has stalled.
-  return { data, error, isFetching, refetch: () => queryClient.resetQueries({ queryKey }) };
 }
 
 export function useDownloadedChapters() {

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
@@ -15,9 +16,15 @@ function Spinner({ onRetry }) {
   const colors = useColors();
   const [isSlow, setIsSlow] = useState(false);
   useEffect(() => {
+    if (isSlow) return undefined;
     const timer = setTimeout(() => setIsSlow(true), REQUEST_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [isSlow]);
+
+  function retryLoad() {
+    setIsSlow(false);
+    onRetry();
+  }
 
   return (
     <Column gap="lg" isCentered style={styles.spinner}>
@@ -32,7 +39,7 @@ function Spinner({ onRetry }) {
           This is taking longer than usual.
         </AppText>
       )}
-      {isSlow && <Button label="Retry" variant="secondary" onPress={onRetry} />}
+      {isSlow && <Button label="Retry" variant="secondary" onPress={retryLoad} />}
     </Column>
   );
 }
@@ -54,10 +61,21 @@ export function LoadState({ error, onRetry }) {
 
 /** Renders `children(data)` once `query` has data, cached or fresh, and its `LoadState` before. */
 export function QueryState({ query, children }) {
+  const queryClient = useQueryClient();
   if (query.data !== undefined) return children(query.data);
-  return (
-    <LoadState error={query.isFetching ? null : query.error} onRetry={() => query.refetch()} />
-  );
+
+  // `refetch` joins a first fetch that is in flight, and a query's result does not expose its key,
+  // so every first fetch on screen is restarted.
+  function retryQuery() {
+    queryClient.resetQueries({
+      type: 'active',
+      fetchStatus: 'fetching',
+      predicate: ({ state }) => state.data === undefined,
+    });
+    query.refetch();
+  }
+
+  return <LoadState error={query.isFetching ? null : query.error} onRetry={retryQuery} />;
 }
 
 const styles = StyleSheet.create({
