@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { SPACING } from '@/theme/tokens';
 
 import { AppText } from './AppText';
@@ -8,7 +9,10 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Column, Row } from './Stack';
 
-/** The standard list item: a tile, up to three lines, and `trailing` (a chevron when pressable). */
+/**
+ * The standard list item: a tile, up to three lines, and `trailing` (a chevron when pressable).
+ * With large text it has no tile, and a wide `trailing` wraps below the lines.
+ */
 export function ListCard({
   icon,
   symbol,
@@ -21,11 +25,13 @@ export function ListCard({
   children,
   ...props
 }) {
+  const isLargeText = useIsLargeText();
+  const tile = !isLargeText && <IconTile icon={icon} symbol={symbol} tone={tone} />;
   return (
     <Card style={styles.card} {...props}>
-      <Row>
-        {icon || symbol ? <IconTile icon={icon} symbol={symbol} tone={tone} /> : leading}
-        <Column isFlexible style={styles.text}>
+      <Row wraps={isLargeText}>
+        {icon || symbol ? tile : leading}
+        <Column style={[styles.text, isLargeText && styles.wideText]}>
           {Boolean(caption) && (
             <AppText variant="caption" color="textMuted">
               {caption}
@@ -47,5 +53,6 @@ export function ListCard({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.md },
-  text: { gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 2 },
+  wideText: { flexBasis: '70%' },
 });
