@@ -86,7 +86,7 @@ export function SignInScreen({ navigation }) {
             <JoinLinkNotice />
             {hasSessionExpired && (
               <Notice tone="info">
-                You’ve been signed out. Sign in again to carry on: nothing has been lost.
+                You’ve been signed out. Sign in again to carry on: your work is saved.
               </Notice>
             )}
             <EmailField

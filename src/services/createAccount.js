@@ -16,6 +16,9 @@ import { fetchCurrentUser, patchCurrentUser } from './userService';
 
 const STALE_TIME_MS = 30_000;
 
+/** The stored values of a student that the server cannot send again. */
+const DEVICE_ONLY_PREFIXES = ['queue/', 'reminderPreference'];
+
 /** Requests are always tried, because the phone's own network status can be wrong. */
 export function createQueryClient() {
   return new QueryClient({
@@ -86,10 +89,19 @@ export function createAccount({ adapters: deviceAdapters, sessionStore }) {
     ]);
   }
 
-  /** Only a student has unsent work to keep. The other roles' caches hold students' data. */
+  /**
+   * A teacher's or parent's cache holds students' data, so it never outlives the session. A student's
+   * does, unless the server refused the session, which may mean that the account was deleted.
+   */
+  async function eraseCachedData() {
+    if (!student) await storage.erase();
+    else if (sessionStore.getState().hasExpired) await storage.erase(DEVICE_ONLY_PREFIXES);
+  }
+
   function clearAfterSignOut() {
     return Promise.allSettled([
-      student ? student.reminderStore.getState().cancelReminders() : storage.erase(),
+      eraseCachedData(),
+      student?.reminderStore.getState().cancelReminders(),
       adapters.sharing.removeSharedFiles(),
     ]);
   }

@@ -42,7 +42,7 @@ export function createSessionStore({ storage, secureStorage }) {
       saveUser(user).catch(() => {});
     },
 
-    /** A student's queue, snapshot and cache stay on the device for their next sign-in. */
+    /** `hasExpired` means that the server refused the token. */
     async endSession({ hasExpired = false } = {}) {
       set({ session: null, hasExpired });
       await secureStorage.removeItem(CREDENTIALS_KEY);

@@ -4,6 +4,7 @@ import { signUpUser } from '../../server/test/support/apiClient';
 import { createAssignment, createClassroom } from '../../server/test/support/classes';
 import { linkParent, signUpParent } from '../../server/test/support/parents';
 import { launchAppAs, openTab, pressButton, signOut } from '../support/device';
+import { answerQuestion, finishQuiz, openConcept } from '../support/quiz';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const server = setUpTestServer();
@@ -47,4 +48,22 @@ it('removes a parent’s cached children from the device', async () => {
   await pressButton('Sign out');
   await pressButton('Yes, sign out');
   await waitFor(async () => expect(await adapters.storage.getAllKeys()).toEqual([]));
+});
+
+it('keeps only device-only values after a student’s account is deleted elsewhere', async () => {
+  const student = await signUpUser(server);
+  const device = await launchAppAs(server, student);
+  await openConcept();
+  await screen.findByTestId('stem');
+  device.goOffline();
+  await answerQuestion(server, device, { isCorrect: false });
+  await finishQuiz();
+  await server.queryRows('DELETE FROM users WHERE id = $1', [student.user.id]);
+  device.goOnline();
+  await waitFor(async () =>
+    expect(await device.adapters.storage.getAllKeys()).toEqual([
+      `v1/${student.user.id}/queue/1`,
+      `v1/${student.user.id}/reminderPreference`,
+    ]),
+  );
 });

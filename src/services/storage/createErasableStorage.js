@@ -1,18 +1,29 @@
 import { getStorageKey, listStorageKeys, removeStorageKeys } from './storageKeys';
 
 /**
- * Wraps `storage` for one user's account. `erase` removes that user's values and drops every later
- * write, since a throttled save or a late response would otherwise store their data again.
+ * Wraps `storage` for one user's account. `erase` removes that user's values and drops later writes
+ * to them, since a throttled save or a late response would otherwise store the data again.
  */
 export function createErasableStorage(storage, userId) {
-  let isErased = false;
+  let isErased = () => false;
   return {
     ...storage,
-    setItem: async (key, value) => (isErased ? undefined : storage.setItem(key, value)),
-    multiSet: async (pairs) => (isErased ? undefined : storage.multiSet(pairs)),
-    async erase() {
-      isErased = true;
-      await removeStorageKeys(storage, await listStorageKeys(storage, getStorageKey(userId, '')));
+
+    async setItem(key, value) {
+      if (!isErased(key)) await storage.setItem(key, value);
+    },
+
+    async multiSet(pairs) {
+      const keptPairs = pairs.filter(([key]) => !isErased(key));
+      if (keptPairs.length > 0) await storage.multiSet(keptPairs);
+    },
+
+    /** A value whose name starts with one of `keptPrefixes` stays, and can still be written. */
+    async erase(keptPrefixes = []) {
+      isErased = (key) =>
+        !keptPrefixes.some((prefix) => key.startsWith(getStorageKey(userId, prefix)));
+      const keys = await listStorageKeys(storage, getStorageKey(userId, ''));
+      await removeStorageKeys(storage, keys.filter(isErased));
     },
   };
 }
