@@ -5,14 +5,14 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { setReviewerFlag } from '../src/backoffice/session/setReviewerFlag.js';
 import { queryRows } from '../src/database/query.js';
 import { EXPORT_QUERIES } from '../src/users/exportQueries.js';
-import { createApiClient, TEST_PASSWORD } from './support/apiClient.js';
+import { createApiClient, signUpUser, TEST_PASSWORD } from './support/apiClient.js';
 import {
   createBackofficeClient,
   decideQuestion,
   signInReviewer,
   submitNewQuestion,
 } from './support/backofficeClient.js';
-import { answerQuestions, readBody } from './support/classes.js';
+import { answerQuestions, closeAssignment, readBody } from './support/classes.js';
 import { createPopulatedAccounts } from './support/createPopulatedAccounts.js';
 import { createSecrecyScenario, readPaths } from './support/examSecrecy.js';
 import { followRedirects } from './support/followRedirects.js';
@@ -145,6 +145,17 @@ describe('account deletion', () => {
     const { concepts, mistakes } = await readBody(student.get('/progress'));
     await deleteAccount(teacher);
     expect(await readBody(student.get('/progress'))).toMatchObject({ concepts, mistakes });
+  });
+
+  it("does not wait for the release of another teacher's exam", async () => {
+    const { teacher: otherTeacher, exam } = await createAccountsWithAllData();
+    await closeAssignment(otherTeacher, exam);
+    await deleteAccount(await signUpUser(server, { role: 'teacher' }));
+    expect(
+      await selectRows('SELECT is_release_pending FROM submissions WHERE assignment_id = $1', [
+        exam.id,
+      ]),
+    ).toEqual([{ isReleasePending: true }]);
   });
 });
 

@@ -2,16 +2,20 @@ import { closeAllAssignments } from '../assignments/scheduleService.js';
 import { deleteUserFlows } from '../auth/provider/providerQueries.js';
 import { deleteRateLimits } from '../createRateLimiter.js';
 import { runTransaction } from '../database/query.js';
-import { releaseClosedExams } from '../progress/examRelease.js';
-import { deleteEnergyLedger, deleteUser } from './userQueries.js';
+import { releaseStudentExams } from '../progress/examRelease.js';
+import { deleteEnergyLedger, deleteUser, selectUnreleasedStudents } from './userQueries.js';
+
+/** An exam's attempts are graded from its submissions, which are deleted with the teacher. */
+async function releaseTeacherExams(context, teacher) {
+  await closeAllAssignments(context, teacher);
+  for (const { studentId } of await selectUnreleasedStudents(context.pool, teacher.id)) {
+    await releaseStudentExams(context, studentId);
+  }
+}
 
 /** Deletes `user` and, through the foreign keys, everything of theirs. The caller verifies them. */
 export async function deleteAccount(context, user) {
-  if (user.role === 'teacher') {
-    // An exam's attempts are graded from its submissions, which are deleted with the teacher.
-    await closeAllAssignments(context, user);
-    await releaseClosedExams(context);
-  }
+  if (user.role === 'teacher') await releaseTeacherExams(context, user);
   await runTransaction(context.pool, async (client) => {
     // Recording attempts locks the ledger before the user. The same order avoids a deadlock.
     await deleteEnergyLedger(client, user.id);

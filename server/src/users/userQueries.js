@@ -53,6 +53,18 @@ export function updateUserProfile(database, userId, profile) {
   );
 }
 
+/** Returns the students with an exam of this teacher whose results have not been released. */
+export function selectUnreleasedStudents(database, teacherId) {
+  return queryRows(
+    database,
+    `SELECT DISTINCT student_id FROM classes
+     JOIN assignments ON class_id = classes.id
+     JOIN submissions ON assignment_id = assignments.id
+     WHERE teacher_id = $1 AND is_release_pending`,
+    [teacherId],
+  );
+}
+
 export function deleteEnergyLedger(database, userId) {
   return queryRows(database, 'DELETE FROM energy_ledgers WHERE user_id = $1', [userId]);
 }
