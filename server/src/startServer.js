@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 
 import { createApp } from './createApp.js';
+import { createHttpServer } from './createHttpServer.js';
 import { startExamReleaseTimer } from './progress/examRelease.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
@@ -11,7 +12,7 @@ const SHUTDOWN_TIMEOUT_MS = 10_000;
  */
 export async function startServer(context) {
   const { config, logger, pool } = context;
-  const server = createApp(context).listen(config.port, config.host);
+  const server = createHttpServer(createApp(context)).listen(config.port, config.host);
   await once(server, 'listening');
   logger.info({ port: server.address().port }, 'Server is listening');
   server.once('close', startExamReleaseTimer(context));

@@ -1,15 +1,11 @@
-import { queryRows } from '../database/query.js';
+import { hideArrayLength, queryRows } from '../database/query.js';
 
-/**
- * Ids are passed as JSON here and below. With an array, whose length the planner can see, PostgreSQL
- * would plan the statement again on every call.
- */
 export function selectRecordedAttemptIds(client, userId, attemptIds) {
   return queryRows(
     client,
-    `SELECT value AS id FROM json_array_elements_text($2)
-     WHERE (SELECT true FROM attempts WHERE user_id = $1 AND id = value::uuid)`,
-    [userId, JSON.stringify(attemptIds)],
+    `SELECT attempt_id AS id FROM unnest(${hideArrayLength('$2', 'uuid[]')}) AS attempt_id
+     WHERE (SELECT true FROM attempts WHERE user_id = $1 AND id = attempt_id)`,
+    [userId, attemptIds],
   );
 }
 
@@ -22,15 +18,15 @@ export function selectGradableQuestions(client, questionIds) {
        (SELECT coalesce(json_agg(json_build_object('id', id, 'isCorrect', is_correct,
           'misconceptionId', misconception_id)), '[]')
         FROM options WHERE question_id = questions.id) AS options
-     FROM questions WHERE id = ANY (ARRAY(SELECT json_array_elements_text($1)::uuid))
+     FROM questions WHERE id = ANY (${hideArrayLength('$1', 'uuid[]')})
        AND status IN ('published', 'retired')`,
-    [JSON.stringify(questionIds)],
+    [questionIds],
   );
 }
 
-function pickStoredFields(attempt) {
+export function createAttemptRow(attempt, points) {
   const { id, questionId, answer, correct, misconceptionId, source, assignmentId } = attempt;
-  const { at, durationMs, points } = attempt;
+  const { at, durationMs } = attempt;
   return {
     id,
     questionId,
@@ -45,8 +41,8 @@ function pickStoredFields(attempt) {
   };
 }
 
-/** Record numbers follow the order of `attempts`. */
-export function insertAttempts(client, userId, attempts, receivedAt) {
+/** Record numbers follow the order of `rows`, which come from `createAttemptRow`. */
+export function insertAttempts(client, userId, rows, receivedAt) {
   return queryRows(
     client,
     `INSERT INTO attempts (user_id, received_at, id, question_id, answer, correct, misconception_id,
@@ -54,7 +50,7 @@ export function insertAttempts(client, userId, attempts, receivedAt) {
      SELECT $1, $2, * FROM json_to_recordset($3) AS attempt (id uuid, "questionId" uuid,
        answer jsonb, correct boolean, "misconceptionId" text, source text, "assignmentId" uuid,
        at timestamptz, "durationMs" integer, points smallint)`,
-    [userId, receivedAt, JSON.stringify(attempts.map(pickStoredFields))],
+    [userId, receivedAt, JSON.stringify(rows)],
   );
 }
 

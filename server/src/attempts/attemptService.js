@@ -9,6 +9,7 @@ import { selectAnswerableAssignments } from '../submissions/answerQueries.js';
 import { SubmissionUpdate } from '../submissions/SubmissionUpdate.js';
 import { getLocalDate } from '../time/localDates.js';
 import {
+  createAttemptRow,
   insertAttempts,
   selectAttempts,
   selectGradableQuestions,
@@ -19,12 +20,16 @@ import { findRejectionReason, gradeAttempt } from './gradeAttempt.js';
 const SECRET_OUTCOME = { correct: null, misconceptionId: null };
 
 /** PostgreSQL returns UUIDs in lower case, and ids are compared with what it returns. */
-function normalizeIds(attempt) {
+function normalizeIds({ id, questionId, assignmentId, answer, source, at, durationMs, timeZone }) {
   return {
-    ...attempt,
-    id: attempt.id.toLowerCase(),
-    questionId: attempt.questionId.toLowerCase(),
-    assignmentId: attempt.assignmentId?.toLowerCase(),
+    id: id.toLowerCase(),
+    questionId: questionId.toLowerCase(),
+    assignmentId: assignmentId?.toLowerCase(),
+    answer,
+    source,
+    at,
+    durationMs,
+    timeZone,
   };
 }
 
@@ -59,9 +64,9 @@ async function lockAndLoad(client, userId, attempts, now) {
 /** Returns the row to store. An exam answer's outcome reaches the progress only at the release. */
 function applyGradedAttempt(attempt, progressUpdate, submissionUpdate) {
   const { isExam, isSecret } = attempt.assignmentId ? submissionUpdate.addAttempt(attempt) : {};
-  if (!isExam) return { ...attempt, points: progressUpdate.applyAttempt(attempt).points };
+  if (!isExam) return createAttemptRow(attempt, progressUpdate.applyAttempt(attempt).points);
   progressUpdate.addPoints(attempt.at, 0);
-  return { ...attempt, ...(isSecret && SECRET_OUTCOME), points: 0 };
+  return createAttemptRow(isSecret ? { ...attempt, ...SECRET_OUTCOME } : attempt, 0);
 }
 
 /** Grades and applies a batch in order, in one transaction. A repeated id changes nothing. */

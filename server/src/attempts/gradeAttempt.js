@@ -29,9 +29,18 @@ export function gradeAttempt(attempt, question, { user, now }) {
     now.getTime(),
   );
   const timeZone = isTimeZone(attempt.timeZone) ? attempt.timeZone : user.timeZone;
+  const { id, questionId, assignmentId, answer, source, durationMs } = attempt;
+  const { correct, misconceptionId } = gradeAnswer(question, answer);
+  // Adding properties after a spread would allocate a hidden class for each attempt.
   return {
-    ...attempt,
-    ...gradeAnswer(question, attempt.answer),
+    id,
+    questionId,
+    assignmentId,
+    answer,
+    source,
+    durationMs,
+    correct,
+    misconceptionId,
     conceptId: question.conceptId,
     level: question.level,
     isVoided: question.isVoided,

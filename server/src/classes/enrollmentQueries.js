@@ -65,7 +65,7 @@ export function selectRoster(database, classId, { conceptIds, masteredLevel }) {
      FROM enrollments, LATERAL (
        SELECT count(*) AS practiced_count, count(*) FILTER (WHERE level = $3) AS mastered_count,
          round(avg(level), 1) AS average_level
-       FROM concept_progress WHERE user_id = student_id AND concept_id = ANY ($2)
+       FROM concept_progress WHERE user_id = student_id AND concept_id IN (SELECT unnest($2::text[]))
      ) AS mastery
      WHERE class_id = $1`,
     [classId, conceptIds, masteredLevel],

@@ -1,4 +1,4 @@
-import { queryRows } from '../database/query.js';
+import { hideArrayLength, queryRows } from '../database/query.js';
 
 /** The API's Question, correct answer included. */
 export const QUESTION_COLUMNS = `questions.id, questions.concept_id, questions.level, questions.kind,
@@ -39,15 +39,18 @@ export function selectPracticeQuestions(database, { conceptIds, level }) {
 
 /** The caller must have checked that the user may see these questions' correct answers. */
 export function selectQuestionsByIds(database, questionIds) {
-  return queryRows(database, `SELECT ${QUESTION_COLUMNS} FROM questions WHERE id = ANY ($1)`, [
-    questionIds,
-  ]);
+  return queryRows(
+    database,
+    `SELECT ${QUESTION_COLUMNS} FROM questions WHERE id = ANY (${hideArrayLength('$1', 'uuid[]')})`,
+    [questionIds],
+  );
 }
 
 export function selectMisconceptions(database, misconceptionIds) {
   return queryRows(
     database,
-    'SELECT id, concept_id, label, explanation FROM misconceptions WHERE id = ANY ($1) ORDER BY id',
+    `SELECT id, concept_id, label, explanation FROM misconceptions
+     WHERE id = ANY (${hideArrayLength('$1', 'text[]')}) ORDER BY id`,
     [misconceptionIds],
   );
 }

@@ -3,6 +3,8 @@ import { Socket } from 'node:net';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** A new connection must prepare and plan every statement again. pg's default is 10 seconds. */
+const IDLE_TIMEOUT_MS = 300_000;
 const { builtins, getTypeParser } = pg.types;
 const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ);
 
@@ -26,6 +28,7 @@ export function createPool({ databaseUrl, databasePoolSize }, logger) {
     connectionString: databaseUrl,
     max: databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     // Queries that are issued together on one client share a round trip and still run in order.
     pipeline: true,
     stream: () => new CoalescingSocket(),

@@ -24,10 +24,25 @@ export async function queryRows(database, text, values = []) {
   });
 }
 
+/**
+ * Returns SQL for an array `parameter`, such as `$1`, of a `type` such as `uuid[]`. PostgreSQL plans
+ * a prepared statement again on every call when it can see that the array is short.
+ */
+export const hideArrayLength = (parameter, type) => `(SELECT ${parameter}::${type})::${type}`;
+
 /** Returns the first row, or undefined. */
 export async function queryRow(database, text, values) {
   const [row] = await queryRows(database, text, values);
   return row;
+}
+
+/** Runs the reads that `listQueries(client)` issues in one round trip, and returns their results. */
+export async function runPipeline(pool, listQueries) {
+  const client = await pool.connect();
+  const queries = listQueries(client);
+  await Promise.allSettled(queries);
+  client.release();
+  return Promise.all(queries);
 }
 
 /**

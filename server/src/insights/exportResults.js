@@ -1,10 +1,9 @@
-import { tz } from '@date-fns/tz';
 import { stringify } from 'csv-stringify/sync';
-import { format } from 'date-fns/format';
 
 import { isScoredQuestion } from '../assignments/assignmentRules.js';
 import { findPublishedAssignment } from '../assignments/assignmentService.js';
 import { createTeacherScope } from '../classes/teacherAccess.js';
+import { formatLocalTime } from '../time/localDates.js';
 import { loadLabelLookup, loadResults, loadSnapshot } from './loadResults.js';
 
 /** Excel needs the byte order mark to read UTF-8, and would evaluate a name such as `=1+1`. */
@@ -45,7 +44,6 @@ export async function exportResults(context, teacher, assignmentId) {
   const getLabel = await loadLabelLookup(context.pool, misconceptionIds);
   const questions = snapshot.questions.filter(isScoredQuestion);
   const answersByStudentId = indexAnswers(snapshot, answerGroups);
-  const formatTime = (instant) => format(instant, 'yyyy-MM-dd HH:mm', { in: tz(teacher.timeZone) });
 
   const header = [
     'Student',
@@ -63,7 +61,7 @@ export async function exportResults(context, teacher, assignmentId) {
     return [
       student.name,
       STATE_LABELS[student.state],
-      student.submittedAt && formatTime(student.submittedAt),
+      student.submittedAt && formatLocalTime(student.submittedAt, teacher.timeZone),
       student.state === 'not_started' ? null : student.correct,
       questions.length,
       student.scorePercent,

@@ -1,6 +1,8 @@
 import { hash } from 'node:crypto';
 
 import { createNotFoundError } from '../ApiError.js';
+import { selectFollowUps } from '../assignments/assignmentQueries.js';
+import { selectAssignmentQuestions } from '../assignments/assignmentQuestionQueries.js';
 import { getAssignmentState, isScoredQuestion } from '../assignments/assignmentRules.js';
 import {
   findPublishedAssignment,
@@ -8,34 +10,42 @@ import {
   serializeAssignment,
 } from '../assignments/assignmentService.js';
 import { createTeacherScope } from '../classes/teacherAccess.js';
+import { runPipeline } from '../database/query.js';
 import { selectStudentAnswers } from '../submissions/answerQueries.js';
+import { selectAssignmentStudents, selectStudentDigest } from '../submissions/submissionQueries.js';
 import {
   countOutcome,
-  loadFollowUpSnapshots,
   loadFollowUpSummary,
   loadLabelLookup,
   loadResults,
   loadSnapshot,
 } from './loadResults.js';
 
-/** Replaces the time with its effects: the state, and how many exam deadlines have passed. */
-function describeSnapshot({ now, ...snapshot }) {
-  const expiredStudents = snapshot.students.filter(
-    ({ deadlineAt }) => Date.parse(deadlineAt) <= now,
-  );
-  return [snapshot, getAssignmentState(snapshot.assignment, now), expiredStudents.length];
+/** Replaces the time with its effects: the state here, and passed deadlines in the digest. */
+async function describeAssignment({ database, now }, assignment) {
+  const [questions, studentDigest] = await runPipeline(database, (client) => [
+    selectAssignmentQuestions(client, assignment.id),
+    selectStudentDigest(client, assignment.id, now),
+  ]);
+  return { assignment, questions, studentDigest, state: getAssignmentState(assignment, now) };
 }
 
-/** Returns what `loadInsights` needs, and a `version` that is known without reading any answer. */
+/** Returns what `loadInsights` needs, and a `version` that needs no student or answer in memory. */
 export async function findInsights(context, teacher, assignmentId) {
   const scope = createTeacherScope(context, teacher);
-  const assignment = await findPublishedAssignment(scope, assignmentId);
-  const [snapshot, followUpSnapshots] = await Promise.all([
-    loadSnapshot(scope, assignment),
-    loadFollowUpSnapshots(scope, assignmentId),
+  const [assignment, followUps] = await runPipeline(context.pool, (database) => [
+    findPublishedAssignment({ ...scope, database }, assignmentId),
+    selectFollowUps(database, assignmentId),
   ]);
-  const description = JSON.stringify([snapshot, ...followUpSnapshots].map(describeSnapshot));
-  return { scope, snapshot, followUpSnapshots, version: hash('sha1', description, 'base64url') };
+  const descriptions = await Promise.all(
+    [assignment, ...followUps].map((row) => describeAssignment(scope, row)),
+  );
+  return { scope, descriptions, version: hash('sha1', JSON.stringify(descriptions), 'base64url') };
+}
+
+async function addStudents({ database, now }, { assignment, questions }) {
+  const students = await selectAssignmentStudents(database, assignment.id);
+  return { assignment, students, questions, now };
 }
 
 function describeFollowUp(assignment, students, getLabel) {
@@ -51,7 +61,10 @@ function describeFollowUp(assignment, students, getLabel) {
   };
 }
 
-export async function loadInsights({ scope, snapshot, followUpSnapshots }) {
+export async function loadInsights({ scope, descriptions }) {
+  const [snapshot, ...followUpSnapshots] = await Promise.all(
+    descriptions.map((description) => addStudents(scope, description)),
+  );
   const { assignment, questions } = snapshot;
   const [{ answerGroups, ...results }, ...followUps] = await Promise.all([
     loadResults(scope, snapshot),

@@ -1,11 +1,13 @@
 import { queryRow, queryRows } from '../database/query.js';
 
-const RANKED_SCHOOLS = `
-  SELECT *, rank() OVER (ORDER BY points DESC) FROM (
-    SELECT school_id, sum(student_count) AS student_count,
-      round(sum(points)::numeric / sum(student_count), 1) AS points
-    FROM school_point_subtotals WHERE week_start = $1
-    GROUP BY school_id HAVING sum(student_count) > 0) AS totals`;
+/** `point_tenths` is the mean rounded to a tenth. Integers sort several times faster than numerics. */
+const SCHOOL_TOTALS = `
+  SELECT school_id, sum(student_count) AS student_count,
+    (20 * sum(points) + sum(student_count)) / (2 * sum(student_count)) AS point_tenths
+  FROM school_point_subtotals WHERE week_start = $1
+  GROUP BY school_id HAVING sum(student_count) > 0`;
+const SCHOOL_COLUMNS = 'id, point_tenths / 10.0 AS points, name, country, student_count';
+const SCHOOL_ORDER = 'point_tenths DESC, student_count DESC, school_id';
 
 /** Reads the school's index range only as far as the end of the page. */
 export function selectStudentRows(database, { weekStart, schoolId, offset, limit }) {
@@ -32,13 +34,14 @@ export function selectStudentRow(database, { weekStart, id }) {
   );
 }
 
+/** Ranks only the schools up to the end of the page. */
 export function selectSchoolRows(database, { weekStart, offset, limit }) {
   return queryRows(
     database,
-    `SELECT id, rank, points, name, country, student_count
-     FROM (${RANKED_SCHOOLS} ORDER BY rank, student_count DESC, school_id OFFSET $2 LIMIT $3) AS page
+    `SELECT ${SCHOOL_COLUMNS}, rank() OVER (ORDER BY point_tenths DESC)
+     FROM (${SCHOOL_TOTALS} ORDER BY ${SCHOOL_ORDER} LIMIT $2::bigint + $3) AS totals
      JOIN schools ON schools.id = school_id
-     ORDER BY rank, student_count DESC, school_id`,
+     ORDER BY ${SCHOOL_ORDER} OFFSET $2`,
     [weekStart, offset, limit],
   );
 }
@@ -46,8 +49,10 @@ export function selectSchoolRows(database, { weekStart, offset, limit }) {
 export function selectSchoolRow(database, { weekStart, id }) {
   return queryRow(
     database,
-    `SELECT id, rank, points, name, country, student_count
-     FROM (${RANKED_SCHOOLS}) AS ranked JOIN schools ON schools.id = school_id WHERE id = $2`,
+    `WITH totals AS (${SCHOOL_TOTALS})
+     SELECT ${SCHOOL_COLUMNS},
+       1 + (SELECT count(*) FROM totals WHERE point_tenths > own.point_tenths) AS rank
+     FROM totals AS own JOIN schools ON schools.id = school_id WHERE id = $2`,
     [weekStart, id],
   );
 }

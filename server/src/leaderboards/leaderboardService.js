@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 
 import { getWeekStart } from '@secantly/domain/rules/points.js';
 
+import { runPipeline } from '../database/query.js';
 import { shiftLocalDate } from '../time/localDates.js';
 import {
   selectSchoolRow,
@@ -23,9 +24,9 @@ const SCOPES = {
 /** The id is hashed, so that a board reveals no user id. */
 function serializeRow({ id, ...row }, currentRowId) {
   return {
-    ...row,
     id: hash('sha256', id, 'base64url').slice(0, ROW_ID_LENGTH),
     isCurrentUser: id === currentRowId,
+    ...row,
   };
 }
 
@@ -33,10 +34,10 @@ export async function getLeaderboard({ pool, clock }, user, { scope, cursor, lim
   const { selectRows, selectRow, userField } = SCOPES[scope];
   const { schoolId, [userField]: currentRowId } = user;
   const weekStart = getWeekStart(clock.getNow());
-  const [rows, currentUserRow, lastWeekRows] = await Promise.all([
-    selectRows(pool, { weekStart, schoolId, offset: cursor, limit: limit + 1 }),
-    selectRow(pool, { weekStart, id: currentRowId }),
-    selectRows(pool, {
+  const [rows, currentUserRow, lastWeekRows] = await runPipeline(pool, (client) => [
+    selectRows(client, { weekStart, schoolId, offset: cursor, limit: limit + 1 }),
+    selectRow(client, { weekStart, id: currentRowId }),
+    selectRows(client, {
       weekStart: shiftLocalDate(weekStart, -7),
       schoolId,
       offset: 0,

@@ -5,9 +5,9 @@ import { isTimeZone } from '../time/localDates.js';
 const DATE_PATTERN = /^[1-8]\d{3}-\d\d-\d\d$/;
 const TIME_PATTERN = /^T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
 
-/** `Date` moves 30 February into March, so a real date is one that survives the round trip. */
+/** `Date` moves 30 February into March, so a real date is one that keeps its day. */
 function isDate(text) {
-  return DATE_PATTERN.test(text) && Boolean(new Date(text).toJSON()?.startsWith(text));
+  return DATE_PATTERN.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
 }
 
 /** The validator's own `uuid`, `date` and `date-time` accept values that PostgreSQL refuses. */

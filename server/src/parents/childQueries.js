@@ -1,4 +1,4 @@
-import { queryRow, queryRows } from '../database/query.js';
+import { hideArrayLength, queryRow, queryRows } from '../database/query.js';
 
 /** Returns undefined unless the student is linked to the parent. */
 export function selectChild(database, { parentId, studentId }) {
@@ -20,5 +20,9 @@ export function selectAttemptsSince(database, studentId, since) {
 }
 
 export function selectConceptTitles(database, conceptIds) {
-  return queryRows(database, 'SELECT id, title FROM concepts WHERE id = ANY ($1)', [conceptIds]);
+  return queryRows(
+    database,
+    `SELECT id, title FROM concepts WHERE id = ANY (${hideArrayLength('$1', 'text[]')})`,
+    [conceptIds],
+  );
 }

@@ -1,6 +1,7 @@
 import { createNotFoundError } from '../ApiError.js';
 import { groupItems, indexById } from '../collections.js';
 import { selectMisconceptions } from '../content/contentQueries.js';
+import { runPipeline } from '../database/query.js';
 import { loadProgress } from '../progress/progressService.js';
 import { listStudentAssignments } from '../submissions/submissionService.js';
 import { getLocalDate } from '../time/localDates.js';
@@ -13,13 +14,13 @@ function sortNewestFirst(items, field) {
 
 /** Adds titles and labels, and merges the open entries that share a concept and a misconception. */
 async function describeProgress(pool, { concepts, mistakes }) {
-  const [conceptsById, misconceptionsById] = await Promise.all([
+  const [conceptsById, misconceptionsById] = await runPipeline(pool, (client) => [
     selectConceptTitles(
-      pool,
+      client,
       [...concepts, ...mistakes].map(({ conceptId }) => conceptId),
     ).then(indexById),
     selectMisconceptions(
-      pool,
+      client,
       mistakes.map(({ misconceptionId }) => misconceptionId),
     ).then(indexById),
   ]);
@@ -29,8 +30,8 @@ async function describeProgress(pool, { concepts, mistakes }) {
   );
   return {
     concepts: sortNewestFirst(concepts, 'lastPracticedAt').map((concept) => ({
-      ...concept,
       title: conceptsById.get(concept.conceptId).title,
+      ...concept,
     })),
     openMistakeCount: mistakes.length,
     mistakes: [...mistakeGroups.values()].map((entries) => ({

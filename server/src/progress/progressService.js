@@ -3,25 +3,35 @@ import { getActiveTier } from '@secantly/domain/rules/plans.js';
 
 import { selectQuestionsByIds } from '../content/contentQueries.js';
 import { listQuestionMisconceptions } from '../content/contentService.js';
+import { runPipeline, runTransaction } from '../database/query.js';
 import { getLocalDate } from '../time/localDates.js';
-import { hideSecretMistakes, releaseStudentExams } from './examRelease.js';
+import { selectExamStatus } from './examQueries.js';
+import { hideSecretMistakes, lockProgress } from './examRelease.js';
 import { selectProgress } from './progressQueries.js';
 
 /** Returns the API's snapshot. It reports a refill that is due without storing it. */
-export function serializeProgress(user, progress, now) {
+export function serializeProgress(user, { revision, energy, concepts, mistakes }, now) {
   return {
-    ...progress,
+    revision,
+    concepts,
+    mistakes,
     serverTime: now.toISOString(),
     tier: getActiveTier(user, now),
     tierExpiresAt: user.tierExpiresAt,
-    energy: refillEnergy(progress.energy, getLocalDate(now, user.timeZone)),
+    energy: refillEnergy(energy, getLocalDate(now, user.timeZone)),
   };
 }
 
 /** Returns the progress that the student or a parent may see, with closed exams' mistakes. */
-export async function loadProgress(context, studentId) {
-  const secretQuestionIds = await releaseStudentExams(context, studentId);
-  return hideSecretMistakes(await selectProgress(context.pool, studentId), secretQuestionIds);
+export async function loadProgress({ pool, clock }, studentId) {
+  const now = clock.getNow();
+  const [{ secretQuestionIds, releasableExamIds }, progress] = await runPipeline(pool, (client) => [
+    selectExamStatus(client, studentId, now),
+    selectProgress(client, studentId),
+  ]);
+  return releasableExamIds.length > 0
+    ? runTransaction(pool, (client) => lockProgress(client, studentId, now))
+    : hideSecretMistakes(progress, secretQuestionIds);
 }
 
 export async function getProgress(context, user) {

@@ -1,4 +1,4 @@
-import { queryRows } from '../database/query.js';
+import { hideArrayLength, queryRows } from '../database/query.js';
 
 /** Returns what recording an answer needs, for those of `assignmentIds` that the student has. */
 export function selectAnswerableAssignments(client, studentId, assignmentIds) {
@@ -9,7 +9,7 @@ export function selectAnswerableAssignments(client, studentId, assignmentIds) {
        ARRAY(SELECT question_id FROM submission_answers WHERE assignment_id = id AND student_id = $1)
          AS answered_question_ids
      FROM assignment_students JOIN assignments ON id = assignment_id
-     WHERE student_id = $1 AND id = ANY ($2)`,
+     WHERE student_id = $1 AND id = ANY (${hideArrayLength('$2', 'uuid[]')})`,
     [studentId, assignmentIds],
   );
 }

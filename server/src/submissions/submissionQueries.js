@@ -1,5 +1,5 @@
 import { ASSIGNMENT_COLUMNS, ASSIGNMENT_ORDER } from '../assignments/assignmentQueries.js';
-import { queryRows } from '../database/query.js';
+import { queryRow, queryRows } from '../database/query.js';
 
 /** Counts the answers of a row of `assignment_students AS students`. */
 const ANSWER_COUNTS = `LATERAL (
@@ -49,6 +49,20 @@ export function selectAssignmentStudents(database, assignmentId) {
        revision, deadline_at, submitted_at
      FROM assignment_students WHERE assignment_id = $1 ORDER BY student_id`,
     [assignmentId],
+  );
+}
+
+/**
+ * Returns a hash that changes whenever `selectAssignmentStudents` would, and when a deadline passes.
+ * `revision` covers the columns that change with an answer.
+ */
+export function selectStudentDigest(database, assignmentId, now) {
+  return queryRow(
+    database,
+    `SELECT sha256(convert_to(array_agg((student_id, roster_name, extra_time_percent, revision,
+       deadline_at, deadline_at <= $2, submitted_at) ORDER BY student_id)::text, 'UTF8'))::text
+     FROM assignment_students WHERE assignment_id = $1`,
+    [assignmentId, now],
   );
 }
 

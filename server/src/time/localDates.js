@@ -20,11 +20,16 @@ const QUARTER_HOUR_MS = 15 * MS_PER_MINUTE;
 
 const localDates = new LRUCache({
   max: 10_000,
-  memoMethod(key, staleValue, { context: { time, timeZone } }) {
-    const offsetMs = tzOffset(timeZone, new Date(time)) * MS_PER_MINUTE;
-    return new Date(time + offsetMs).toISOString().slice(0, 10);
-  },
+  memoMethod: (key, staleValue, { context: { time, timeZone } }) =>
+    formatLocalTime(time, timeZone).slice(0, 10),
 });
+
+/** Returns what a clock in `timeZone` shows at `instant`, as `YYYY-MM-DD HH:mm`. */
+export function formatLocalTime(instant, timeZone) {
+  const date = new Date(instant);
+  const offsetMs = tzOffset(timeZone, date) * MS_PER_MINUTE;
+  return new Date(date.getTime() + offsetMs).toISOString().slice(0, 16).replace('T', ' ');
+}
 
 export function isTimeZone(timeZone) {
   return typeof timeZone === 'string' && timeZoneValidity.memo(timeZone);

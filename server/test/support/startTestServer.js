@@ -5,6 +5,7 @@ import { fakeReceiptVerifier } from '../../dev/fakeReceiptVerifier.js';
 import { dropDatabase } from '../../dev/localDatabases.js';
 import { parseConfig } from '../../src/config.js';
 import { createApp } from '../../src/createApp.js';
+import { createHttpServer } from '../../src/createHttpServer.js';
 import { createLogger } from '../../src/createLogger.js';
 import { createPool } from '../../src/database/createPool.js';
 import { createMailer } from '../../src/mail/createMailer.js';
@@ -46,7 +47,8 @@ export async function startTestServer(environment = {}) {
     mailer,
     identityProvider: null,
   };
-  const server = createApp(context, { validatesResponses: true }).listen(0, '127.0.0.1');
+  const app = createApp(context, { validatesResponses: true });
+  const server = createHttpServer(app).listen(0, '127.0.0.1');
   await once(server, 'listening');
 
   return {
