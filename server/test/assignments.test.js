@@ -205,6 +205,13 @@ describe('drafts', () => {
     expect(body).toMatchObject({ classId, state: 'draft', questions: homework.questions });
     expect(body.dueAt > homework.dueAt).toBe(true);
   });
+
+  it('keeps the time of day in the new due date of a copy', async () => {
+    const homework = await createAssignment(classroom);
+    server.context.clock.setNow(getInstantAfter(100, homework.dueAt));
+    const { body } = await postAction(homework, 'copy', { classId: homework.classId });
+    expect(body.dueAt.split('T')[1]).toBe(homework.dueAt.split('T')[1]);
+  });
 });
 
 describe('the list', () => {

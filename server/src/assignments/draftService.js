@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { TZDate } from '@date-fns/tz';
 import { checkDueAt, listRepeatDates } from '@secantly/domain/rules/assignmentFields.js';
 import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { ApiError } from '../ApiError.js';
 import { runTeacherTransaction } from '../classes/teacherAccess.js';
@@ -71,11 +73,14 @@ export function publishAssignment(context, teacher, assignmentId) {
 
 /** Replaces a due date or a repeat that has passed. `rebuildDraft` renews a check-in's due date. */
 function renewSchedule({ type, dueAt, repeat }, { teacher: { timeZone }, now }) {
-  const renewedDate = addDays(now, COPY_DUE_DAYS);
+  const renewedDate = addDays(new TZDate(now, timeZone), COPY_DUE_DAYS);
   if (repeat && listRepeatDates(repeat, getLocalDate(now, timeZone)).length === 0) {
     return { repeat: { ...repeat, until: getLocalDate(renewedDate, timeZone) } };
   }
-  return type !== 'checkin' && checkDueAt(dueAt, now) ? { dueAt: renewedDate } : {};
+  if (type === 'checkin' || !checkDueAt(dueAt, now)) return {};
+  // Whole days in `timeZone` keep the time of day.
+  const dueDate = new TZDate(dueAt, timeZone);
+  return { dueAt: new Date(addDays(dueDate, differenceInCalendarDays(renewedDate, dueDate))) };
 }
 
 export function copyAssignment(context, teacher, assignmentId, { classId }) {
@@ -85,6 +90,8 @@ export function copyAssignment(context, teacher, assignmentId, { classId }) {
       ...source,
       ...renewSchedule(source, scope),
       classId,
+      // Saving a draft that has a `selection` selects its questions again.
+      selection: source.repeat ? source.selection : null,
     });
     return saveAssignment(scope, { ...draft, id: randomUUID() }, 'draft');
   });

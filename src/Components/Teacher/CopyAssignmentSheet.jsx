@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { AppText } from '@/Components/Common/AppText';
 import { Button } from '@/Components/Common/Button';
 import { QueryState } from '@/Components/Common/LoadState';
+import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 import { Sheet } from '@/Components/Common/Sheet';
 import { useCopyAssignment } from '@/hooks/useTeacherAssignments';
 import { useClasses } from '@/hooks/useTeacherClasses';
 
 import { ClassChoices } from './ClassChoices';
-import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 
 export function CopyAssignmentSheet({ assignment, onClose }) {
   const navigation = useNavigation();
@@ -30,7 +30,7 @@ export function CopyAssignmentSheet({ assignment, onClose }) {
       <AppText color="textMuted">
         {classesQuery.data && !classId
           ? 'Create or restore a class first.'
-          : 'The copy is a draft, so you can check it before you publish.'}
+          : 'The copy is a draft with the same questions. Check it, then publish.'}
       </AppText>
       <QueryState query={classesQuery}>
         {() => <ClassChoices classes={classes} value={classId} onChange={setSelectedClassId} />}
