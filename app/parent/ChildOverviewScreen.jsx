@@ -1,4 +1,3 @@
-import { Button } from '@/Components/Common/Button';
 import { IconButton } from '@/Components/Common/IconButton';
 import { QueryState } from '@/Components/Common/LoadState';
 import { OfflineNotice } from '@/Components/Common/OfflineNotice';
@@ -7,6 +6,7 @@ import { ScreenHeader } from '@/Components/Common/ScreenHeader';
 import { ChildSummary } from '@/Components/Parent/ChildSummary';
 import { ChildSwitcher } from '@/Components/Parent/ChildSwitcher';
 import { LinkCodeForm } from '@/Components/Parent/LinkCodeForm';
+import { ShareCardButton } from '@/Components/Parent/ShareCardButton';
 import { UnlinkButton } from '@/Components/Parent/UnlinkButton';
 import { useAccount } from '@/hooks/useAccount';
 import { useChildProgress, useChildren, useUnlinkChild } from '@/hooks/useChildren';
@@ -22,11 +22,7 @@ function ChildOverview({ header, child, navigation }) {
   return (
     <Screen
       header={header}
-      footer={
-        query.data?.concepts.length > 0 && (
-          <Button label="Share progress card" icon="share-outline" onPress={openCard} />
-        )
-      }
+      footer={query.data?.concepts.length > 0 && <ShareCardButton onPress={openCard} />}
       onRefresh={refresh}
     >
       <OfflineNotice query={query} />

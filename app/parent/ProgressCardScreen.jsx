@@ -1,12 +1,12 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 import { AppText } from '@/Components/Common/AppText';
-import { Button } from '@/Components/Common/Button';
+import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 import { Screen } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
 import { ProgressCard } from '@/Components/Parent/ProgressCard';
+import { ShareCardButton } from '@/Components/Parent/ShareCardButton';
 import { useShareView } from '@/hooks/useShareView';
 import { MAX_CONTENT_WIDTH, RADII, SCREEN_PADDING } from '@/theme/tokens';
 
@@ -31,12 +31,7 @@ export function ProgressCardScreen({ navigation, route }) {
       footer={
         <>
           <RequestErrorNotice error={error} />
-          <Button
-            label="Share progress card"
-            icon="share-outline"
-            isLoading={isPending}
-            onPress={() => shareCard()}
-          />
+          <ShareCardButton isLoading={isPending} onPress={() => shareCard()} />
         </>
       }
     >

@@ -1,3 +1,5 @@
+import { addWeeks } from 'date-fns/addWeeks';
+
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../../server/dev/seed/demoAccounts.js';
 import { signUpUser } from '../../server/test/support/apiClient.js';
 import { postLevelUp } from '../../server/test/support/leaderboards.js';
@@ -37,6 +39,8 @@ async function playDemoParent({ openPhone, capture }) {
   await signIn(page, DEMO_LOGINS.parent.email, DEMO_PASSWORD);
   await waitForText(page, 'Maya’s week');
   await capture(page, 'overview');
+  await page.getByText('Practising now').evaluate((heading) => heading.scrollIntoView());
+  await capture(page, 'concepts');
   await page.getByRole('button', { name: 'Unlink Maya' }).scrollIntoViewIfNeeded();
   await capture(page, 'overview-end');
   await page.getByRole('button', { name: /^Homework/ }).tap();
@@ -60,6 +64,8 @@ async function playNewParent({ server, openPhone, capture }) {
   const student = await signUpUser(server, { displayName: LONG_NAME });
   const { page } = await openPhone();
   await signIn(page, (await signUpParent(server)).user.email);
+  await waitForText(page, 'Link your child');
+  await capture(page, 'link-code');
   await fillField(page, 'Link code', 'ZZZZ-ZZZZ');
   await tapButton(page, 'Link');
   await waitForText(page, 'Code not found');
@@ -72,6 +78,13 @@ async function playNewParent({ server, openPhone, capture }) {
   await page.reload();
   await tapButton(page, 'Share progress card');
   await capture(page, 'long-name-card');
+
+  const laterDate = addWeeks(new Date(), 1);
+  server.context.clock.setNow(laterDate);
+  await page.clock.setSystemTime(laterDate);
+  await page.reload();
+  await waitForText(page, 'No minutes yet this week');
+  await capture(page, 'new-week');
 }
 
 export default async function play(scene) {

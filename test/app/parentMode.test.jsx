@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addHours } from 'date-fns/addHours';
+import { addWeeks } from 'date-fns/addWeeks';
 import { StyleSheet } from 'react-native';
 
 import { signUpUser } from '../../server/test/support/apiClient';
@@ -12,6 +13,7 @@ import {
   answerQuestions,
   createAssignment,
   createClassroom,
+  getInstantAfter,
   joinClass,
 } from '../../server/test/support/classes';
 import { postLevelUp } from '../../server/test/support/leaderboards';
@@ -79,6 +81,26 @@ describe('a linked parent', () => {
     await pressButton(/^1 to do/);
     expect(await screen.findByText(/1 of 3 done/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Chain rule practice/ })).toBeNull();
+  });
+
+  describe('two weeks later', () => {
+    const launchLater = async () => {
+      await server.setNow(addWeeks(new Date(), 2));
+      await launchAppAs(server, parent);
+    };
+
+    it('is told why the chart is empty', async () => {
+      await launchLater();
+      expect(await screen.findByText(/^No minutes yet this week/)).toBeOnTheScreen();
+    });
+
+    it('sees no count of earlier weeks’ homework', async () => {
+      const classroom = await createClassroom(server);
+      await joinClass(student, classroom.schoolClass);
+      await createAssignment(classroom, { dueAt: getInstantAfter(1) });
+      await launchLater();
+      expect(await screen.findByText('Nothing due this week')).toBeOnTheScreen();
+    });
   });
 
   it('sees the cached week and its age when offline', async () => {

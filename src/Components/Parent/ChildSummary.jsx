@@ -46,7 +46,12 @@ export function ChildSummary({ progress, onOpenHomework }) {
         />
       )}
       {concepts.length > 0 && <RecentConceptsCard concepts={concepts} />}
-      <HomeworkCard assignments={progress.assignments} now={now} onPress={onOpenHomework} />
+      <HomeworkCard
+        assignments={progress.assignments}
+        weekStart={week.days[0].date}
+        now={now}
+        onPress={onOpenHomework}
+      />
       {mistakes.length > 0 && <OpenMistakesCard mistakes={mistakes} now={now} />}
     </>
   );

@@ -7,9 +7,10 @@ import { Card } from '@/Components/Common/Card';
 import { Column, Row } from '@/Components/Common/Stack';
 import { useAccount } from '@/hooks/useAccount';
 import { useAdapters } from '@/hooks/useAdapters';
+import { useCopyCode } from '@/hooks/useCopyCode';
 import { useCreateLinkCode } from '@/hooks/useParentLinks';
 import { formatRecentTime } from '@/utils/formatDates';
-import { showErrorToast, showSuccessToast } from '@/utils/showToast';
+import { showErrorToast } from '@/utils/showToast';
 
 function formatCode(code) {
   return `${code.slice(0, LINK_CODE_LENGTH / 2)}-${code.slice(LINK_CODE_LENGTH / 2)}`;
@@ -22,6 +23,7 @@ function formatInvitation(code) {
 export function LinkCodeCard({ activeCode }) {
   const { sharing } = useAdapters();
   const now = useAccount().getNow();
+  const copyCode = useCopyCode();
   const createCode = useCreateLinkCode();
   const generateProps = {
     isLoading: createCode.isPending,
@@ -38,8 +40,6 @@ export function LinkCodeCard({ activeCode }) {
   }
 
   const { code, expiresAt } = activeCode;
-  const copyCode = () =>
-    sharing.copyText(formatCode(code)).then(() => showSuccessToast('Code copied.'), showErrorToast);
   return (
     <Card backgroundColor="panelBackground">
       <Column gap="xs" isCentered>
@@ -63,7 +63,12 @@ export function LinkCodeCard({ activeCode }) {
         onPress={() => sharing.shareText(formatInvitation(code)).catch(showErrorToast)}
       />
       <Row wraps style={styles.actions}>
-        <Button label="Copy" variant="link" icon="copy-outline" onPress={copyCode} />
+        <Button
+          label="Copy"
+          variant="link"
+          icon="copy-outline"
+          onPress={() => copyCode(formatCode(code))}
+        />
         <Button label="New code" variant="link" icon="refresh" {...generateProps} />
       </Row>
     </Card>

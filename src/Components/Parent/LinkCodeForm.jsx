@@ -12,6 +12,7 @@ import { Notice } from '@/Components/Common/Notice';
 import { Screen } from '@/Components/Common/Screen';
 import { Column, Row } from '@/Components/Common/Stack';
 import { useRedeemLinkCode } from '@/hooks/useChildren';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { FONTS } from '@/theme/typography';
 import { setRequestError } from '@/utils/formRules';
 
@@ -33,6 +34,7 @@ const STEPS = [
 /** A whole screen below `header`. */
 export function LinkCodeForm({ header, onLinked }) {
   const redeemCode = useRedeemLinkCode();
+  const isLargeText = useIsLargeText();
   const form = useForm({ defaultValues: { code: '' } });
   const submitForm = form.handleSubmit(({ code }) => {
     if (redeemCode.isPending) return;
@@ -58,13 +60,14 @@ export function LinkCodeForm({ header, onLinked }) {
         autoCorrect={false}
         returnKeyType="go"
         onSubmitEditing={submitForm}
+        maxFontSizeMultiplier={1.2}
         style={styles.code}
       />
       <Notice tone="danger">{form.formState.errors.root?.message}</Notice>
       <Card backgroundColor="panelBackground">
         {STEPS.map(({ icon, tone, text }) => (
           <Row key={icon}>
-            <IconTile icon={icon} tone={tone} />
+            {!isLargeText && <IconTile icon={icon} tone={tone} />}
             <Column isFlexible>
               <AppText>{text}</AppText>
             </Column>

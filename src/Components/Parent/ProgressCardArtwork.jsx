@@ -30,10 +30,14 @@ export function ProgressCardArtwork({ scale }) {
             <Stop offset={0} stopColor={gradientStart} />
             <Stop offset={0.7} stopColor={gradientEnd} />
           </LinearGradient>
+          <LinearGradient id="area" x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0.3} stopColor={secant} stopOpacity={0.22} />
+            <Stop offset={1} stopColor={secant} stopOpacity={0} />
+          </LinearGradient>
         </Defs>
         <Rect width={CARD_WIDTH} height={CARD_HEIGHT} fill="url(#background)" />
         <Path d={GRID} stroke={foreground} strokeOpacity={0.07} />
-        <Path d={`${CURVE}V440H0z`} fill={secant} fillOpacity={0.12} />
+        <Path d={`${CURVE}V260H0z`} fill="url(#area)" />
         <Path d={CURVE} fill="none" stroke={secant} strokeWidth={4} />
         {CURVE_POINTS.map(([x, y]) => (
           <Circle

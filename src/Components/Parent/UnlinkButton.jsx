@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { ConfirmMutationSheet } from '@/Components/Common/ConfirmMutationSheet';
 import { Button } from '@/Components/Common/Button';
+import { ConfirmMutationSheet } from '@/Components/Common/ConfirmMutationSheet';
 
 /** Asks, then runs the `unlink` mutation for `linkedUser`, a parent or a child. */
 export function UnlinkButton({ linkedUser: { id, displayName }, label, message, unlink }) {

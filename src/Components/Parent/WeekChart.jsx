@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/Components/Common/AppText';
 import { Card } from '@/Components/Common/Card';
+import { ProgressBar } from '@/Components/Common/ProgressBar';
 import { Column, Row } from '@/Components/Common/Stack';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { SPACING } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 import { formatCount } from '@/utils/formatText';
@@ -14,59 +16,98 @@ const MIN_BAR_HEIGHT = 6;
 /** Keeps a week of a few minutes from filling the chart. */
 const MIN_SCALE_MINUTES = 15;
 
-function DayBar({ day: { date, minutes }, scaleMinutes, isToday }) {
-  const colors = useColors();
-  const dayName = format(parseISO(date), 'EEEE');
-  const height = MIN_BAR_HEIGHT + ((MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) * minutes) / scaleMinutes;
-  const label = `${isToday ? 'Today' : dayName}, ${formatCount(minutes, 'minute')}`;
+const formatDay = ({ date }, pattern) => format(parseISO(date), pattern);
+
+function DayLabel({ day, pattern, isToday }) {
   return (
-    <Column gap="xs" isFlexible isCentered role="img" accessible aria-label={label}>
-      {minutes > 0 && (
-        <AppText variant="secondary" color="textMuted" maxFontSizeMultiplier={1.2}>
-          {minutes}
+    <AppText
+      variant="label"
+      color={isToday ? 'primaryText' : 'textMuted'}
+      style={isToday && styles.today}
+    >
+      {formatDay(day, pattern)}
+    </AppText>
+  );
+}
+
+function VerticalBar({ day, share, isToday, ...props }) {
+  const colors = useColors();
+  const height = MIN_BAR_HEIGHT + (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) * share;
+  return (
+    <Column gap="xs" isFlexible isCentered {...props}>
+      {day.minutes > 0 && (
+        <AppText variant="secondary" color="textMuted">
+          {day.minutes}
         </AppText>
       )}
       <View
         style={[
           styles.bar,
-          { height, backgroundColor: colors[minutes > 0 ? 'info' : 'progressTrack'] },
+          { height, backgroundColor: colors[day.minutes > 0 ? 'info' : 'progressTrack'] },
         ]}
       />
-      <AppText
-        variant="label"
-        color={isToday ? 'primaryText' : 'textMuted'}
-        maxFontSizeMultiplier={1.2}
-        style={isToday && styles.today}
-      >
-        {dayName[0]}
-      </AppText>
+      <DayLabel day={day} pattern="EEEEE" isToday={isToday} />
+    </Column>
+  );
+}
+
+function HorizontalBar({ day, share, isToday, ...props }) {
+  return (
+    <Column {...props}>
+      <Row style={styles.spread}>
+        <DayLabel day={day} pattern="EEE" isToday={isToday} />
+        <AppText variant="secondary">{day.minutes}</AppText>
+      </Row>
+      <ProgressBar parts={[{ share, color: 'info' }]} />
     </Column>
   );
 }
 
 export function WeekChart({ days, localDate }) {
-  const scaleMinutes = Math.max(MIN_SCALE_MINUTES, ...days.map(({ minutes }) => minutes));
+  const isLargeText = useIsLargeText();
+  const maxMinutes = Math.max(...days.map(({ minutes }) => minutes));
+  const Bar = isLargeText ? HorizontalBar : VerticalBar;
+  const bars = days.map((day) => {
+    const isToday = day.date === localDate;
+    return (
+      <Bar
+        key={day.date}
+        day={day}
+        share={day.minutes / Math.max(maxMinutes, MIN_SCALE_MINUTES)}
+        isToday={isToday}
+        role="img"
+        accessible
+        aria-label={`${isToday ? 'Today' : formatDay(day, 'EEEE')}, ${formatCount(day.minutes, 'minute')}`}
+      />
+    );
+  });
   return (
     <Card style={styles.card}>
-      <AppText variant="caption" color="textMuted">
-        Minutes by day
-      </AppText>
-      <Row gap="sm" style={styles.bars}>
-        {days.map((day) => (
-          <DayBar
-            key={day.date}
-            day={day}
-            scaleMinutes={scaleMinutes}
-            isToday={day.date === localDate}
-          />
-        ))}
+      <Row gap="xs" wraps style={styles.spread}>
+        <AppText variant="caption" color="textMuted">
+          Minutes by day
+        </AppText>
+        <AppText variant="secondary" color="textMuted">
+          {`${formatDay(days[0], 'd MMM')} – ${formatDay(days.at(-1), 'd MMM')}`}
+        </AppText>
       </Row>
+      {maxMinutes === 0 && (
+        <AppText color="textMuted">No minutes yet this week. Each week starts on Monday.</AppText>
+      )}
+      {isLargeText ? (
+        bars
+      ) : (
+        <Row gap="sm" style={styles.bars}>
+          {bars}
+        </Row>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  spread: { justifyContent: 'space-between' },
   bars: { alignItems: 'flex-end' },
   bar: { alignSelf: 'stretch', borderRadius: SPACING.sm },
   today: { textDecorationLine: 'underline' },
