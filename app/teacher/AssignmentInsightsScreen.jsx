@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { AppText } from '@/Components/Common/AppText';
 import { Button } from '@/Components/Common/Button';
 import { EmptyState } from '@/Components/Common/EmptyState';
 import { QueryState } from '@/Components/Common/LoadState';
@@ -13,11 +13,13 @@ import { CompletionCard } from '@/Components/Insights/CompletionCard';
 import { FollowUpCard } from '@/Components/Insights/FollowUpCard';
 import { FollowUpOutcomeCard } from '@/Components/Insights/FollowUpOutcomeCard';
 import { HeatGrid } from '@/Components/Insights/HeatGrid';
+import { HeatList } from '@/Components/Insights/HeatList';
 import { InsightsHeader } from '@/Components/Insights/InsightsHeader';
 import { QuestionResultCard } from '@/Components/Insights/QuestionResultCard';
 import { StudentAnswersSheet } from '@/Components/Insights/StudentAnswersSheet';
 import { sortByOutcome, StudentResultCard } from '@/Components/Insights/StudentResultCard';
 import { useInsights } from '@/hooks/useInsights';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useAssignmentDetail } from '@/hooks/useTeacherAssignments';
 import { formatCount } from '@/utils/formatText';
 import { findFollowUpCell, findRowLabel, listGridBlocks } from '@/utils/heatGrid';
@@ -27,13 +29,14 @@ const SEGMENTS = [
   { value: 'students', label: 'Students' },
   { value: 'questions', label: 'Questions' },
 ];
+/** A block of the map has up to 36 cells, and two blocks fill a phone's screen. */
+const BLOCKS_PER_BATCH = 2;
 
 export function AssignmentInsightsScreen({ navigation, route }) {
   const { assignmentId } = route.params;
   const insightsQuery = useInsights(assignmentId);
   const { data: detail } = useAssignmentDetail(assignmentId);
-  // A sheet draws above every screen, so it is unmounted while another screen has focus.
-  const isFocused = useIsFocused();
+  const isLargeText = useIsLargeText();
   const [selectedSegment, setSelectedSegment] = useState(null);
   const [selectedCell, setSelectedCell] = useState(null);
   const [selectedStudent, setSelectedStudent] = useState(null);
@@ -54,26 +57,26 @@ export function AssignmentInsightsScreen({ navigation, route }) {
     navigation.navigate('AssignmentQuestions', { assignmentId, questionId });
   const openFollowUp = (id) => navigation.push('AssignmentInsights', { assignmentId: id });
 
+  const HeatBlock = isLargeText ? HeatList : HeatGrid;
   const listPropsBySegment = {
     misconceptions: {
       data: listGridBlocks(insights),
+      initialNumToRender: BLOCKS_PER_BATCH,
+      maxToRenderPerBatch: BLOCKS_PER_BATCH,
       renderItem: ({ item, index }) => (
-        <HeatGrid
-          block={item}
-          isFirst={index === 0}
-          insights={insights}
-          onCellPress={setSelectedCell}
-        />
+        <HeatBlock block={item} insights={insights} onCellPress={setSelectedCell}>
+          {index === 0 && (
+            <AppText variant="secondary" color="textMuted">
+              Students per cell. Tap one to see who.
+            </AppText>
+          )}
+        </HeatBlock>
       ),
     },
     students: {
       data: sortByOutcome(insights.students),
       renderItem: ({ item }) => (
-        <StudentResultCard
-          student={item}
-          questionCount={assignment.questionCount}
-          onPress={() => setSelectedStudent(item)}
-        />
+        <StudentResultCard student={item} assignment={assignment} onSelect={setSelectedStudent} />
       ),
     },
     questions: {
@@ -114,7 +117,11 @@ export function AssignmentInsightsScreen({ navigation, route }) {
         footer={
           followUpCell && (
             <Button
-              label={`Assign a follow-up to ${formatCount(followUpCell.studentCount, 'student')}`}
+              label={
+                isLargeText
+                  ? 'Follow up'
+                  : `Assign a follow-up to ${formatCount(followUpCell.studentCount, 'student')}`
+              }
               onPress={() => setSelectedCell(followUpCell)}
             />
           )
@@ -124,7 +131,7 @@ export function AssignmentInsightsScreen({ navigation, route }) {
             {followUp && (
               <FollowUpOutcomeCard followUp={followUp} isClosed={assignment.state === 'closed'} />
             )}
-            <CompletionCard insights={insights} />
+            <CompletionCard query={insightsQuery} />
             {followUps.map((summary) => (
               <FollowUpCard
                 key={summary.id}
@@ -139,7 +146,7 @@ export function AssignmentInsightsScreen({ navigation, route }) {
         ListEmptyComponent={emptyState}
         onRefresh={insightsQuery.refetch}
       />
-      {isFocused && selectedCell && (
+      {selectedCell && (
         <CellSheet
           assignmentId={assignmentId}
           cell={selectedCell}
@@ -149,7 +156,7 @@ export function AssignmentInsightsScreen({ navigation, route }) {
           onClose={() => setSelectedCell(null)}
         />
       )}
-      {isFocused && selectedStudent && (
+      {selectedStudent && (
         <StudentAnswersSheet
           assignmentId={assignmentId}
           student={selectedStudent}

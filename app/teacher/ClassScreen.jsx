@@ -55,9 +55,7 @@ export function ClassScreen({ navigation, route }) {
     { value: 'misconceptions', label: 'Misconceptions' },
   ];
   const openBuilder = (concepts) => navigation.navigate('Builder', { classId, concepts });
-  const renderStudent = ({ item }) => (
-    <RosterCard student={item} onPress={() => setSelectedStudent(item)} />
-  );
+  const renderStudent = ({ item }) => <RosterCard student={item} onSelect={setSelectedStudent} />;
   const renderMisconception = ({ item }) => (
     <ClassMisconceptionCard
       misconception={item}

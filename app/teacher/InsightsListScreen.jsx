@@ -1,8 +1,8 @@
-import { hasResults } from '@/Components/Teacher/assignmentText';
 import { EmptyState } from '@/Components/Common/EmptyState';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
 import { AssignmentCard } from '@/Components/Teacher/AssignmentCard';
 import { AssignmentListScreen } from '@/Components/Teacher/AssignmentListScreen';
+import { hasResults } from '@/Components/Teacher/assignmentText';
 import { useAssignmentList } from '@/hooks/useTeacherAssignments';
 
 /** The Insights tab, or with a `classId` parameter the same list for one class. */

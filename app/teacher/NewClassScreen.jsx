@@ -1,6 +1,5 @@
 import { useForm, useWatch } from 'react-hook-form';
 
-import { LimitOrErrorNotice } from '@/Components/Teacher/LimitOrErrorNotice';
 import { CurriculumPicker } from '@/Components/Account/CurriculumPicker';
 import { ClassNameField } from '@/Components/Classes/ClassNameField';
 import { AppText } from '@/Components/Common/AppText';
@@ -8,6 +7,7 @@ import { Button } from '@/Components/Common/Button';
 import { DiscardGuard } from '@/Components/Common/DiscardGuard';
 import { Screen } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
+import { LimitOrErrorNotice } from '@/Components/Teacher/LimitOrErrorNotice';
 import { useCreateClass } from '@/hooks/useTeacherClasses';
 
 export function NewClassScreen({ navigation }) {

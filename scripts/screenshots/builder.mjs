@@ -49,6 +49,14 @@ export default async function playBuilder({ server, openPhone, capture }) {
   await signIn(page, teacher.user.email);
   await waitForText(page, 'Start with a class');
   await capture(page, 'no-classes');
+  await openTab(page, 'Insights');
+  await waitForText(page, 'No results yet');
+  await capture(page, 'no-results');
+  await openTab(page, 'Assign');
+  await waitForText(page, 'Nothing assigned yet');
+  await capture(page, 'no-assignments');
+  await tapButton(page, 'New assignment');
+  await capture(page, 'class-required');
   await tapButton(page, 'New class');
   await fillField(page, 'Class name', LONG_CLASS_NAME);
   await capture(page, 'new-class');
@@ -86,6 +94,17 @@ export default async function playBuilder({ server, openPhone, capture }) {
   await capture(page, 'preview');
   await openTab(page, 'Worked solution');
   await capture(page, 'solution');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Done (9)');
+  await capture(page, 'picked');
+  await tapButton(page, /^Add questions/);
+  await fillField(page, 'Search concepts', 'unit circle');
+  await page
+    .getByRole('button', { name: /unit circle/ })
+    .first()
+    .tap();
+  await tapButton(page, /^Level 1/);
+  await capture(page, 'widget-preview');
   await tapButton(page, 'Back');
   await tapButton(page, 'Done (9)');
   await tapButton(page, 'Publish');

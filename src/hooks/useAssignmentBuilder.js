@@ -74,8 +74,8 @@ export function useAssignmentBuilder({ initialValues, initialDraftId }) {
     pendingAction,
     requestError,
     clearRequestError: () => setRequestError(null),
-    getFieldError(...fieldNames) {
-      const problem = visibleProblems.find(({ field }) => fieldNames.includes(field));
+    getFieldError(fieldName) {
+      const problem = visibleProblems.find(({ field }) => field === fieldName);
       return problem && getErrorMessage(problem);
     },
     saveDraft: () => runAction('save', (draft) => draft),

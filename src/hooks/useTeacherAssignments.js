@@ -13,7 +13,12 @@ import {
 } from '@/services/teacherAssignmentService';
 
 import { useApiClient } from './useAccount';
-import { TEACHER_KEY, useFocusedQueryOptions, useTeacherMutation } from './useTeacherQueries';
+import {
+  LIST_POLL_INTERVAL_MS,
+  TEACHER_KEY,
+  useFocusedQueryOptions,
+  useTeacherMutation,
+} from './useTeacherQueries';
 
 const mergePages = ({ pages }) => ({
   assignments: pages.flatMap(({ assignments }) => assignments),
@@ -30,6 +35,7 @@ export function useAssignmentList(classId) {
     initialPageParam: 0,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     meta: { isPersisted: true },
+    refetchInterval: LIST_POLL_INTERVAL_MS,
     select: mergePages,
   });
 }

@@ -12,9 +12,12 @@ import {
 } from '@/services/teacherClassService';
 
 import { useApiClient } from './useAccount';
-import { TEACHER_KEY, useFocusedQueryOptions, useTeacherMutation } from './useTeacherQueries';
-
-const ROSTER_POLL_INTERVAL_MS = 10_000;
+import {
+  LIST_POLL_INTERVAL_MS,
+  TEACHER_KEY,
+  useFocusedQueryOptions,
+  useTeacherMutation,
+} from './useTeacherQueries';
 
 const splitClasses = ({ classes, usage }) => ({
   activeClasses: classes.filter(({ isArchived }) => !isArchived),
@@ -42,7 +45,7 @@ export function useClass(classId) {
     queryKey: [TEACHER_KEY, 'classes', classId],
     queryFn: () => fetchClass(apiClient, classId),
     meta: { isPersisted: true },
-    refetchInterval: ROSTER_POLL_INTERVAL_MS,
+    refetchInterval: LIST_POLL_INTERVAL_MS,
   });
 }
 

@@ -5,6 +5,7 @@ import { useApiClient } from './useAccount';
 
 /** The first element of every teacher query's key. */
 export const TEACHER_KEY = 'teacher';
+export const LIST_POLL_INTERVAL_MS = 10_000;
 
 /** Returns the options of a query that refetches when its screen gains focus, and never without it. */
 export function useFocusedQueryOptions() {

@@ -5,8 +5,10 @@ import {
 } from '@secantly/domain/rules/assignmentFields.js';
 import { MAX_QUESTION_LEVEL } from '@secantly/domain/rules/levels.js';
 import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { set } from 'date-fns/set';
+import { subMinutes } from 'date-fns/subMinutes';
 
 const DEFAULT_DUE_TIMES = {
   homework: { dayCount: 7, hours: 20 },
@@ -111,6 +113,13 @@ function getDefaultDueAt(type, now) {
     seconds: 0,
     milliseconds: 0,
   }).toISOString();
+}
+
+/** Suggests an extension: a day later, or tomorrow for overdue work, at the same time of day. */
+export function getExtendedDueAt({ type, dueAt }, now) {
+  // A check-in's `dueAt` is 00:00 of the day after its own.
+  const currentDueAt = subMinutes(dueAt, type === 'checkin' ? 1 : 0);
+  return addDays(currentDueAt, 1 + Math.max(0, differenceInCalendarDays(now, currentDueAt)));
 }
 
 function getQuestionFields(values) {

@@ -11,7 +11,7 @@ const SYMBOLS_BY_COMMAND = {
 };
 /** Without it between a digit and x, the body font draws the x as a multiplication sign. */
 const NARROW_SPACE = '\u202F';
-const SUPERSCRIPTS = { source: '0123456789+-n', target: '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻ⁿ' };
+const SUPERSCRIPTS = { source: '0123456789+-nx', target: '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻ⁿˣ' };
 const SUBSCRIPTS = { source: '0123456789', target: '₀₁₂₃₄₅₆₇₈₉' };
 const LAYOUT_PATTERN =
   /\\(left|right|[bB]igg?[lr]?|displaystyle|limits|hline)(?![a-zA-Z])\.?|\\begin\{array\}\{[^}]*\}|\\!|&/g;

@@ -34,6 +34,12 @@ export function listGridBlocks({ concepts, misconceptions, cells }) {
   });
 }
 
+export function findCell({ cells }, row, concept) {
+  return cells.find(
+    ({ conceptId, misconceptionId }) => conceptId === concept.id && misconceptionId === row.id,
+  );
+}
+
 export function listCellFollowUps(followUps, cell) {
   return followUps.filter(
     ({ conceptId, misconceptionId }) =>

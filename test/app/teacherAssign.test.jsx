@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 
 import { createAssignment, createClassroom } from '../../server/test/support/classes';
@@ -170,6 +171,25 @@ describe('the assignment menu', () => {
     await pressButton('Copy to a class');
     await pressButton('Make a copy');
     expect(await screen.findByRole('heading', { name: 'Edit draft' })).toBeOnTheScreen();
+  });
+
+  it('publishes a copy with the questions of the original', async () => {
+    const original = await openMenu();
+    await pressButton('Copy to a class');
+    await pressButton('Make a copy');
+    await publishAssignment();
+    const { id } = (await fetchAssignments(classroom.teacher)).find(({ id }) => id !== original.id);
+    const { body: copy } = await classroom.teacher.get(`/assignments/${id}`);
+    expect(copy.questions).toEqual(original.questions);
+  });
+
+  it('stops a repeating check-in', async () => {
+    const until = format(addDays(new Date(), 7), 'yyyy-MM-dd');
+    await openMenu({ type: 'checkin', repeat: { weekdays: [1, 2, 3, 4, 5, 6, 7], until } });
+    await pressButton('Stop repeating');
+    await pressButton('Yes, close it');
+    await screen.findByRole('heading', { name: 'Closed' });
+    expect(screen.queryByText(/Repeats/)).toBeNull();
   });
 
   it('extends the due date', async () => {

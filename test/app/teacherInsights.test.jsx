@@ -112,6 +112,22 @@ it('shares a CSV file with one byte order mark and names as text', async () => {
   });
 });
 
+it('updates the list of assignments while it is on screen', async () => {
+  await pressButton('Back');
+  await screen.findByRole('button', { name: /1 of 3 handed in/ });
+  // Outlasts the refetch that follows the focus.
+  await sleep(INSIGHTS_POLL_INTERVAL_MS);
+  await answerQuestions(classroom.students[2], homework, [true, true, true]);
+  expect(await screen.findByRole('button', { name: /2 of 3 handed in/ })).toBeOnTheScreen();
+});
+
+it('says when students see the results of an open exam', async () => {
+  const exam = await createAssignment(classroom, { type: 'exam', title: 'Unit test' });
+  await pressButton('Back');
+  await openInsights(exam);
+  expect(await screen.findByText('Students see their results when it closes.')).toBeOnTheScreen();
+});
+
 it('shows the last figures and their time while offline', async () => {
   device.goOffline();
   await screen.findByText(/^Offline – last updated at \d\d:\d\d$/);

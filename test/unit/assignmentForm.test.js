@@ -1,4 +1,8 @@
-import { convertDraftToValues, convertValuesToFields } from '@/utils/assignmentForm';
+import {
+  convertDraftToValues,
+  convertValuesToFields,
+  getExtendedDueAt,
+} from '@/utils/assignmentForm';
 
 function getTitleAsExam(title) {
   const values = convertDraftToValues({
@@ -16,4 +20,11 @@ it('updates a draft’s default title when its type changes', () => {
 
 it('keeps a draft’s custom title when its type changes', () => {
   expect(getTitleAsExam('Week 3')).toBe('Week 3');
+});
+
+it('suggests tomorrow at the same time of day for overdue homework', () => {
+  const homework = { type: 'homework', dueAt: new Date(2027, 0, 11, 20).toISOString() };
+  expect(getExtendedDueAt(homework, new Date(2027, 0, 14, 8, 37))).toEqual(
+    new Date(2027, 0, 15, 20),
+  );
 });

@@ -1,3 +1,4 @@
+import { formatStudentProgress } from '@/Components/Teacher/assignmentText';
 import { formatPlainText } from '@/utils/formatPlainText';
 import { listGridBlocks } from '@/utils/heatGrid';
 import { parseTimeOfDay } from '@/utils/parseTimeOfDay';
@@ -9,11 +10,31 @@ describe('formatPlainText', () => {
       "Find f'(x) when f(x) = (3\u202Fx − 1)⁴",
     ],
     [String.raw`$\frac{1}{2x}$`, '1/(2\u202Fx)'],
-    [String.raw`$\dfrac{\sqrt{x^{2} + 1}}{\mathrm{e}^{3x}}$`, '(√(x² + 1))/(e^(3\u202Fx))'],
+    [String.raw`$\dfrac{\sqrt{x^{2} + 1}}{\mathrm{e}^{3x}}$`, '(√(x² + 1))/(e³ˣ)'],
+    [String.raw`$2^{k + 1}$`, '2^(k + 1)'],
     [String.raw`$\theta = 30^\circ$ costs \$5`, 'θ = 30° costs $5'],
     ['Use the **table**.\n\n| $x$ | 1 |\n|---|---|', 'Use the table.'],
   ])('converts %s', (markdown, expected) => {
     expect(formatPlainText(markdown)).toBe(expected);
+  });
+});
+
+describe('formatStudentProgress for closed homework', () => {
+  const homework = { state: 'closed', questionCount: 10 };
+
+  it('gives no score to work that was entirely late', () => {
+    const result = { state: 'submitted', correct: 0, lateCount: 10, scorePercent: null };
+    expect(formatStudentProgress(result, homework)).toBe('Handed in late · not scored');
+  });
+
+  it('says that the score of partly late work excludes the late answers', () => {
+    const result = { state: 'submitted', correct: 2, lateCount: 6, scorePercent: 20 };
+    expect(formatStudentProgress(result, homework)).toBe('2 of 10 correct · 6 late, not scored');
+  });
+
+  it('calls started work unfinished', () => {
+    const result = { state: 'in_progress', answered: 4, lateCount: 0, scorePercent: null };
+    expect(formatStudentProgress(result, homework)).toBe('Unfinished · 4 of 10 answered');
   });
 });
 

@@ -1,7 +1,6 @@
 import { MAX_TITLE_LENGTH } from '@secantly/domain/rules/assignmentFields.js';
 import { StyleSheet } from 'react-native';
 
-import { LimitOrErrorNotice } from '@/Components/Teacher/LimitOrErrorNotice';
 import { AppText } from '@/Components/Common/AppText';
 import { Button } from '@/Components/Common/Button';
 import { Notice } from '@/Components/Common/Notice';
@@ -11,6 +10,7 @@ import { SectionHeader } from '@/Components/Common/SectionHeader';
 import { SegmentedControl } from '@/Components/Common/SegmentedControl';
 import { Row } from '@/Components/Common/Stack';
 import { TextField } from '@/Components/Common/TextField';
+import { LimitOrErrorNotice } from '@/Components/Teacher/LimitOrErrorNotice';
 import { ASSIGNMENT_TYPES } from '@/constants/assignmentTypes';
 
 import { ClassField } from './ClassField';
@@ -29,7 +29,7 @@ const SOURCE_SEGMENTS = [
 ];
 const TYPE_DESCRIPTIONS = {
   homework: 'Students see an explanation after each answer.',
-  exam: 'Timed, with questions that never appear in practice. Explanations wait until it closes.',
+  exam: 'Timed, with questions that never appear in practice. It opens when you publish, and results wait until it closes.',
   checkin: 'A few quick questions, once or on chosen weekdays.',
 };
 
@@ -51,7 +51,7 @@ export function AssignmentForm({
       header={<ScreenHeader caption={selectedClass.name} title={title} onClose={onClose} />}
       footer={
         <>
-          <Notice tone="danger">{builder.hasProblems && 'Check the fields marked above.'}</Notice>
+          <Notice tone="danger">{builder.hasProblems && 'Check the marked fields.'}</Notice>
           <LimitOrErrorNotice
             error={requestError}
             isDraftSaved

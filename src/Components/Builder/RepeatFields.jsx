@@ -13,17 +13,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useAdapters } from '@/hooks/useAdapters';
 import { createRepeat } from '@/utils/assignmentForm';
 
-import { ToggleRow } from './ToggleRow';
-
-const WEEKDAY_NAMES = [
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-  'Sunday',
-];
+import { WeekdayToggles } from './WeekdayToggles';
 
 export function RepeatFields({ builder }) {
   const { getNow } = useAccount();
@@ -31,15 +21,6 @@ export function RepeatFields({ builder }) {
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const { repeat } = builder.values;
   const changeRepeat = (changes) => builder.changeValues({ repeat: { ...repeat, ...changes } });
-
-  function toggleWeekday(weekday) {
-    const { weekdays } = repeat;
-    changeRepeat({
-      weekdays: weekdays.includes(weekday)
-        ? weekdays.filter((day) => day !== weekday)
-        : [...weekdays, weekday],
-    });
-  }
 
   function selectLastDay(until) {
     changeRepeat({ until });
@@ -60,15 +41,9 @@ export function RepeatFields({ builder }) {
       />
       {repeat && (
         <>
-          <ToggleRow
-            label="Weekdays"
-            toggles={WEEKDAY_NAMES.map((name, index) => ({
-              value: index + 1,
-              text: name.slice(0, 2),
-              label: name,
-              isOn: repeat.weekdays.includes(index + 1),
-            }))}
-            onToggle={toggleWeekday}
+          <WeekdayToggles
+            weekdays={repeat.weekdays}
+            onChange={(weekdays) => changeRepeat({ weekdays })}
           />
           <ListCard
             icon="calendar"

@@ -1,3 +1,4 @@
+import { AppText } from '@/Components/Common/AppText';
 import { Badge } from '@/Components/Common/Badge';
 import { ListCard } from '@/Components/Common/ListCard';
 import { Row } from '@/Components/Common/Stack';
@@ -5,9 +6,15 @@ import { CURRICULUM_NAMES } from '@/constants/curricula';
 import { SPACING } from '@/theme/tokens';
 import { formatCount } from '@/utils/formatText';
 
+function formatCounts({ studentCount, activeAssignmentCount }) {
+  const students = formatCount(studentCount, 'student');
+  return activeAssignmentCount > 0
+    ? `${students} · ${formatCount(activeAssignmentCount, 'open assignment')}`
+    : students;
+}
+
 export function ClassCard({ schoolClass, onPress }) {
-  const { name, curriculum, joinCode, isArchived, studentCount, activeAssignmentCount } =
-    schoolClass;
+  const { name, curriculum, joinCode, isArchived } = schoolClass;
   return (
     <ListCard
       icon={isArchived ? 'archive' : 'people'}
@@ -16,13 +23,14 @@ export function ClassCard({ schoolClass, onPress }) {
       title={name}
       onPress={onPress}
     >
-      <Row gap="xs" wraps style={{ marginTop: SPACING.xs }}>
-        <Badge tone="info" label={formatCount(studentCount, 'student')} />
-        {activeAssignmentCount > 0 && (
-          <Badge tone="success" label={`${activeAssignmentCount} open`} />
-        )}
-        {!isArchived && <Badge icon="key" label={joinCode} />}
-      </Row>
+      <AppText variant="secondary" color="textMuted">
+        {formatCounts(schoolClass)}
+      </AppText>
+      {!isArchived && (
+        <Row style={{ marginTop: SPACING.xs }}>
+          <Badge tone="primary" icon="key" label={joinCode} />
+        </Row>
+      )}
     </ListCard>
   );
 }

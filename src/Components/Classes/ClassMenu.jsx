@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '@/Components/Common/Button';
-import { MenuItem } from '@/Components/Common/MenuItem';
-import { Sheet } from '@/Components/Common/Sheet';
 import { ConfirmMutationSheet } from '@/Components/Common/ConfirmMutationSheet';
+import { MenuItem } from '@/Components/Common/MenuItem';
 import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
+import { Sheet } from '@/Components/Common/Sheet';
 import { useReplaceJoinCode, useUpdateClass } from '@/hooks/useTeacherClasses';
 
 import { ClassNameField } from './ClassNameField';

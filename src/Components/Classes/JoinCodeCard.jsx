@@ -6,7 +6,8 @@ import { Card } from '@/Components/Common/Card';
 import { IconButton } from '@/Components/Common/IconButton';
 import { Column, Row } from '@/Components/Common/Stack';
 import { useAdapters } from '@/hooks/useAdapters';
-import { showErrorToast, showSuccessToast } from '@/utils/showToast';
+import { useCopyCode } from '@/hooks/useCopyCode';
+import { showErrorToast } from '@/utils/showToast';
 
 function formatInvitation({ name, joinCode }, links) {
   const link = links.createUrl(`join/${joinCode}`);
@@ -16,8 +17,7 @@ function formatInvitation({ name, joinCode }, links) {
 export function JoinCodeCard({ schoolClass }) {
   const { links, sharing } = useAdapters();
   const { joinCode } = schoolClass;
-  const copyCode = () =>
-    sharing.copyText(joinCode).then(() => showSuccessToast('Code copied.'), showErrorToast);
+  const copyCode = useCopyCode();
   const shareLink = () =>
     sharing.shareText(formatInvitation(schoolClass, links)).catch(showErrorToast);
 
@@ -39,7 +39,12 @@ export function JoinCodeCard({ schoolClass }) {
             {joinCode}
           </AppText>
         </Column>
-        <IconButton icon="copy-outline" color="primaryText" label="Copy code" onPress={copyCode} />
+        <IconButton
+          icon="copy-outline"
+          color="primaryText"
+          label="Copy code"
+          onPress={() => copyCode(joinCode)}
+        />
       </Row>
       <Button
         label="Share join link"

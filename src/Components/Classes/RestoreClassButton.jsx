@@ -1,5 +1,5 @@
-import { LimitOrErrorNotice } from '@/Components/Teacher/LimitOrErrorNotice';
 import { Button } from '@/Components/Common/Button';
+import { LimitOrErrorNotice } from '@/Components/Teacher/LimitOrErrorNotice';
 import { useUpdateClass } from '@/hooks/useTeacherClasses';
 
 export function RestoreClassButton({ classId }) {

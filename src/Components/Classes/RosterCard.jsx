@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { AppText } from '@/Components/Common/AppText';
 import { Avatar } from '@/Components/Common/Avatar';
 import { Badge } from '@/Components/Common/Badge';
@@ -9,7 +11,8 @@ export function formatLastActivity({ lastActiveAt }, now) {
   return lastActiveAt ? `Active ${formatRelativeDay(lastActiveAt, now)}` : 'Not active yet';
 }
 
-export function RosterCard({ student, onPress }) {
+/** Memoised, so that a poll renders only the students who have changed. */
+export const RosterCard = memo(function RosterCard({ student, onSelect }) {
   const { getNow } = useAccount();
   const { name, masteredCount, practicedCount, extraTimePercent } = student;
   return (
@@ -22,11 +25,11 @@ export function RosterCard({ student, onPress }) {
           <Badge tone="info" icon="timer-outline" label={`+${extraTimePercent}%`} />
         ) : undefined
       }
-      onPress={onPress}
+      onPress={() => onSelect(student)}
     >
       {practicedCount > 0 && (
         <AppText variant="label">{`${masteredCount} mastered · ${practicedCount} practised`}</AppText>
       )}
     </ListCard>
   );
-}
+});

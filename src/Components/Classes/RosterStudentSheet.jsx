@@ -5,12 +5,12 @@ import { useState } from 'react';
 
 import { AppText } from '@/Components/Common/AppText';
 import { Button } from '@/Components/Common/Button';
+import { ConfirmMutationSheet } from '@/Components/Common/ConfirmMutationSheet';
+import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 import { Sheet } from '@/Components/Common/Sheet';
 import { Row } from '@/Components/Common/Stack';
 import { StatTile } from '@/Components/Common/StatTile';
 import { Stepper } from '@/Components/Common/Stepper';
-import { ConfirmMutationSheet } from '@/Components/Common/ConfirmMutationSheet';
-import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 import { useAccount } from '@/hooks/useAccount';
 import { useRemoveStudent, useUpdateExtraTime } from '@/hooks/useTeacherClasses';
 import { formatCount } from '@/utils/formatText';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { Button } from '@/Components/Common/Button';
-import { Notice } from '@/Components/Common/Notice';
 import { ConfirmMutationSheet } from '@/Components/Common/ConfirmMutationSheet';
+import { Notice } from '@/Components/Common/Notice';
 import { useSetQuestionDropped } from '@/hooks/useTeacherAssignments';
 import { showErrorToast, showSuccessToast } from '@/utils/showToast';
 

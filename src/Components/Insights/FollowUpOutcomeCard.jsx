@@ -3,23 +3,25 @@ import { Badge } from '@/Components/Common/Badge';
 import { Card } from '@/Components/Common/Card';
 import { Column, Row } from '@/Components/Common/Stack';
 import { ProgressRing } from '@/Components/Progress/ProgressRing';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { formatResolvedCount } from './FollowUpCard';
 
 export function FollowUpOutcomeCard({ followUp, isClosed }) {
   const { label, resolvedCount, persistingCount, pendingCount } = followUp;
   const studentCount = resolvedCount + persistingCount + pendingCount;
+  const isLargeText = useIsLargeText();
   const share = resolvedCount / Math.max(studentCount, 1);
   const percentText = `${Math.round(100 * share)}%`;
   return (
     <Card borderColor="success">
-      <Row gap="lg">
+      <Row gap="lg" wraps={isLargeText}>
         <ProgressRing share={share} color="success" size={72} strokeWidth={8} label={percentText}>
           <AppText variant="subheading" color="success" allowFontScaling={false}>
             {percentText}
           </AppText>
         </ProgressRing>
-        <Column gap="xs" isFlexible>
+        <Column gap="xs" isFlexible={!isLargeText} style={isLargeText && { width: '100%' }}>
           <AppText variant="caption" color="textMuted">
             {label}
           </AppText>

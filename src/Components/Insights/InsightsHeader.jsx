@@ -1,20 +1,17 @@
 import { useState } from 'react';
 
-import { Badge } from '@/Components/Common/Badge';
 import { IconButton } from '@/Components/Common/IconButton';
 import { OfflineNotice } from '@/Components/Common/OfflineNotice';
+import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
-import { Row } from '@/Components/Common/Stack';
 import { AssignmentMenu } from '@/Components/Teacher/AssignmentMenu';
 import { formatAssignmentCaption } from '@/Components/Teacher/assignmentText';
-import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 import { useIsOnline } from '@/hooks/useAccount';
 
 export function InsightsHeader({ query, onBack }) {
   const isOnline = useIsOnline();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { assignment } = query.data;
-  const isLive = isOnline && !query.error && assignment.state === 'published';
   return (
     <>
       <ScreenHeader
@@ -22,14 +19,11 @@ export function InsightsHeader({ query, onBack }) {
         title={assignment.title}
         onBack={onBack}
         action={
-          <Row gap="xs">
-            {isLive && <Badge tone="success" label="Live" />}
-            <IconButton
-              icon="ellipsis-horizontal"
-              label="Assignment options"
-              onPress={() => setIsMenuOpen(true)}
-            />
-          </Row>
+          <IconButton
+            icon="ellipsis-horizontal"
+            label="Assignment options"
+            onPress={() => setIsMenuOpen(true)}
+          />
         }
       />
       <OfflineNotice query={query} />

@@ -3,18 +3,20 @@ import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/Components/Common/Badge';
 import { Button } from '@/Components/Common/Button';
-import { Row } from '@/Components/Common/Stack';
+import { Column, Row } from '@/Components/Common/Stack';
 
 /** The names of `students`. Those after the first `initialCount` appear on request. */
-export function NameBadges({ students, tone, initialCount = students.length }) {
+export function NameBadges({ students, tone, initialCount }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleStudents = isExpanded ? students : students.slice(0, initialCount);
   const hiddenCount = students.length - visibleStudents.length;
   return (
-    <Row gap="xs" wraps>
-      {visibleStudents.map(({ id, name }) => (
-        <Badge key={id} tone={tone} label={name} style={styles.name} />
-      ))}
+    <Column>
+      <Row gap="xs" wraps>
+        {visibleStudents.map(({ id, name }) => (
+          <Badge key={id} tone={tone} label={name} style={styles.name} />
+        ))}
+      </Row>
       {hiddenCount > 0 && (
         <Button
           label={`Show ${hiddenCount} more`}
@@ -22,7 +24,7 @@ export function NameBadges({ students, tone, initialCount = students.length }) {
           onPress={() => setIsExpanded(true)}
         />
       )}
-    </Row>
+    </Column>
   );
 }
 

@@ -1,7 +1,10 @@
+import { memo } from 'react';
+
 import { AppText } from '@/Components/Common/AppText';
 import { Avatar } from '@/Components/Common/Avatar';
 import { Badge } from '@/Components/Common/Badge';
 import { ListCard } from '@/Components/Common/ListCard';
+import { formatStudentProgress } from '@/Components/Teacher/assignmentText';
 
 const OUTCOME_LABELS = {
   resolved: { text: 'No longer makes it', color: 'success' },
@@ -16,27 +19,23 @@ export function sortByOutcome(students) {
   return [...students].sort((first, second) => getRank(first) - getRank(second));
 }
 
-function formatProgress({ state, answered, correct, lateCount }, questionCount) {
-  if (state === 'not_started') return 'Not started';
-  const progress =
-    state === 'submitted'
-      ? `${correct} of ${questionCount} correct`
-      : `In progress · ${answered} of ${questionCount} answered`;
-  return lateCount > 0 ? `${progress} · ${lateCount} late` : progress;
-}
-
-export function StudentResultCard({ student, questionCount, onPress }) {
+/** Memoised, so that a poll renders only the students whose results have changed. */
+export const StudentResultCard = memo(function StudentResultCard({
+  student,
+  assignment,
+  onSelect,
+}) {
   const { name, state, scorePercent, followUpOutcome } = student;
   const outcome = OUTCOME_LABELS[followUpOutcome];
   return (
     <ListCard
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={formatProgress(student, questionCount)}
+      subtitle={formatStudentProgress(student, assignment)}
       trailing={
         scorePercent === null ? undefined : <Badge tone="info" label={`${scorePercent}%`} />
       }
-      onPress={state === 'not_started' ? undefined : onPress}
+      onPress={state === 'not_started' ? undefined : () => onSelect(student)}
     >
       {outcome && (
         <AppText variant="label" color={outcome.color}>
@@ -45,4 +44,4 @@ export function StudentResultCard({ student, questionCount, onPress }) {
       )}
     </ListCard>
   );
-}
+});

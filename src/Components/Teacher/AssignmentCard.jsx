@@ -5,20 +5,14 @@ import { Icon } from '@/Components/Common/Icon';
 import { ListCard } from '@/Components/Common/ListCard';
 import { useAccount } from '@/hooks/useAccount';
 import { SPACING } from '@/theme/tokens';
-import { formatCount } from '@/utils/formatText';
 
-import { formatAssignmentCaption, formatSchedule, getAssignmentAppearance } from './assignmentText';
+import {
+  formatAssignmentCaption,
+  formatContents,
+  formatSchedule,
+  getAssignmentAppearance,
+} from './assignmentText';
 import { CompletionBar, formatHandedIn } from './CompletionBar';
-
-function formatContents({ questionCount, timeLimitMin, repeat }) {
-  return [
-    formatCount(questionCount, 'question'),
-    timeLimitMin && `${timeLimitMin} min`,
-    repeat && 'Repeats',
-  ]
-    .filter(Boolean)
-    .join(' · ');
-}
 
 /** Shows the completion bar with `showsCompletion`, and otherwise what the assignment contains. */
 export function AssignmentCard({ assignment, showsCompletion, trailingIcon, onPress }) {

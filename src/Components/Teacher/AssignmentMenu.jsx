@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { ConfirmMutationSheet } from '@/Components/Common/ConfirmMutationSheet';
 import { MenuItem } from '@/Components/Common/MenuItem';
+import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 import { Sheet } from '@/Components/Common/Sheet';
 import { useExportResults } from '@/hooks/useInsights';
 import { useCloseAssignment, useDeleteDraft } from '@/hooks/useTeacherAssignments';
 
-import { ConfirmMutationSheet } from '@/Components/Common/ConfirmMutationSheet';
 import { hasResults } from './assignmentText';
 import { CopyAssignmentSheet } from './CopyAssignmentSheet';
 import { ExtendAssignmentSheet } from './ExtendAssignmentSheet';
-import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 
 function getCloseMessage({ type, seriesId }) {
   if (type === 'exam')
@@ -102,7 +102,7 @@ export function AssignmentMenu({ assignment, linksToInsights, onClose }) {
         <MenuItem
           icon="lock-closed"
           tone="danger"
-          label="Close now"
+          label={assignment.seriesId ? 'Stop repeating' : 'Close now'}
           onPress={() => setAction({ ActionSheet: CloseAssignmentSheet })}
         />
       )}
