@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { ApiClientContext } from '@/hooks/useAccount';
 import { useAdapters } from '@/hooks/useAdapters';
 import { createApiClient } from '@/services/apiClient';
-import { createQueryClient } from '@/services/createAccount';
+import { createQueryClient } from '@/services/createQueryClient';
 
 export function AnonymousProvider({ children }) {
   const { apiUrl } = useAdapters();

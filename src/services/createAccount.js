@@ -1,4 +1,3 @@
-import { QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -8,26 +7,15 @@ import { showErrorToast, showSuccessToast } from '@/utils/showToast';
 
 import { createApiClient } from './apiClient';
 import { createConnectionMonitor } from './createConnectionMonitor';
+import { createQueryClient } from './createQueryClient';
 import { createStudentServices } from './createStudentServices';
 import { isRenewal, postReceipt } from './planService';
 import { createErasableStorage } from './storage/createErasableStorage';
 import { createQueryPersister } from './storage/createQueryPersister';
 import { fetchCurrentUser, patchCurrentUser } from './userService';
 
-const STALE_TIME_MS = 30_000;
-
 /** The stored values of a student that the server cannot send again. */
 const DEVICE_ONLY_PREFIXES = ['queue/', 'reminderPreference'];
-
-/** Requests are always tried, because the phone's own network status can be wrong. */
-export function createQueryClient() {
-  return new QueryClient({
-    defaultOptions: {
-      queries: { networkMode: 'always', retry: false, staleTime: STALE_TIME_MS, gcTime: Infinity },
-      mutations: { networkMode: 'always', gcTime: 0 },
-    },
-  });
-}
 
 /** A query opts in with `meta: { isPersisted: true }`. Its data is kept after a failed refetch too. */
 const shouldDehydrateQuery = ({ meta, state }) =>

@@ -5,7 +5,7 @@ import { Text } from 'react-native';
 import { QueryState } from '@/Components/Common/LoadState';
 import { AdaptersContext } from '@/hooks/useAdapters';
 import { REQUEST_TIMEOUT_MS } from '@/services/apiClient';
-import { createQueryClient } from '@/services/createAccount';
+import { createQueryClient } from '@/services/createQueryClient';
 
 import { createTestAdapters } from '../support/createTestAdapters';
 
