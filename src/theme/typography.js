@@ -17,6 +17,11 @@ export const FONTS = {
   bold: 'PlusJakartaSans_700Bold',
 };
 
+export const MAX_FONT_SCALE = 2;
+
+/** Larger styles grow less, or one long word would be wider than a small phone. */
+export const MAX_FONT_SCALES_BY_VARIANT = { display: 1.4, title: 1.4, heading: 1.7 };
+
 export const TEXT_STYLES = {
   display: { fontFamily: FONTS.display, fontSize: 36, lineHeight: 44 },
   title: { fontFamily: FONTS.display, fontSize: 28, lineHeight: 34 },

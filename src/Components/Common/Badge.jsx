@@ -13,7 +13,7 @@ export function Badge({ label, tone = 'neutral', icon, style, ...props }) {
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: colors[background] }, style]} {...props}>
       {icon && <Icon name={icon} size={14} color={foreground} />}
-      <AppText variant="label" color={foreground}>
+      <AppText variant="label" color={foreground} style={styles.label}>
         {label}
       </AppText>
     </Row>
@@ -21,5 +21,11 @@ export function Badge({ label, tone = 'neutral', icon, style, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  badge: { borderRadius: RADII.pill, paddingHorizontal: 10, paddingVertical: SPACING.xs },
+  badge: {
+    maxWidth: '100%',
+    borderRadius: RADII.card,
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.xs,
+  },
+  label: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { SPACING } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
@@ -31,6 +32,7 @@ export function Button({
   ...props
 }) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const isLink = variant === 'link';
   const { color, ...surfaceColors } = VARIANTS[isDisabled && !isLink ? 'disabled' : variant];
   const pressProps = {
@@ -44,7 +46,7 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator color={colors[color]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} color={color} size={isLink ? 16 : 20} />
+        icon && !isLargeText && <Icon name={icon} color={color} size={isLink ? 16 : 20} />
       )}
       <AppText
         variant={isLink ? 'label' : 'subheading'}
@@ -59,7 +61,11 @@ export function Button({
   );
   if (isLink) return <PressableArea {...pressProps}>{content}</PressableArea>;
   return (
-    <PressableSurface {...surfaceColors} faceStyle={styles.face} {...pressProps}>
+    <PressableSurface
+      {...surfaceColors}
+      faceStyle={[styles.face, isLargeText && styles.compactFace]}
+      {...pressProps}
+    >
       {content}
     </PressableSurface>
   );
@@ -72,6 +78,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.sm,
   },
+  compactFace: { paddingHorizontal: SPACING.md },
   content: { justifyContent: 'center' },
   label: { flexShrink: 1 },
 });

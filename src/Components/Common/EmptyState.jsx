@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { SPACING } from '@/theme/tokens';
 
 import { AppText } from './AppText';
@@ -7,12 +8,13 @@ import { Button } from './Button';
 import { Illustration } from './Illustration';
 import { Column } from './Stack';
 
-/** An illustration, a title, one sentence and at most one action. */
+/** An illustration, unless the text is large, then a title, one sentence and at most one action. */
 export function EmptyState({ illustration = 'start', title, message, actionLabel, onAction }) {
+  const isLargeText = useIsLargeText();
   return (
-    <Column gap="lg" isCentered style={styles.container}>
-      <Illustration name={illustration} />
-      <Column gap="sm" style={styles.text}>
+    <Column gap="lg" isCentered={!isLargeText} style={styles.container}>
+      {!isLargeText && <Illustration name={illustration} />}
+      <Column gap="sm" style={!isLargeText && styles.text}>
         <AppText variant="heading" role="heading" isCentered>
           {title}
         </AppText>

@@ -10,7 +10,7 @@ import { IconTile } from './IconTile';
 import { Column, Row } from './Stack';
 
 /**
- * The standard list item: a tile, up to three lines, and `trailing` (a chevron when pressable).
+ * The standard list item: a tile, lines of text, and `trailing` (a chevron when pressable).
  * With large text it has no tile, and a wide `trailing` wraps below the lines.
  */
 export function ListCard({
@@ -21,6 +21,7 @@ export function ListCard({
   caption,
   title,
   subtitle,
+  footer,
   trailing,
   children,
   ...props
@@ -44,6 +45,7 @@ export function ListCard({
               {subtitle}
             </AppText>
           )}
+          {footer}
         </Column>
         {trailing === undefined && props.onPress ? <Icon name="chevron-forward" /> : trailing}
       </Row>

@@ -58,7 +58,7 @@ export function ListScreen({ header, footer, hasFooterDivider, onRefresh, listKe
     <ScreenFrame header={header} footer={footer} hasFooterDivider={hasFooterDivider}>
       <FlatList
         key={listKey}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, !header && styles.contentWithoutHeader]}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         {...listProps}
@@ -73,5 +73,6 @@ const styles = StyleSheet.create({
   flexible: { flex: 1 },
   header: { ...column, paddingTop: SPACING.md, paddingBottom: SPACING.md },
   content: { ...column, flexGrow: 1, paddingBottom: SPACING.xl },
+  contentWithoutHeader: { paddingTop: SPACING.md },
   footer: { ...column, gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
 });

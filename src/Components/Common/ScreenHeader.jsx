@@ -6,6 +6,9 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 
+/** The header does not scroll, so its height is taken from the content. */
+const MAX_HEADER_FONT_SCALE = 1.4;
+
 /** A tab's large title, or a compact one beside a Back (`onBack`) or Close (`onClose`) button. */
 export function ScreenHeader({ title, caption, onBack, onClose, action, children }) {
   const isCompact = Boolean(onBack ?? onClose);
@@ -19,7 +22,12 @@ export function ScreenHeader({ title, caption, onBack, onClose, action, children
       )}
       <Column isFlexible>
         {Boolean(caption) && (
-          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {caption}
           </AppText>
         )}
@@ -28,7 +36,7 @@ export function ScreenHeader({ title, caption, onBack, onClose, action, children
             variant={isCompact ? (children ? 'subheading' : 'heading') : 'title'}
             role="heading"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {title}
           </AppText>

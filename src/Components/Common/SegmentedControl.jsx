@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { RADII, SPACING } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
@@ -10,8 +11,13 @@ import { Row } from './Stack';
 /** @param {{ value: string, label: string }[]} props.segments */
 export function SegmentedControl({ segments, value, onChange }) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
-    <Row role="tablist" style={[styles.track, { backgroundColor: colors.progressTrack }]}>
+    <Row
+      role="tablist"
+      wraps={isLargeText}
+      style={[styles.track, { backgroundColor: colors.progressTrack }]}
+    >
       {segments.map((segment) => {
         const isSelected = segment.value === value;
         return (

@@ -1,5 +1,6 @@
 import { StyleSheet, TextInput } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { BORDER_WIDTH, MIN_TARGET_SIZE, RADII } from '@/theme/tokens';
 import { FONTS } from '@/theme/typography';
 import { useColors } from '@/theme/useColors';
@@ -19,9 +20,10 @@ export function Stepper({
   InputComponent = TextInput,
 }) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const changeBy = (amount) => onChange(Math.min(max, Math.max(min, value + amount)));
   return (
-    <Row>
+    <Row wraps={isLargeText}>
       <AppText variant="bodyBold" style={styles.label} aria-hidden>
         {label}
       </AppText>
@@ -60,7 +62,7 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
+  label: { flexGrow: 1, flexShrink: 1 },
   box: { gap: 0, borderWidth: BORDER_WIDTH, borderRadius: RADII.control },
   input: {
     width: 48,

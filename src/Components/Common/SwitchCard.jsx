@@ -1,28 +1,27 @@
 import { BRAND_COLORS } from '@secantly/domain/design/palettes.js';
 import { Switch } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useColors } from '@/theme/useColors';
 
 import { ListCard } from './ListCard';
+import { Row } from './Stack';
 
 export function SwitchCard({ title, isOn, onChange, isDisabled, ...props }) {
   const colors = useColors();
-  return (
-    <ListCard
-      title={title}
-      trailing={
-        <Switch
-          // The native switch does not map `aria-label`.
-          accessibilityLabel={title}
-          value={isOn}
-          onValueChange={onChange}
-          disabled={isDisabled}
-          trackColor={{ true: colors.primary, false: colors.border }}
-          thumbColor={isOn ? BRAND_COLORS.foreground : colors.textMuted}
-          activeThumbColor={BRAND_COLORS.foreground}
-        />
-      }
-      {...props}
+  const isLargeText = useIsLargeText();
+  const control = (
+    <Switch
+      // The native switch does not map `aria-label`.
+      accessibilityLabel={title}
+      value={isOn}
+      onValueChange={onChange}
+      disabled={isDisabled}
+      trackColor={{ true: colors.primary, false: colors.border }}
+      thumbColor={isOn ? BRAND_COLORS.foreground : colors.textMuted}
+      activeThumbColor={BRAND_COLORS.foreground}
     />
   );
+  if (isLargeText) return <ListCard title={title} footer={<Row>{control}</Row>} {...props} />;
+  return <ListCard title={title} trailing={control} {...props} />;
 }

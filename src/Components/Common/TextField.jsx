@@ -3,7 +3,7 @@ import { StyleSheet, TextInput } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { BORDER_WIDTH, RADII, SPACING } from '@/theme/tokens';
-import { FONTS } from '@/theme/typography';
+import { FONTS, MAX_FONT_SCALE } from '@/theme/typography';
 import { useColors } from '@/theme/useColors';
 
 import { AppText } from './AppText';
@@ -46,6 +46,7 @@ export function TextField({
         gap="sm"
         style={[
           styles.box,
+          isSecret && styles.boxWithButton,
           {
             backgroundColor: colors.cardBackground,
             borderColor: errorMessage ? colors.danger : restingBorderColor,
@@ -57,7 +58,7 @@ export function TextField({
           aria-label={label}
           secureTextEntry={isSecret && !isRevealed}
           placeholderTextColor={colors.textMuted}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[styles.input, { color: colors.text }, style]}
@@ -89,11 +90,11 @@ export function TextField({
 
 const styles = StyleSheet.create({
   box: {
-    paddingLeft: 14,
-    paddingRight: SPACING.xs,
+    paddingHorizontal: 14,
     borderWidth: BORDER_WIDTH,
     borderRadius: RADII.control,
   },
+  boxWithButton: { paddingRight: SPACING.xs },
   input: {
     flex: 1,
     minWidth: 0,
