@@ -6,10 +6,10 @@ import {
   getOwnerProofDefaults,
   OwnerProofFields,
 } from '@/Components/Account/OwnerProofFields';
-import { Button } from '@/Components/Common/Button';
 import { Notice } from '@/Components/Common/Notice';
 import { Screen } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
+import { SubmitButton } from '@/Components/Common/SubmitButton';
 import { useChangePassword } from '@/hooks/useProfile';
 import { useCurrentUser } from '@/hooks/useSession';
 import { setRequestError } from '@/utils/formRules';
@@ -37,15 +37,13 @@ export function ChangePasswordScreen({ navigation }) {
 
   const title = hasPassword ? 'Change password' : 'Set a password';
   const footer = (
-    <>
-      <Notice tone="danger">{form.formState.errors.root?.message}</Notice>
-      <Button
-        label="Save password"
-        isDisabled={!proofName}
-        isLoading={changePassword.isPending}
-        onPress={submitForm}
-      />
-    </>
+    <SubmitButton
+      form={form}
+      label="Save password"
+      isDisabled={!proofName}
+      isLoading={changePassword.isPending}
+      onPress={submitForm}
+    />
   );
 
   return (

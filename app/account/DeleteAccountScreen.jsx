@@ -8,14 +8,13 @@ import {
   OwnerProofFields,
 } from '@/Components/Account/OwnerProofFields';
 import { AppText } from '@/Components/Common/AppText';
-import { Button } from '@/Components/Common/Button';
 import { Card } from '@/Components/Common/Card';
 import { ConfirmSheet } from '@/Components/Common/ConfirmSheet';
-import { Icon } from '@/Components/Common/Icon';
+import { IconList } from '@/Components/Common/IconList';
 import { Notice } from '@/Components/Common/Notice';
 import { Screen } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
-import { Column, Row } from '@/Components/Common/Stack';
+import { SubmitButton } from '@/Components/Common/SubmitButton';
 import { useDeleteAccount } from '@/hooks/useProfile';
 import { useCurrentUser } from '@/hooks/useSession';
 import { setRequestError } from '@/utils/formRules';
@@ -37,14 +36,11 @@ function DeletedDataCard({ role }) {
   return (
     <Card>
       <AppText variant="subheading">This deletes, for good:</AppText>
-      {['Your name and e-mail address', ...DELETED_DATA_BY_ROLE[role]].map((text) => (
-        <Row key={text} gap="sm">
-          <Icon name="close-circle" color="danger" />
-          <Column isFlexible>
-            <AppText>{text}</AppText>
-          </Column>
-        </Row>
-      ))}
+      <IconList
+        icon="close-circle"
+        color="danger"
+        items={['Your name and e-mail address', ...DELETED_DATA_BY_ROLE[role]]}
+      />
     </Card>
   );
 }
@@ -67,15 +63,13 @@ export function DeleteAccountScreen({ navigation }) {
   }
 
   const footer = (
-    <>
-      <Notice tone="danger">{form.formState.errors.root?.message}</Notice>
-      <Button
-        label="Delete my account"
-        variant="danger"
-        isDisabled={!proofName}
-        onPress={askToConfirm}
-      />
-    </>
+    <SubmitButton
+      form={form}
+      label="Delete my account"
+      variant="danger"
+      isDisabled={!proofName}
+      onPress={askToConfirm}
+    />
   );
 
   return (

@@ -6,13 +6,12 @@ import { CurriculumPicker } from '@/Components/Account/CurriculumPicker';
 import { LeaderboardSwitch } from '@/Components/Account/LeaderboardSwitch';
 import { SchoolPicker } from '@/Components/Account/SchoolPicker';
 import { AppText } from '@/Components/Common/AppText';
-import { Button } from '@/Components/Common/Button';
 import { DiscardGuard } from '@/Components/Common/DiscardGuard';
 import { ListCard } from '@/Components/Common/ListCard';
-import { Notice } from '@/Components/Common/Notice';
 import { Screen } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
 import { SectionHeader } from '@/Components/Common/SectionHeader';
+import { SubmitButton } from '@/Components/Common/SubmitButton';
 import { useUpdateProfile } from '@/hooks/useProfile';
 import { useCurrentUser } from '@/hooks/useSession';
 import { setRequestError } from '@/utils/formRules';
@@ -61,7 +60,7 @@ export function EditProfileScreen({ navigation }) {
   const user = useCurrentUser();
   const updateProfile = useUpdateProfile();
   const form = useForm({ defaultValues: getDefaultValues(user) });
-  const { isDirty, errors } = form.formState;
+  const { isDirty } = form.formState;
 
   function finishEditing() {
     showSuccessToast('Profile saved');
@@ -76,15 +75,13 @@ export function EditProfileScreen({ navigation }) {
   );
 
   const footer = (
-    <>
-      <Notice tone="danger">{errors.root?.message}</Notice>
-      <Button
-        label="Save"
-        isDisabled={!isDirty}
-        isLoading={updateProfile.isPending}
-        onPress={submitForm}
-      />
-    </>
+    <SubmitButton
+      form={form}
+      label="Save"
+      isDisabled={!isDirty}
+      isLoading={updateProfile.isPending}
+      onPress={submitForm}
+    />
   );
 
   return (

@@ -5,8 +5,10 @@ import { AppText } from '@/Components/Common/AppText';
 import { Button } from '@/Components/Common/Button';
 import { Screen } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
+import { BenefitsCard } from '@/Components/Plans/BenefitsCard';
 import { PlanCard } from '@/Components/Plans/PlanCard';
 import { RestoreButton } from '@/Components/Plans/RestoreButton';
+import { PLAN_TEXTS } from '@/constants/plans';
 import { useAccount } from '@/hooks/useAccount';
 import { usePlans } from '@/hooks/usePlans';
 import { useCurrentUser } from '@/hooks/useSession';
@@ -26,6 +28,7 @@ export function ManagePlanScreen({ navigation }) {
   const user = useCurrentUser();
   const { refresh } = useAccount();
   const hasStore = usePlans().data?.length > 0;
+  const { name, benefits } = PLAN_TEXTS[user.role];
   const isFree = user.tier === 'free';
   return (
     <Screen
@@ -34,6 +37,7 @@ export function ManagePlanScreen({ navigation }) {
     >
       <PlanCard />
       {user.tierExpiresAt && <AppText color="textMuted">{describeExpiry(user)}</AppText>}
+      <BenefitsCard title={isFree ? `With ${name}` : 'What you get'} benefits={benefits} />
       {isFree && <Button label="See plans" onPress={() => navigation.navigate('Paywall')} />}
       {hasStore && !isFree && (
         <Button

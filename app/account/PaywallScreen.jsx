@@ -11,6 +11,7 @@ import { PlanChoices } from '@/Components/Plans/PlanChoices';
 import { PlanPitch } from '@/Components/Plans/PlanPitch';
 import { PurchaseFooter } from '@/Components/Plans/PurchaseFooter';
 import { PLAN_TEXTS } from '@/constants/plans';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { usePlans, usePurchasePlan } from '@/hooks/usePlans';
 import { useCurrentUser } from '@/hooks/useSession';
 
@@ -18,6 +19,7 @@ export function PaywallScreen({ navigation }) {
   const { role, tier } = useCurrentUser();
   const plansQuery = usePlans();
   const purchase = usePurchasePlan();
+  const isLargeText = useIsLargeText();
   const [selectedPlanId, setSelectedPlanId] = useState(null);
   const { name, headline, benefits } = PLAN_TEXTS[role];
   const plans = plansQuery.data ?? [];
@@ -32,6 +34,8 @@ export function PaywallScreen({ navigation }) {
     );
   }
 
+  // With large text, a fixed footer would leave no room for the plans.
+  const purchaseFooter = selectedPlan && <PurchaseFooter plan={selectedPlan} purchase={purchase} />;
   const renderPlans = () =>
     selectedPlan ? (
       <>
@@ -41,6 +45,7 @@ export function PaywallScreen({ navigation }) {
           isDisabled={purchase.isPending}
           onChange={setSelectedPlanId}
         />
+        {isLargeText && purchaseFooter}
         <LegalLinks>
           <RestoreButton variant="link" />
         </LegalLinks>
@@ -52,10 +57,7 @@ export function PaywallScreen({ navigation }) {
       </Notice>
     );
   return (
-    <Screen
-      header={header}
-      footer={selectedPlan && <PurchaseFooter plan={selectedPlan} purchase={purchase} />}
-    >
+    <Screen header={header} footer={!isLargeText && purchaseFooter}>
       <PlanPitch headline={headline} benefits={benefits} />
       <QueryState query={plansQuery}>{renderPlans}</QueryState>
     </Screen>

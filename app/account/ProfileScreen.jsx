@@ -3,6 +3,7 @@ import { MasteryFigures } from '@/Components/Account/MasteryFigures';
 import { ProfileSummary } from '@/Components/Account/ProfileSummary';
 import { SignOutButton } from '@/Components/Account/SignOutButton';
 import { Button } from '@/Components/Common/Button';
+import { IconButton } from '@/Components/Common/IconButton';
 import { ListCard } from '@/Components/Common/ListCard';
 import { Screen } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
@@ -10,25 +11,31 @@ import { SectionHeader } from '@/Components/Common/SectionHeader';
 import { PlanCard } from '@/Components/Plans/PlanCard';
 import { ClassSettings } from '@/Components/StudentWork/ClassSettings';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useCurrentUser } from '@/hooks/useSession';
 
 export function ProfileScreen({ navigation }) {
   const user = useCurrentUser();
   const { refresh } = useAccount();
+  const isLargeText = useIsLargeText();
   const isStudent = user.role === 'student';
   const isPushed = navigation.getState().type === 'stack' && navigation.canGoBack();
 
+  const editProps = {
+    label: 'Edit profile',
+    icon: 'pencil',
+    onPress: () => navigation.navigate('EditProfile'),
+  };
   const header = (
     <ScreenHeader
       title="Profile"
       onBack={isPushed ? navigation.goBack : undefined}
       action={
-        <Button
-          label="Edit profile"
-          variant="link"
-          icon="pencil"
-          onPress={() => navigation.navigate('EditProfile')}
-        />
+        isLargeText ? (
+          <IconButton {...editProps} color="primaryText" />
+        ) : (
+          <Button {...editProps} variant="link" />
+        )
       }
     />
   );
@@ -44,7 +51,7 @@ export function ProfileScreen({ navigation }) {
           <SectionHeader title="Learning" />
           <ClassSettings />
           <ListCard
-            icon="people"
+            icon="heart"
             tone="primary"
             title="Parent link code"
             subtitle="Let a parent follow your progress"

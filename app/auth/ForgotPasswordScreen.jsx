@@ -4,9 +4,9 @@ import { EmailField } from '@/Components/Account/AccountFields';
 import { CodesUnavailableNotice } from '@/Components/Account/CodesUnavailableNotice';
 import { AppText } from '@/Components/Common/AppText';
 import { Button } from '@/Components/Common/Button';
-import { Notice } from '@/Components/Common/Notice';
 import { Screen } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
+import { SubmitButton } from '@/Components/Common/SubmitButton';
 import { useRequestSignInCode, useSignInOptions } from '@/hooks/useAuth';
 import { setRequestError } from '@/utils/formRules';
 
@@ -24,10 +24,12 @@ export function ForgotPasswordScreen({ navigation, route }) {
   const footer = areCodesUnavailable ? (
     <Button label="Back to sign in" variant="secondary" onPress={navigation.goBack} />
   ) : (
-    <>
-      <Notice tone="danger">{form.formState.errors.root?.message}</Notice>
-      <Button label="E-mail me a code" isLoading={requestCode.isPending} onPress={submitForm} />
-    </>
+    <SubmitButton
+      form={form}
+      label="E-mail me a code"
+      isLoading={requestCode.isPending}
+      onPress={submitForm}
+    />
   );
 
   return (

@@ -6,10 +6,9 @@ import {
   OwnerProofFields,
 } from '@/Components/Account/OwnerProofFields';
 import { AppText } from '@/Components/Common/AppText';
-import { Button } from '@/Components/Common/Button';
-import { Notice } from '@/Components/Common/Notice';
 import { Screen } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
+import { SubmitButton } from '@/Components/Common/SubmitButton';
 import { useLinkProvider } from '@/hooks/useProviderAuth';
 import { setRequestError } from '@/utils/formRules';
 
@@ -26,10 +25,12 @@ export function LinkProviderScreen({ navigation, route }) {
   );
 
   const footer = (
-    <>
-      <Notice tone="danger">{form.formState.errors.root?.message}</Notice>
-      <Button label="Link and sign in" isLoading={linkProvider.isPending} onPress={submitForm} />
-    </>
+    <SubmitButton
+      form={form}
+      label="Link and sign in"
+      isLoading={linkProvider.isPending}
+      onPress={submitForm}
+    />
   );
 
   return (

@@ -5,10 +5,9 @@ import { useForm } from 'react-hook-form';
 import { PasswordField, SignInCodeField } from '@/Components/Account/AccountFields';
 import { ResendCodeButton } from '@/Components/Account/ResendCodeButton';
 import { AppText } from '@/Components/Common/AppText';
-import { Button } from '@/Components/Common/Button';
-import { Notice } from '@/Components/Common/Notice';
 import { Screen } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
+import { SubmitButton } from '@/Components/Common/SubmitButton';
 import { SwitchCard } from '@/Components/Common/SwitchCard';
 import { useRedeemSignInCode } from '@/hooks/useAuth';
 import { setRequestError } from '@/utils/formRules';
@@ -26,23 +25,16 @@ export function SignInCodeScreen({ navigation, route }) {
   );
 
   const footer = (
-    <>
-      <Notice tone="danger">{form.formState.errors.root?.message}</Notice>
-      <Button
-        label={setsPassword ? 'Save and sign in' : 'Sign in with code'}
-        isLoading={redeemCode.isPending}
-        onPress={submitForm}
-      />
-    </>
+    <SubmitButton
+      form={form}
+      label={setsPassword ? 'Save and sign in' : 'Sign in with code'}
+      isLoading={redeemCode.isPending}
+      onPress={submitForm}
+    />
   );
 
   return (
-    <Screen
-      header={
-        <ScreenHeader onBack={navigation.goBack} action={<ResendCodeButton email={email} />} />
-      }
-      footer={footer}
-    >
+    <Screen header={<ScreenHeader onBack={navigation.goBack} />} footer={footer}>
       <AppText variant="title" role="heading">
         Check your e-mail
       </AppText>
@@ -55,6 +47,7 @@ export function SignInCodeScreen({ navigation, route }) {
         submitBehavior="submit"
         onSubmitEditing={setsPassword ? () => form.setFocus('newPassword') : submitForm}
       />
+      <ResendCodeButton email={email} />
       <SwitchCard
         title="Set a new password"
         subtitle={

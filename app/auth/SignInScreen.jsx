@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SubmitButton } from '@/Components/Common/SubmitButton';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { EmailField, PasswordField } from '@/Components/Account/AccountFields';
 import { ProviderSignInButton } from '@/Components/Account/ProviderSignInButton';
@@ -27,7 +28,7 @@ function BrandHeader() {
   const brand = (
     <>
       <Logo />
-      <AppText variant="display" style={styles.brandText}>
+      <AppText variant="display" allowFontScaling={false} style={styles.brandText}>
         Secantly
       </AppText>
     </>
@@ -104,8 +105,12 @@ export function SignInScreen({ navigation }) {
                 navigation.navigate('ForgotPassword', { email: form.getValues('email') })
               }
             />
-            <Notice tone="danger">{form.formState.errors.root?.message}</Notice>
-            <Button label="Sign in" isLoading={signIn.isPending} onPress={submitForm} />
+            <SubmitButton
+              form={form}
+              label="Sign in"
+              isLoading={signIn.isPending}
+              onPress={submitForm}
+            />
             <ProviderSignInButton />
             <Button
               label="Create an account"
@@ -127,7 +132,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   column: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.xxl },
   header: { flexGrow: 1, justifyContent: 'flex-end', paddingBottom: RADII.sheet + SPACING.xxl },
-  forgotLink: { alignSelf: 'flex-end', marginVertical: -SPACING.md },
+  forgotLink: { maxWidth: '100%', alignSelf: 'flex-end', marginVertical: -SPACING.md },
   brandText: { color: BRAND_COLORS.foreground },
   form: {
     marginTop: -RADII.sheet,

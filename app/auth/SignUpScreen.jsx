@@ -14,11 +14,11 @@ import { LeaderboardSwitch } from '@/Components/Account/LeaderboardSwitch';
 import { RolePicker } from '@/Components/Account/RolePicker';
 import { SchoolPicker } from '@/Components/Account/SchoolPicker';
 import { AppText } from '@/Components/Common/AppText';
-import { Button } from '@/Components/Common/Button';
 import { Notice } from '@/Components/Common/Notice';
 import { ProgressBar } from '@/Components/Common/ProgressBar';
 import { Screen } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
+import { SubmitButton } from '@/Components/Common/SubmitButton';
 import { useSignUp } from '@/hooks/useAuth';
 import { setRequestError } from '@/utils/formRules';
 
@@ -127,15 +127,13 @@ export function SignUpScreen({ navigation, route }) {
     </>
   );
   const footer = (
-    <>
-      <Notice tone="danger">{form.formState.errors.root?.message}</Notice>
-      <Button
-        label={isLastStep ? 'Create account' : 'Next'}
-        isDisabled={step === 'school' && !school}
-        isLoading={signUp.isPending}
-        onPress={submitStep}
-      />
-    </>
+    <SubmitButton
+      form={form}
+      label={isLastStep ? 'Create account' : 'Next'}
+      isDisabled={step === 'school' && !school}
+      isLoading={signUp.isPending}
+      onPress={submitStep}
+    />
   );
 
   return (

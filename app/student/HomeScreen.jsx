@@ -31,7 +31,7 @@ export function HomeScreen({ navigation }) {
   const greeting = (
     <>
       Hello,{' '}
-      <AppText variant="title" color="primary" maxFontSizeMultiplier={1.4}>
+      <AppText variant="title" color="primary">
         {user.displayName}
       </AppText>
     </>

@@ -13,6 +13,7 @@ import { PinnedRow } from '@/Components/Leaderboard/PinnedRow';
 import { Podium, splitPodiumRows } from '@/Components/Leaderboard/Podium';
 import { RankRow } from '@/Components/Leaderboard/RankRow';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLeaderboard } from '@/hooks/useLeaderboard';
 import { useCurrentUser } from '@/hooks/useSession';
 
@@ -26,9 +27,10 @@ export function LeaderboardScreen({ navigation, route }) {
   const { schoolId, isOnLeaderboards } = useCurrentUser();
   const { refresh } = useAccount();
   const query = useLeaderboard(scope);
+  const isLargeText = useIsLargeText();
   const board = query.data;
   const hasPinnedRow = Boolean(board) && (Boolean(schoolId) || !isOnLeaderboards);
-  const { podiumRows, listRows } = splitPodiumRows(board?.rows ?? []);
+  const { podiumRows, listRows } = splitPodiumRows(board?.rows ?? [], isLargeText);
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError)
@@ -58,20 +60,23 @@ export function LeaderboardScreen({ navigation, route }) {
     );
   }
 
+  // With large text these two scroll with the list, or they would leave no room for its rows.
+  const pinnedRow = hasPinnedRow && <PinnedRow row={board.currentUserRow} scope={scope} />;
+  const header = (
+    <>
+      <LeaderboardHeader resetsAt={board?.resetsAt} />
+      <SegmentedControl
+        segments={SCOPES}
+        value={scope}
+        onChange={(newScope) => navigation.setParams({ scope: newScope })}
+      />
+    </>
+  );
+
   return (
     <ListScreen
-      header={
-        <>
-          <LeaderboardHeader resetsAt={board?.resetsAt} />
-          <SegmentedControl
-            segments={SCOPES}
-            value={scope}
-            onChange={(newScope) => navigation.setParams({ scope: newScope })}
-          />
-          <OfflineNotice query={query} />
-        </>
-      }
-      footer={hasPinnedRow && <PinnedRow row={board.currentUserRow} scope={scope} />}
+      header={!isLargeText && header}
+      footer={!isLargeText && pinnedRow}
       hasFooterDivider
       listKey={scope}
       tabIndex={0}
@@ -80,6 +85,9 @@ export function LeaderboardScreen({ navigation, route }) {
       renderItem={({ item }) => <RankRow row={item} />}
       ListHeaderComponent={
         <Column gap="md">
+          {isLargeText && header}
+          <OfflineNotice query={query} />
+          {isLargeText && pinnedRow}
           {board && <HonourBoard rows={board.honourBoard} />}
           {podiumRows.length > 0 && <Podium rows={podiumRows} />}
         </Column>

@@ -1,11 +1,14 @@
 import { MAX_SCHOOL_NAME_LENGTH } from '@secantly/domain/rules/accountLimits.js';
 import { getLocales } from 'expo-localization';
 import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
+import { Badge } from '@/Components/Common/Badge';
 import { Button } from '@/Components/Common/Button';
 import { FormField } from '@/Components/Common/FormField';
-import { Notice } from '@/Components/Common/Notice';
+import { PressableArea } from '@/Components/Common/PressableArea';
 import { Column, Row } from '@/Components/Common/Stack';
+import { SubmitButton } from '@/Components/Common/SubmitButton';
 import { getCountryName, searchCountries } from '@/constants/countries';
 import { useAddSchool } from '@/hooks/useSchools';
 import { requireText, setRequestError } from '@/utils/formRules';
@@ -68,19 +71,20 @@ export function AddSchoolForm({ initialName, onAdded, onCancel }) {
         onSubmitEditing={submitForm}
       />
       {suggestions.length > 0 && (
-        <Row gap="lg" wraps style={{ rowGap: 0 }}>
+        <Row gap="sm" wraps style={styles.suggestions}>
           {suggestions.map((name) => (
-            <Button
+            <PressableArea
               key={name}
-              label={name}
-              variant="link"
+              style={styles.suggestion}
               onPress={() => form.setValue('country', name, { shouldValidate: true })}
-            />
+            >
+              <Badge tone="primary" label={name} />
+            </PressableArea>
           ))}
         </Row>
       )}
-      <Notice tone="danger">{form.formState.errors.root?.message}</Notice>
-      <Button
+      <SubmitButton
+        form={form}
         label="Add school"
         variant="secondary"
         isLoading={addSchool.isPending}
@@ -90,3 +94,8 @@ export function AddSchoolForm({ initialName, onAdded, onCancel }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  suggestions: { rowGap: 0 },
+  suggestion: { flexShrink: 1 },
+});

@@ -3,16 +3,20 @@ import { Avatar } from '@/Components/Common/Avatar';
 import { Card } from '@/Components/Common/Card';
 import { Column, Row } from '@/Components/Common/Stack';
 import { CURRICULUM_NAMES } from '@/constants/curricula';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 const ADULT_ROLE_NAMES = { teacher: 'Teacher', parent: 'Parent' };
+const MAX_INLINE_NAME_LENGTH = 24;
 
 export function ProfileSummary({ user }) {
   const details = [user.schoolName, user.email].filter(Boolean);
+  const isStacked = useIsLargeText() || user.displayName.length > MAX_INLINE_NAME_LENGTH;
+  const Layout = isStacked ? Column : Row;
   return (
     <Card>
-      <Row gap="lg">
+      <Layout gap="lg">
         <Avatar name={user.displayName} size={64} />
-        <Column isFlexible accessible>
+        <Column isFlexible={!isStacked} accessible>
           <AppText variant="caption" color="primaryText">
             {ADULT_ROLE_NAMES[user.role] ?? CURRICULUM_NAMES[user.curriculum]}
           </AppText>
@@ -23,7 +27,7 @@ export function ProfileSummary({ user }) {
             </AppText>
           ))}
         </Column>
-      </Row>
+      </Layout>
     </Card>
   );
 }

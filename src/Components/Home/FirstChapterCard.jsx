@@ -3,8 +3,10 @@ import { Button } from '@/Components/Common/Button';
 import { Card } from '@/Components/Common/Card';
 import { Column, Row } from '@/Components/Common/Stack';
 import { LevelBars } from '@/Components/Progress/LevelBars';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 export function FirstChapterCard({ onPress }) {
+  const isLargeText = useIsLargeText();
   return (
     <Card borderColor="primary">
       <Row>
@@ -14,7 +16,7 @@ export function FirstChapterCard({ onPress }) {
           </AppText>
           <AppText variant="heading">Five levels to mastery</AppText>
         </Column>
-        <LevelBars level={3} scale={1.6} />
+        {!isLargeText && <LevelBars level={3} scale={1.6} />}
       </Row>
       <AppText color="textMuted">
         Get three in a row to move up a level. Get one wrong, and you’ll see exactly why.

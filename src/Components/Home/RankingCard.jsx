@@ -1,9 +1,9 @@
 import { LEVEL_UP_POINTS } from '@secantly/domain/rules/points.js';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/Components/Common/AppText';
 import { ListCard } from '@/Components/Common/ListCard';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLeaderboard } from '@/hooks/useLeaderboard';
 import { useCurrentUser } from '@/hooks/useSession';
 import { formatOrdinal } from '@/utils/formatRanking';
@@ -28,21 +28,22 @@ export function RankingCard({ onPress }) {
   const user = useCurrentUser();
   const { getNow } = useAccount();
   const { data: board } = useLeaderboard('school');
+  const isNarrowWindow = useIsNarrowWindow();
+  const { title, subtitle } = describeRanking(user, board, getNow());
+  const action = (
+    <AppText variant="label" color="primaryText">
+      View ranking
+    </AppText>
+  );
   return (
     <ListCard
       icon="trophy"
       tone="energy"
-      {...describeRanking(user, board, getNow())}
-      trailing={
-        <AppText variant="label" color="primaryText" style={styles.action}>
-          View ranking
-        </AppText>
-      }
+      title={title}
+      subtitle={subtitle}
+      footer={isNarrowWindow && action}
+      trailing={isNarrowWindow ? undefined : action}
       onPress={onPress}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  action: { maxWidth: '28%', textAlign: 'right' },
-});

@@ -6,6 +6,7 @@ import { Card } from '@/Components/Common/Card';
 import { Icon } from '@/Components/Common/Icon';
 import { Sheet } from '@/Components/Common/Sheet';
 import { Column, Row } from '@/Components/Common/Stack';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { SPACING } from '@/theme/tokens';
 
 import { RankRow } from './RankRow';
@@ -14,17 +15,18 @@ import { formatRowName } from './rowText';
 /** Names last week's top three, and opens a sheet with their points. */
 export function HonourBoard({ rows }) {
   const [isOpen, setIsOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   if (rows.length === 0) return null;
   return (
     <>
       <Card backgroundColor="energyTint" style={styles.card} onPress={() => setIsOpen(true)}>
         <Row>
-          <Icon name="ribbon" size={24} color="energyText" />
+          {!isLargeText && <Icon name="ribbon" size={24} color="energyText" />}
           <Column isFlexible>
             <AppText variant="caption" color="energyText">
               Honour board
             </AppText>
-            <AppText variant="label" numberOfLines={1}>
+            <AppText variant="label" numberOfLines={isLargeText ? 2 : 1}>
               {`Last week: ${rows.map(formatRowName).join(', ')}`}
             </AppText>
           </Column>

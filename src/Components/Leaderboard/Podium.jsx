@@ -16,9 +16,9 @@ const STEPS_BY_RANK = {
   3: { tone: 'primary', height: 48 },
 };
 
-/** The podium shows only once three rows have points. */
-export function splitPodiumRows(rows) {
-  const podiumSize = rows[PODIUM_SIZE - 1]?.points > 0 ? PODIUM_SIZE : 0;
+/** The podium shows only once three rows have points, and its columns cannot hold large text. */
+export function splitPodiumRows(rows, isLargeText) {
+  const podiumSize = !isLargeText && rows[PODIUM_SIZE - 1]?.points > 0 ? PODIUM_SIZE : 0;
   return { podiumRows: rows.slice(0, podiumSize), listRows: rows.slice(podiumSize) };
 }
 

@@ -5,22 +5,25 @@ import { Avatar } from '@/Components/Common/Avatar';
 import { Card } from '@/Components/Common/Card';
 import { Column, Row } from '@/Components/Common/Stack';
 import { getCountryName } from '@/constants/countries';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useCurrentUser } from '@/hooks/useSession';
 import { RADII, SPACING } from '@/theme/tokens';
 import { formatRank } from '@/utils/formatRanking';
 import { formatCount } from '@/utils/formatText';
 
-import { describeRow, formatRowName, isSchoolRow } from './rowText';
+import { describeRow, formatPoints, formatRowName, formatRowPoints, isSchoolRow } from './rowText';
 
 function formatSchoolDetail({ studentCount, country, isCurrentUser }) {
   const origin = isCurrentUser ? 'Your school' : getCountryName(country);
   return `${formatCount(studentCount, 'student')} · ${origin}`;
 }
 
-/** A student or a school. `detail` replaces the second line. */
+/** A student or a school. `detail` replaces the second line, which holds the points with large text. */
 export function RankRow({ row, detail, isPinned }) {
   const { schoolName } = useCurrentUser();
+  const isLargeText = useIsLargeText();
   const secondLine = detail ?? (isSchoolRow(row) ? formatSchoolDetail(row) : schoolName);
+  const nameLineCount = !isPinned && (isLargeText || isSchoolRow(row)) ? 2 : 1;
   return (
     <Card
       role="group"
@@ -34,18 +37,16 @@ export function RankRow({ row, detail, isPinned }) {
         <AppText variant="subheading" color="textMuted" isCentered style={styles.rank}>
           {row.rank ? formatRank(row.rank) : '–'}
         </AppText>
-        {!isSchoolRow(row) && <Avatar name={row.name} size={38} />}
+        {!isLargeText && !isSchoolRow(row) && <Avatar name={row.name} size={38} />}
         <Column isFlexible>
-          <AppText variant="subheading" numberOfLines={isSchoolRow(row) && !isPinned ? 2 : 1}>
+          <AppText variant="subheading" numberOfLines={nameLineCount}>
             {formatRowName(row)}
           </AppText>
           <AppText variant="secondary" color="textMuted" numberOfLines={1}>
-            {secondLine}
+            {isLargeText ? formatRowPoints(row) : secondLine}
           </AppText>
         </Column>
-        <AppText variant="subheading">
-          {isSchoolRow(row) ? row.points.toFixed(1) : row.points}
-        </AppText>
+        {!isLargeText && <AppText variant="subheading">{formatPoints(row)}</AppText>}
       </Row>
     </Card>
   );

@@ -7,8 +7,12 @@ export function formatRowName(row) {
   return row.isCurrentUser && !isSchoolRow(row) ? `${row.name} (you)` : row.name;
 }
 
+export function formatPoints(row) {
+  return isSchoolRow(row) ? row.points.toFixed(1) : String(row.points);
+}
+
 export function formatRowPoints(row) {
-  return isSchoolRow(row) ? `${row.points.toFixed(1)} average` : formatCount(row.points, 'point');
+  return isSchoolRow(row) ? `${formatPoints(row)} average` : formatCount(row.points, 'point');
 }
 
 /** Returns what a screen reader says for the whole row. */

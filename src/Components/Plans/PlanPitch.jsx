@@ -2,11 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { AppText } from '@/Components/Common/AppText';
-import { Card } from '@/Components/Common/Card';
 import { Icon } from '@/Components/Common/Icon';
-import { Column, Row } from '@/Components/Common/Stack';
-import { RADII, SPACING } from '@/theme/tokens';
+import { Column } from '@/Components/Common/Stack';
+import { RADII } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
+
+import { BenefitsCard } from './BenefitsCard';
 
 export function PlanPitch({ headline, benefits }) {
   const colors = useColors();
@@ -23,14 +24,7 @@ export function PlanPitch({ headline, benefits }) {
           {headline}
         </AppText>
       </Column>
-      <Card backgroundColor="panelBackground" borderColor="panelBackground" style={styles.benefits}>
-        {benefits.map((benefit) => (
-          <Row key={benefit}>
-            <Icon name="checkmark-circle" color="success" />
-            <AppText style={styles.benefit}>{benefit}</AppText>
-          </Row>
-        ))}
-      </Card>
+      <BenefitsCard benefits={benefits} />
     </>
   );
 }
@@ -44,6 +38,4 @@ const styles = StyleSheet.create({
     borderWidth: 10,
     borderRadius: RADII.pill,
   },
-  benefits: { gap: SPACING.sm },
-  benefit: { flex: 1 },
 });
