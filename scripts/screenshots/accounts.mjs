@@ -44,6 +44,14 @@ async function playProfile({ openPhone, capture }) {
   await capture(page, 'export');
   await tapButton(page, 'Cancel');
 
+  await tapButton(page, 'Sign out');
+  await capture(page, 'sign-out');
+  await tapButton(page, 'Cancel');
+  await tapButton(page, /^Downloads/);
+  await waitForText(page, 'Nothing downloaded yet');
+  await capture(page, 'downloads-empty');
+  await tapButton(page, 'Back');
+
   await tapButton(page, 'Edit profile');
   await fillField(page, 'Display name', 'Maya R');
   await capture(page, 'edit-profile');

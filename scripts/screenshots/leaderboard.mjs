@@ -9,7 +9,7 @@ import { openTab, signIn, tapButton, waitForText } from '../../test/e2e/support/
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Oyelaran de la Cruz Montenegro';
 
-const closeSheet = (page) => page.touchscreen.tap(20, 20);
+const closeSheet = (page) => page.touchscreen.tap(20, 4);
 
 async function playDemoStudent({ openPhone, capture }) {
   const { page, goOffline } = await openPhone();
@@ -30,6 +30,23 @@ async function playDemoStudent({ openPhone, capture }) {
   await goOffline();
   await waitForText(page, 'last updated at');
   await capture(page, 'offline');
+  await openTab(page, 'Home');
+  await capture(page, 'home-offline');
+}
+
+async function playFailedRequests({ openPhone, capture }) {
+  const { page } = await openPhone();
+  await page.route(/\/(concepts|leaderboard)/, (route) =>
+    route.fulfill({ status: 500, headers: { 'access-control-allow-origin': '*' } }),
+  );
+  await signIn(page, DEMO_LOGINS.student.email, DEMO_PASSWORD);
+  await waitForText(page, 'This didn’t load');
+  await capture(page, 'home-error');
+  await openTab(page, 'Leaderboard');
+  await capture(page, 'error');
+  await page.route(/\/leaderboard/, () => {});
+  await tapButton(page, 'Retry');
+  await capture(page, 'loading');
 }
 
 async function openLeaderboardAs(openPhone, student) {
@@ -41,6 +58,7 @@ async function openLeaderboardAs(openPhone, student) {
 
 export default async function play({ server, openPhone, capture }) {
   await playDemoStudent({ openPhone, capture });
+  await playFailedRequests({ openPhone, capture });
 
   const school = await createSchool(
     server,
