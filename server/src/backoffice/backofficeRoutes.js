@@ -3,6 +3,7 @@ import { Router } from 'express';
 
 import { createNotFoundError } from '../ApiError.js';
 import { handlePageError, PAGE_MIDDLEWARE } from '../pages/pageMiddleware.js';
+import { attachBankCache } from './cache/attachBankCache.js';
 import { createCoverageRouter } from './coverage/coverageRoutes.js';
 import { createEditorRouter } from './editor/editorRoutes.js';
 import { createImportRouter, receiveCsvUpload } from './imports/importRoutes.js';
@@ -34,7 +35,7 @@ export function createBackofficeRouter(context) {
     .use(createSignInRouter(context))
     .use(requireReviewer(context))
     .post('/import', receiveCsvUpload)
-    .use(verifyCsrfToken)
+    .use(verifyCsrfToken, attachBankCache(context))
     .use(ROUTER_FACTORIES.map((createRouter) => createRouter(context)))
     .use(() => {
       throw createNotFoundError('That page');

@@ -21,7 +21,7 @@ export const LABELS = {
   levels: { 1: 'Level 1', 2: 'Level 2', 3: 'Level 3', 4: 'Level 4', 5: 'Level 5' },
   pools: { practice: 'Practice and homework', exam: 'Exams only' },
   reasons: REPORT_REASON_LABELS,
-  sources: { mine: 'Me', teachers: 'Any teacher', seed: 'Starter bank' },
+  sources: { mine: 'Me', others: 'Another teacher', teachers: 'Any teacher', seed: 'Starter bank' },
   statuses: { draft: 'Draft', review: 'In review', published: 'Published', retired: 'Retired' },
 };
 
@@ -30,7 +30,8 @@ export const NOTICES = new Map([
   ['approved', 'Approved and published. Phones will refresh the chapter.'],
   ['deleted', 'Draft deleted.'],
   ['dismissed', 'Reports dismissed.'],
-  ['imported', 'Imported as drafts. Open each one to send it for review.'],
+  ['imported', 'Imported as drafts. Send them for review when they are ready.'],
+  ['importedToReview', 'Imported and sent for review. Another reviewer can now approve them.'],
   ['retired', 'Retired. Students will no longer be given this question.'],
   ['returned', 'Returned to draft.'],
   ['saved', 'Saved.'],

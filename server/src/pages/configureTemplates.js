@@ -1,42 +1,10 @@
 import { fileURLToPath } from 'node:url';
 
-import { replaceFormulas } from '@secantly/domain/questions/mathText.js';
-import { createQuestionRenderer } from '@secantly/domain/questions/rendering/createQuestionRenderer.js';
-import { renderFigure } from '@secantly/domain/questions/rendering/renderFigure.js';
-import katex from 'katex';
-import renderA11yString from 'katex/contrib/render-a11y-string';
-import { LRUCache } from 'lru-cache';
-import MarkdownIt from 'markdown-it';
 import nunjucks from 'nunjucks';
 
+import { createHtmlFilters } from './createHtmlFilters.js';
+
 const TEMPLATE_DIRECTORY = fileURLToPath(new URL('./templates', import.meta.url));
-const MAX_CACHED_LINE_COUNT = 200;
-
-/** Returns Markdown on one line, without its tables, for a list. */
-function flattenText(text) {
-  return replaceFormulas(text.replace(/^\s*\|.*$/gm, ''), (latex) => `$\\textstyle ${latex}$`)
-    .replace(/\s+/g, ' ')
-    .trim();
-}
-
-/** These are the only filters whose output is not escaped again: the renderer has escaped it. */
-function createHtmlFilters() {
-  const renderer = createQuestionRenderer({ MarkdownIt, katex, renderA11yString });
-  // A concept's page shows the same few explanations under each of its 60 questions.
-  const lineCache = new LRUCache({
-    max: MAX_CACHED_LINE_COUNT,
-    memoMethod: (text) => renderer.renderInline(flattenText(text)),
-  });
-  return {
-    renderFigure,
-    renderStem: renderer.renderStem,
-    renderBlock: renderer.renderBlock,
-    renderInline: renderer.renderInline,
-    renderExplanation: renderer.renderExplanation,
-    renderLine: (text) => lineCache.memo(text),
-    renderOptions: renderer.renderReviewOptions,
-  };
-}
 
 const TEXT_FILTERS = {
   formatNumber: (number) => number.toLocaleString('en-GB'),
@@ -50,12 +18,21 @@ const TEXT_FILTERS = {
     }),
 };
 
+/**
+ * `{% call cacheFragment(bankCache, key) %}` renders its body once per `key` and bank revision. The
+ * body must show nothing but bank data and the values in `key`: no user's name and no CSRF token.
+ */
+function cacheFragment(bankCache, key, { caller }) {
+  return nunjucks.runtime.markSafe(bankCache.memoizeHtml(key, () => String(caller())));
+}
+
 /** Makes `response.render` use the templates in `./templates`, which escape every value. */
 export function configureTemplates(app) {
   const environment = nunjucks.configure(TEMPLATE_DIRECTORY, { autoescape: true, express: app });
   for (const [name, renderHtml] of Object.entries(createHtmlFilters())) {
-    environment.addFilter(name, (...values) => nunjucks.runtime.markSafe(renderHtml(...values)));
+    environment.addFilter(name, (input) => nunjucks.runtime.markSafe(renderHtml(input)));
   }
   for (const [name, format] of Object.entries(TEXT_FILTERS)) environment.addFilter(name, format);
+  environment.addGlobal('cacheFragment', cacheFragment);
   app.set('view engine', 'njk');
 }

@@ -1,3 +1,6 @@
+import { constants as zlibConstants } from 'node:zlib';
+
+import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
 
@@ -5,6 +8,14 @@ import { ApiError, createFieldError } from '../ApiError.js';
 import { rejectUnstorableInput } from '../middleware/rejectUnstorableInput.js';
 
 const MAX_FORM_SIZE = '512kb';
+const MIN_COMPRESSED_SIZE = '8kb';
+
+/** Typeset mathematics is repetitive: level 1 takes under half of the default's time, for 20% more bytes. */
+const compressPage = compression({
+  threshold: MIN_COMPRESSED_SIZE,
+  level: 1,
+  brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
+});
 
 const setContentSecurityPolicy = helmet.contentSecurityPolicy({
   useDefaults: false,
@@ -30,6 +41,7 @@ function disableCaching(request, response, next) {
 
 /** What every HTML page runs first. */
 export const PAGE_MIDDLEWARE = [
+  compressPage,
   setContentSecurityPolicy,
   disableCaching,
   express.urlencoded({ limit: MAX_FORM_SIZE }),

@@ -104,6 +104,38 @@ describe('reviewing a teacher’s question', () => {
   });
 });
 
+describe('the review queue', () => {
+  it('lists another teacher’s question', async () => {
+    const { questionId } = await submitNewQuestion(author);
+    expect((await approver.get('/')).html).toContain(questionId);
+  });
+
+  it('leaves out the reviewer’s own question', async () => {
+    const { questionId } = await submitNewQuestion(author);
+    expect((await author.get('/')).html).not.toContain(questionId);
+  });
+
+  it('links to the next question after a decision', async () => {
+    server.context.clock.setNow(Date.now() + 60_000);
+    const { questionId: nextQuestionId } = await submitNewQuestion(author);
+    const { questionId } = await submitNewQuestion(author);
+    const { html } = await decideQuestion(approver, questionId, 'approve');
+    expect(html).toContain(`${nextQuestionId}">Next to review`);
+  });
+});
+
+describe('a concept’s page', () => {
+  it('shows only the first variant of each template', async () => {
+    expect((await approver.get('/concepts/power-rule')).html).not.toContain('Variant 2');
+  });
+
+  it('shows the other variants of the template that its link expands', async () => {
+    const { html } = await approver.get('/concepts/power-rule');
+    const [path] = html.match(/\/concepts\/power-rule\?expand=[^#]+/);
+    expect((await approver.get(path)).html.match(/>Variant 2</g)).toHaveLength(1);
+  });
+});
+
 describe('reviewing seed questions', () => {
   let conceptIds;
   beforeAll(async () => {
@@ -153,9 +185,16 @@ describe('browsing questions', () => {
 
   it.each([
     'search=100%25+DISTINCTIVE',
+    'search=chain+rule+a+100',
     'curriculum=AA_SL&chapterId=differentiation-rules&conceptId=chain-rule&level=4&kind=mcq&status=draft&source=mine',
   ])('finds a draft with %s', async (query) => {
     expect((await author.get(`/questions?${query}`)).html).toContain(questionId);
+  });
+
+  it('finds a question by its id', async () => {
+    expect((await author.get(`/questions?search=${questionId}`)).html).toContain(
+      'distinctive stem',
+    );
   });
 
   it('offers an empty choice in each filter', async () => {
@@ -171,6 +210,7 @@ describe('browsing questions', () => {
     'kind=solid',
     'status=review',
     'source=seed',
+    'source=others',
   ])('leaves it out with %s', async (query) => {
     expect((await author.get(`/questions?search=distinctive&${query}`)).html).toContain(
       'No questions match',

@@ -13,6 +13,7 @@ const COVERAGE_FILTERS = z.object({
 export function createCoverageRouter(context) {
   return Router().get('/coverage', async (request, response) => {
     const filters = COVERAGE_FILTERS.parse(request.query);
-    response.render('backoffice/coverage', { filters, ...(await loadCoverage(context, filters)) });
+    const coverage = await loadCoverage(context, request.bankCache, filters);
+    response.render('backoffice/coverage', { filters, ...coverage });
   });
 }

@@ -14,8 +14,10 @@ function groupByChapter(concepts) {
   });
 }
 
-export async function listChapters(context) {
-  return groupByChapter(await listConcepts(context));
+export function listChapters(context, bankCache) {
+  return bankCache.fetchValue(['chapters'], async () =>
+    groupByChapter(await listConcepts(context)),
+  );
 }
 
 function addLevelCounts(concept, countsByKey) {
@@ -30,16 +32,23 @@ function addLevelCounts(concept, countsByKey) {
   };
 }
 
-/** A gap is a concept's level without a published practice question, where students would stop. */
-export async function loadCoverage(context, { curriculum, showsGapsOnly }) {
-  const [allConcepts, rows] = await Promise.all([
+async function loadConceptCounts(context) {
+  const [concepts, rows] = await Promise.all([
     listConcepts(context),
     selectLevelCounts(context.pool),
   ]);
   const countsByKey = new Map(rows.map((row) => [`${row.conceptId}/${row.level}`, row]));
-  const concepts = allConcepts
-    .filter((concept) => !curriculum || concept.curriculum === curriculum)
-    .map((concept) => addLevelCounts(concept, countsByKey));
+  return concepts.map((concept) => addLevelCounts(concept, countsByKey));
+}
+
+/** A gap is a concept's level without a published practice question, where students would stop. */
+export async function loadCoverage(context, bankCache, { curriculum, showsGapsOnly }) {
+  const allConcepts = await bankCache.fetchValue(['conceptCounts'], () =>
+    loadConceptCounts(context),
+  );
+  const concepts = allConcepts.filter(
+    (concept) => !curriculum || concept.curriculum === curriculum,
+  );
   return {
     chapters: groupByChapter(concepts.filter(({ gapCount }) => !showsGapsOnly || gapCount > 0)),
     levelCount: concepts.length * LEVELS.length,

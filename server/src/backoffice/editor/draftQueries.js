@@ -32,26 +32,41 @@ export function updateDraft(database, draft, now) {
   );
 }
 
-/** Stores a draft's complete content and options, with the status `review`. */
-export function updateDraftToReview(database, question) {
-  const options = question.options.map((option, index) => ({ ...option, index }));
+/** Stores the drafts' complete content and options, with the status `review`. */
+export function updateDraftsToReview(database, questions) {
+  const options = questions.flatMap((question) =>
+    question.options.map((option, index) => ({ ...option, questionId: question.id, index })),
+  );
+  const contents = questions.map(({ id, solution, params, correctAnswer, tolerance }) => ({
+    id,
+    solution,
+    params,
+    correctAnswer,
+    tolerance,
+  }));
   return queryRows(
     database,
     `WITH inserted AS (
-       INSERT INTO options (question_id, id, sort_order, text, is_correct, misconception_id)
-       SELECT $1, * FROM json_to_recordset($6) AS option (id uuid, index smallint, text text,
-         "isCorrect" boolean, "misconceptionId" text))
-     UPDATE questions SET status = 'review', solution = $2, params = $3, correct_answer = $4,
-       tolerance = $5, version = version + 1
-     WHERE id = $1`,
-    [
-      question.id,
-      question.solution,
-      question.params,
-      question.correctAnswer,
-      question.tolerance,
-      JSON.stringify(options),
-    ],
+       INSERT INTO options (id, question_id, sort_order, text, is_correct, misconception_id)
+       SELECT * FROM json_to_recordset($2) AS option (id uuid, "questionId" uuid, index smallint,
+         text text, "isCorrect" boolean, "misconceptionId" text))
+     UPDATE questions SET status = 'review', solution = content.solution, params = content.params,
+       correct_answer = content."correctAnswer", tolerance = content.tolerance, version = version + 1
+     FROM json_to_recordset($1) AS content (id uuid, solution text, params jsonb,
+       "correctAnswer" jsonb, tolerance real)
+     WHERE questions.id = content.id`,
+    [JSON.stringify(contents), JSON.stringify(options)],
+  );
+}
+
+export function selectAuthorDrafts(database, authorId) {
+  return queryRows(
+    database,
+    `SELECT id, version, form_fields, original_id,
+       (SELECT action FROM question_events WHERE question_id = questions.id
+        ORDER BY id DESC LIMIT 1) AS last_action
+     FROM questions WHERE author_id = $1 AND status = 'draft' ORDER BY updated_at DESC, id`,
+    [authorId],
   );
 }
 

@@ -12,23 +12,26 @@ import {
   selectKnownIds,
   selectPendingCorrection,
   updateDraft,
-  updateDraftToReview,
+  updateDraftsToReview,
 } from './draftQueries.js';
 import { createFormFields } from './formFields.js';
 import { parseFormFields } from './parseFormFields.js';
+
+/** Bounds the memory and the synchronous work of one statement when an import has 5,000 drafts. */
+const SUBMISSION_BATCH_SIZE = 250;
 
 function createDraftRow(id, formFields) {
   const { conceptId, level, kind, questionPool, stem = '' } = formFields;
   return { id, conceptId, level: Number(level), kind, questionPool, stem, formFields };
 }
 
-/** Inserts one draft for each record of fields in `fieldRecords`, and returns their ids. */
+/** Inserts one draft for each record of fields in `fieldRecords`, and returns the drafts. */
 export async function createDrafts(client, fieldRecords, { user, now, originalId }) {
   const drafts = fieldRecords.map((fields) => createDraftRow(randomUUID(), fields));
   const questionIds = drafts.map(({ id }) => id);
   await insertDrafts(client, drafts, { authorId: user.id, originalId, now });
   await insertEvents(client, questionIds, { user, now, action: 'created' });
-  return questionIds;
+  return drafts;
 }
 
 /** Ids are random, so that they reveal nothing about the correct answer. */
@@ -41,8 +44,19 @@ function createCompleteQuestion(id, fields) {
   return { ...question, id, options, correctAnswer };
 }
 
+/** Sends `drafts` for review. Each must be locked or new, and must have passed `checkFormFields`. */
+export async function submitDrafts(client, drafts, actor) {
+  for (let index = 0; index < drafts.length; index += SUBMISSION_BATCH_SIZE) {
+    const batch = drafts.slice(index, index + SUBMISSION_BATCH_SIZE);
+    const questions = batch.map(({ id, formFields }) => createCompleteQuestion(id, formFields));
+    await updateDraftsToReview(client, questions);
+  }
+  const questionIds = drafts.map(({ id }) => id);
+  await insertEvents(client, questionIds, { ...actor, action: 'submitted' });
+}
+
 async function storeDraft(client, { reference, fields }, actor) {
-  if (!reference) return { id: (await createDrafts(client, [fields], actor))[0] };
+  if (!reference) return (await createDrafts(client, [fields], actor))[0];
   const [draft] = await lockUnchangedQuestions(client, [reference], 'draft');
   if (!isDeepStrictEqual(draft.formFields, fields)) {
     await updateDraft(client, createDraftRow(draft.id, fields), actor.now);
@@ -67,10 +81,7 @@ export async function saveDraft({ pool, clock }, user, form) {
     const { id, originalId } = await storeDraft(client, form, actor);
     if (!isSubmitting) return { questionId: id, problems: [] };
     const problems = checkFormFields(fields, knownIds, { isCorrection: Boolean(originalId) });
-    if (problems.length === 0) {
-      await updateDraftToReview(client, createCompleteQuestion(id, fields));
-      await insertEvents(client, [id], { ...actor, action: 'submitted' });
-    }
+    if (problems.length === 0) await submitDrafts(client, [{ id, formFields: fields }], actor);
     return { questionId: id, problems };
   });
 }
@@ -85,8 +96,8 @@ export function startCorrection({ pool, clock }, user, originalId) {
       throw createConflictError('Only a published question can be corrected.');
     }
     const actor = { user, now: clock.getNow(), originalId };
-    const [questionId] = await createDrafts(client, [createFormFields(original)], actor);
-    return questionId;
+    const [correction] = await createDrafts(client, [createFormFields(original)], actor);
+    return correction.id;
   });
 }
 

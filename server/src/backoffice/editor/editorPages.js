@@ -22,10 +22,10 @@ export async function loadPreview({ pool }, fields, { isCorrection }) {
 }
 
 /** @param [draft] the stored draft that `fields` will be saved to */
-export async function loadEditorPage(context, fields, draft) {
+export async function loadEditorPage(context, bankCache, { fields, draft }) {
   return {
     ...(await loadPreview(context, fields, { isCorrection: Boolean(draft?.originalId) })),
-    chapters: await listChapters(context),
+    chapters: await listChapters(context, bankCache),
     draft,
     fields,
     optionIndexes: OPTION_INDEXES,

@@ -9,6 +9,7 @@ import { POSITIVE_INTEGER, requireQuestionId } from '../requestSchemas.js';
 import { deleteDraft, saveDraft, startCorrection } from './draftService.js';
 import { loadEditorPage, loadPreview } from './editorPages.js';
 import { pickFormFields } from './formFields.js';
+import { submitOwnDrafts } from './submitOwnDrafts.js';
 
 const VERSION_FORM = z.object({ version: POSITIVE_INTEGER });
 const DEFAULT_FIELDS = { level: '1', kind: 'mcq', questionPool: 'practice', tolerance: '2' };
@@ -19,7 +20,7 @@ function readReference({ params, body }) {
 
 export function createEditorRouter(context) {
   async function renderEditor(response, { fields, draft, ...values }) {
-    const page = await loadEditorPage(context, fields, draft);
+    const page = await loadEditorPage(context, response.req.bankCache, { fields, draft });
     response.render('backoffice/editor', { ...page, ...values });
   }
 
@@ -71,17 +72,23 @@ export function createEditorRouter(context) {
     .get('/questions/:questionId/edit', async (request, response) => {
       const draft = await findQuestion(context, request.params.questionId);
       if (draft.status !== 'draft') return response.redirect(`/backoffice/questions/${draft.id}`);
-      const page = await loadEditorPage(context, draft.formFields, draft);
+      const page = await loadEditorPage(context, request.bankCache, {
+        fields: draft.formFields,
+        draft,
+      });
       const problems = request.query.showsProblems ? page.checks : [];
       response.render('backoffice/editor', { ...page, problems });
     })
     .post(['/questions/new', '/questions/:questionId/edit'], saveForm)
+    .post('/drafts/submit', async (request, response) => {
+      response.render('backoffice/submittedDrafts', await submitOwnDrafts(context, request.user));
+    })
     .post('/questions/:questionId/correct', async (request, response) => {
       const draftId = await startCorrection(context, request.user, request.params.questionId);
       response.redirect(303, `/backoffice/questions/${draftId}/edit`);
     })
     .post('/questions/:questionId/delete', async (request, response) => {
       await deleteDraft(context, readReference(request));
-      response.redirect(303, '/backoffice/questions?status=draft&notice=deleted');
+      response.redirect(303, '/backoffice/questions?status=draft&source=mine&notice=deleted');
     });
 }

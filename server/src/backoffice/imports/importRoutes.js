@@ -43,7 +43,12 @@ export function createImportRouter(context) {
       }
     })
     .post('/import/confirm', async (request, response) => {
-      await confirmImport(context, request.user, parseInput(CONFIRM_FORM, request.body).importId);
-      response.redirect(303, '/backoffice/questions?status=draft&source=mine&notice=imported');
+      const { importId } = parseInput(CONFIRM_FORM, request.body);
+      const isSubmitting = request.body.intent === 'submit';
+      await confirmImport(context, request.user, { importId, isSubmitting });
+      const query = isSubmitting
+        ? 'status=review&notice=importedToReview'
+        : 'status=draft&notice=imported';
+      response.redirect(303, `/backoffice/questions?source=mine&${query}`);
     });
 }

@@ -5,7 +5,7 @@ import { listConcepts } from '../../content/contentService.js';
 import { CsvFileError, readCsvTable } from '../../csv/readCsvTable.js';
 import { runTransaction } from '../../database/query.js';
 import { createConflictError } from '../createConflictError.js';
-import { createDrafts } from '../editor/draftService.js';
+import { createDrafts, submitDrafts } from '../editor/draftService.js';
 import { selectMisconceptionLabels } from '../misconceptions/misconceptionQueries.js';
 import { convertCsvRow, createCatalog, CSV_COLUMNS } from './convertCsvRow.js';
 import { deletePendingImport, upsertPendingImport } from './importQueries.js';
@@ -41,8 +41,8 @@ export async function prepareImport(context, user, buffer) {
   return { rows, problems, importId };
 }
 
-/** Creates all of the prepared drafts or none. */
-export function confirmImport({ pool, clock }, user, importId) {
+/** Creates all of the prepared drafts or none. With `isSubmitting`, it also sends them for review. */
+export function confirmImport({ pool, clock }, user, { importId, isSubmitting }) {
   return runTransaction(pool, async (client) => {
     const pendingImport = await deletePendingImport(client, { id: importId, userId: user.id });
     if (!pendingImport) {
@@ -50,6 +50,8 @@ export function confirmImport({ pool, clock }, user, importId) {
         'This file was already imported, or you have checked another since.',
       );
     }
-    await createDrafts(client, pendingImport.drafts, { user, now: clock.getNow() });
+    const actor = { user, now: clock.getNow() };
+    const drafts = await createDrafts(client, pendingImport.drafts, actor);
+    if (isSubmitting) await submitDrafts(client, drafts, actor);
   });
 }

@@ -24,7 +24,7 @@ const formatSavedUrl = (id) => `/backoffice/misconceptions/${encodeURIComponent(
 
 export function createMisconceptionRouter(context) {
   async function renderEditor(response, values) {
-    const chapters = await listChapters(context);
+    const chapters = await listChapters(context, response.req.bankCache);
     response.render('backoffice/misconception', { ...values, chapters });
   }
 
@@ -32,12 +32,14 @@ export function createMisconceptionRouter(context) {
     .get('/misconceptions', async (request, response) => {
       const filters = FILTERS.parse(request.query);
       const bounds = getPageBounds(filters.page);
-      const misconceptions = await selectMisconceptionPage(context.pool, filters, bounds);
+      const misconceptions = await request.bankCache.fetchValue(['misconceptions', filters], () =>
+        selectMisconceptionPage(context.pool, filters, bounds),
+      );
       response.render('backoffice/misconceptions', {
         filters,
         misconceptions,
-        pager: createPager(filters, misconceptions),
-        chapters: await listChapters(context),
+        pager: createPager(filters, misconceptions[0]?.totalCount),
+        chapters: await listChapters(context, request.bankCache),
       });
     })
     .post('/misconceptions/preview', async (request, response) => {

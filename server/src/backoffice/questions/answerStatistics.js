@@ -1,6 +1,7 @@
 import { gradeAnswer } from '@secantly/domain/questions/gradeAnswer.js';
 import { isAngleQuestion } from '@secantly/domain/questions/questionKinds.js';
 
+import { groupItems } from '../../collections.js';
 import { selectAnswerCounts } from './questionQueries.js';
 
 /** Bounds what is read for one question, however many attempts there are. */
@@ -44,13 +45,12 @@ function summarizeAnswers(question, rows) {
 
 /** Returns `questions`, each with `statistics` if it has been answered. */
 export async function addAnswerStatistics(database, questions) {
+  if (questions.length === 0) return [];
   const questionIds = questions.map(({ id }) => id);
   const rows = await selectAnswerCounts(database, questionIds, SAMPLE_SIZE);
+  const rowsByQuestionId = groupItems(rows, ({ questionId }) => questionId);
   return questions.map((question) => ({
     ...question,
-    statistics: summarizeAnswers(
-      question,
-      rows.filter(({ questionId }) => questionId === question.id),
-    ),
+    statistics: summarizeAnswers(question, rowsByQuestionId.get(question.id) ?? []),
   }));
 }

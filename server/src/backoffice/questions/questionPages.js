@@ -1,4 +1,5 @@
 import { createNotFoundError } from '../../ApiError.js';
+import { indexById } from '../../collections.js';
 import { listQuestionMisconceptions } from '../../content/contentService.js';
 import { selectReports } from '../../reports/reportQueries.js';
 import { parseFormFields } from '../editor/parseFormFields.js';
@@ -7,7 +8,12 @@ import { isWrittenBy } from '../review/reviewService.js';
 import { addAnswerStatistics, SAMPLE_SIZE } from './answerStatistics.js';
 import { createQuestionView } from './createQuestionView.js';
 import { selectEvents } from './eventQueries.js';
-import { selectQuestionDetails, selectQuestionPage } from './questionQueries.js';
+import {
+  selectAuthors,
+  selectQuestionDetails,
+  selectQuestionPage,
+  selectQuestionSummaries,
+} from './questionQueries.js';
 
 const MAX_REPORT_COUNT = 50;
 
@@ -41,15 +47,46 @@ export async function loadQuestionPage(context, user, questionId) {
   return { view, original, events, reports, sampleSize: SAMPLE_SIZE };
 }
 
-export async function searchQuestions({ pool }, user, { source, page = 1, ...filters }) {
-  const questions = await selectQuestionPage(
+async function loadSummaryPage(pool, conditions, page) {
+  const { questionIds, totalCount } = await selectQuestionPage(
     pool,
-    {
-      ...filters,
-      isSeed: source && source === 'seed',
-      authorId: source === 'mine' ? user.id : undefined,
-    },
+    conditions,
     getPageBounds(page),
   );
-  return addAnswerStatistics(pool, questions);
+  return { summaries: await selectQuestionSummaries(pool, questionIds), totalCount };
+}
+
+async function addAuthorNames(pool, questions) {
+  const authorIds = questions.map(({ authorId }) => authorId).filter(Boolean);
+  if (authorIds.length === 0) return questions;
+  const authorsById = indexById(await selectAuthors(pool, authorIds));
+  return questions.map((question) => ({
+    ...question,
+    authorName: authorsById.get(question.authorId)?.displayName,
+  }));
+}
+
+/** Authors' names and answer statistics are not bank data, so they are added after the cache. */
+export async function searchQuestions(
+  { pool },
+  { user, bankCache },
+  { source, page = 1, ...filters },
+) {
+  const conditions = {
+    ...filters,
+    isSeed: source && source === 'seed',
+    authorId: source === 'mine' ? user.id : undefined,
+    excludedAuthorId: source === 'others' ? user.id : undefined,
+  };
+  const { summaries, totalCount } = await bankCache.fetchValue(
+    ['questions', conditions, page],
+    () => loadSummaryPage(pool, conditions, page),
+  );
+  const questions = await addAnswerStatistics(pool, await addAuthorNames(pool, summaries));
+  return { questions, totalCount };
+}
+
+/** Returns the first page of other teachers' questions in review. */
+export function searchPendingQuestions(context, request) {
+  return searchQuestions(context, request, { status: 'review', source: 'others' });
 }

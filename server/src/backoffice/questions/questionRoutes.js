@@ -12,7 +12,7 @@ import {
   requireQuestionId,
   TEXT_FILTER,
 } from '../requestSchemas.js';
-import { loadQuestionPage, searchQuestions } from './questionPages.js';
+import { loadQuestionPage, searchPendingQuestions, searchQuestions } from './questionPages.js';
 
 const QUESTION_FILTERS = z.object({
   search: TEXT_FILTER,
@@ -31,16 +31,19 @@ export function createQuestionRouter(context) {
     .param('questionId', requireQuestionId)
     .get('/questions', async (request, response) => {
       const filters = QUESTION_FILTERS.parse(request.query);
-      const questions = await searchQuestions(context, request.user, filters);
+      const { questions, totalCount } = await searchQuestions(context, request, filters);
       response.render('backoffice/questions', {
         filters,
         questions,
-        pager: createPager(filters, questions),
-        chapters: await listChapters(context),
+        pager: createPager(filters, totalCount),
+        chapters: await listChapters(context, request.bankCache),
       });
     })
     .get('/questions/:questionId', async (request, response) => {
       const page = await loadQuestionPage(context, request.user, request.params.questionId);
-      response.render('backoffice/question', page);
+      // A notice follows a decision, after which the page links to the next question to review.
+      const pending = response.locals.notice && (await searchPendingQuestions(context, request));
+      const nextQuestion = pending?.questions.find(({ id }) => id !== page.view.id);
+      response.render('backoffice/question', { ...page, nextQuestion });
     });
 }

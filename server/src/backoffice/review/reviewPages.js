@@ -2,24 +2,30 @@ import { createNotFoundError } from '../../ApiError.js';
 import { groupItems } from '../../collections.js';
 import { listConcepts } from '../../content/contentService.js';
 import { loadCoverage } from '../coverage/coverageService.js';
-import { loadQuestionViews, searchQuestions } from '../questions/questionPages.js';
+import {
+  loadQuestionViews,
+  searchPendingQuestions,
+  searchQuestions,
+} from '../questions/questionPages.js';
 import { selectSeedQuestionDetails } from '../questions/questionQueries.js';
 import { selectReportedQuestionCount } from './reviewQueries.js';
 
 const MAX_LISTED_CONCEPT_COUNT = 8;
 
-export async function loadQueuePage(context, user) {
-  const [pendingQuestions, drafts, coverage, { reportedCount }] = await Promise.all([
-    searchQuestions(context, user, { status: 'review', source: 'teachers' }),
-    searchQuestions(context, user, { status: 'draft', source: 'mine' }),
-    loadCoverage(context, {}),
+export async function loadQueuePage(context, request) {
+  const [pending, submitted, drafts, coverage, { reportedCount }] = await Promise.all([
+    searchPendingQuestions(context, request),
+    searchQuestions(context, request, { status: 'review', source: 'mine' }),
+    searchQuestions(context, request, { status: 'draft', source: 'mine' }),
+    loadCoverage(context, request.bankCache, {}),
     selectReportedQuestionCount(context.pool),
   ]);
   const pendingConcepts = coverage.chapters
     .flatMap(({ concepts }) => concepts)
     .filter(({ seedReviewCount }) => seedReviewCount > 0);
   return {
-    pendingQuestions,
+    pending,
+    submittedCount: submitted.totalCount,
     drafts,
     reportedCount,
     gapCount: coverage.gapCount,
@@ -49,8 +55,8 @@ function groupByTemplate(views) {
 }
 
 /** Returns a concept's seed questions, template by template. */
-export async function loadConceptPage(context, user, conceptId) {
-  const concepts = await listConcepts(context);
+export async function loadConceptPage(context, { user, bankCache }, conceptId) {
+  const concepts = await bankCache.fetchValue(['concepts'], () => listConcepts(context));
   const index = concepts.findIndex(({ id }) => id === conceptId);
   if (index === -1) throw createNotFoundError('That concept');
   const questions = await selectSeedQuestionDetails(context.pool, conceptId);

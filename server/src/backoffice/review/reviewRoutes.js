@@ -4,7 +4,12 @@ import { z } from 'zod';
 import { parseInput } from '../../pages/pageMiddleware.js';
 import { deleteReports, selectReportedQuestions } from '../../reports/reportQueries.js';
 import { createPager, getPageBounds } from '../pagination.js';
-import { PAGE_NUMBER, POSITIVE_INTEGER, requireQuestionId } from '../requestSchemas.js';
+import {
+  PAGE_NUMBER,
+  POSITIVE_INTEGER,
+  requireQuestionId,
+  TEXT_FILTER,
+} from '../requestSchemas.js';
 import { loadConceptPage, loadQueuePage } from './reviewPages.js';
 import { approveQuestions, retireQuestion, returnQuestions } from './reviewService.js';
 
@@ -40,11 +45,12 @@ export function createReviewRouter(context) {
   return Router()
     .param('questionId', requireQuestionId)
     .get('/', async (request, response) => {
-      response.render('backoffice/queue', await loadQueuePage(context, request.user));
+      response.render('backoffice/queue', await loadQueuePage(context, request));
     })
     .get('/concepts/:conceptId', async (request, response) => {
-      const page = await loadConceptPage(context, request.user, request.params.conceptId);
-      response.render('backoffice/concept', page);
+      const page = await loadConceptPage(context, request, request.params.conceptId);
+      const expandedTemplate = TEXT_FILTER.parse(request.query.expand);
+      response.render('backoffice/concept', { ...page, expandedTemplate });
     })
     .post(['/approve', '/concepts/:conceptId/approve'], async (request, response) => {
       const form = parseInput(REVIEW_FORM, request.body);
@@ -66,7 +72,10 @@ export function createReviewRouter(context) {
     .get('/reports', async (request, response) => {
       const page = PAGE_NUMBER.parse(request.query.page);
       const questions = await selectReportedQuestions(context.pool, getPageBounds(page));
-      response.render('backoffice/reports', { questions, pager: createPager({ page }, questions) });
+      response.render('backoffice/reports', {
+        questions,
+        pager: createPager({ page }, questions[0]?.totalCount),
+      });
     })
     .post('/questions/:questionId/dismiss-reports', async (request, response) => {
       const { createdUntil } = parseInput(DISMISS_FORM, request.body);

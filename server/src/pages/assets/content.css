@@ -113,6 +113,12 @@ tbody tr {
   flex: 1 1 200px;
   min-width: 0;
 }
+.reasons {
+  padding-left: 20px;
+  color: var(--danger);
+  font-size: 0.875rem;
+  list-style: disc;
+}
 .list-figure {
   font-size: 0.875rem;
 }

@@ -1,4 +1,5 @@
 // Adds to the back office's forms, all of which also work without JavaScript.
+import { loadContentOnOpen } from './deferredContent.js';
 import { startLivePreview } from './livePreview.js';
 
 /** Hides a list's empty rows after the last filled one, and reveals them one at a time. */
@@ -40,6 +41,7 @@ function guardSubmission(event) {
 
 document.addEventListener('submit', guardSubmission);
 document.querySelectorAll('[data-rows]').forEach(collapseEmptyRows);
+document.querySelectorAll('[data-deferred-content]').forEach(loadContentOnOpen);
 for (const form of document.querySelectorAll('[data-preview-url]')) {
   startLivePreview(form);
   guardUnsavedChanges(form);
