@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { setReviewerFlag } from '../../server/src/backoffice/session/setReviewerFlag.js';
 import { signUpUser, TEST_PASSWORD } from '../../server/test/support/apiClient.js';
 import { fillField, tapButton, tapRole, waitForText } from '../../test/e2e/support/actions.mjs';
@@ -20,10 +22,22 @@ async function playEditor(page, capture) {
   await tapButton(page, 'Send for review');
   await waitForText(page, 'Saved as a draft');
   await capture(page, 'editor-problems');
+  await tapRole(page, 'link', 'Review');
+  await capture(page, 'queue-with-drafts');
+}
+
+async function createInvalidCsvFile() {
+  const text = (await readFile(EXAMPLE_CSV_PATH, 'utf8')).replace('chain-rule', 'Chian rule');
+  return { name: 'year-12.csv', mimeType: 'text/csv', buffer: Buffer.from(text) };
 }
 
 async function playImport(page, capture) {
   await tapRole(page, 'link', 'Import');
+  await capture(page, 'import');
+  await page.getByLabel('CSV file').setInputFiles(await createInvalidCsvFile());
+  await tapButton(page, 'Check and preview');
+  await waitForText(page, 'Nothing was imported');
+  await capture(page, 'import-problems');
   await page.getByLabel('CSV file').setInputFiles(EXAMPLE_CSV_PATH);
   await tapButton(page, 'Check and preview');
   await waitForText(page, 'passes every check');
@@ -31,6 +45,9 @@ async function playImport(page, capture) {
   await tapButton(page, /^Import \d/);
   await waitForText(page, 'Imported as drafts');
   await capture(page, 'imported');
+  await tapButton(page, 'Send all my drafts for review');
+  await waitForText(page, '2 drafts sent for review');
+  await capture(page, 'drafts-sent');
 }
 
 export default async function playBackoffice({ server, openPhone, capture }) {
@@ -60,6 +77,12 @@ export default async function playBackoffice({ server, openPhone, capture }) {
   await tapRole(page, 'link', /^Quotient rule/);
   await waitForText(page, 'Approve template');
   await capture(page, 'concept');
+  await page
+    .getByText(/more variants/)
+    .first()
+    .tap();
+  await page.getByRole('link', { name: 'Variant 2' }).scrollIntoViewIfNeeded();
+  await capture(page, 'concept-variants');
 
   await tapRole(page, 'link', 'Reports');
   await capture(page, 'reports');
@@ -72,13 +95,15 @@ export default async function playBackoffice({ server, openPhone, capture }) {
 
   await playEditor(page, capture);
   await playImport(page, capture);
-  for (const name of ['Coverage', 'Misconceptions']) {
+  for (const name of ['Questions', 'Coverage', 'Misconceptions']) {
     await tapRole(page, 'link', name);
     await capture(page, name.toLowerCase());
   }
   await tapRole(page, 'link', 'New misconception');
   await capture(page, 'misconception');
-  for (const name of ['delete-account', 'privacy']) {
+  await page.goto(`${server.url}/backoffice/sign-in`);
+  await capture(page, 'sign-in');
+  for (const name of ['delete-account', 'privacy', 'terms']) {
     await page.goto(`${server.url}/${name}`);
     await capture(page, name);
   }

@@ -56,7 +56,7 @@ export function createQuestionRenderer(libraries) {
     return `${explanationHtml}<section class="solution"><p class="caption">Worked solution</p><div class="prose">${text.renderBlock(solution)}</div></section>`;
   }
 
-  const { renderBlock, renderInline } = text;
+  const { renderBlock, renderInline, renderCompactInline } = text;
   return {
     renderStem,
     renderOptions,
@@ -64,5 +64,6 @@ export function createQuestionRenderer(libraries) {
     renderExplanation,
     renderBlock,
     renderInline,
+    renderCompactInline,
   };
 }

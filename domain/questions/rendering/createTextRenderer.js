@@ -48,6 +48,7 @@ export function createTextRenderer({ MarkdownIt, katex, renderA11yString }) {
   return {
     renderBlock: (text) => markdown.render(text),
     renderInline: (text) => markdown.renderInline(text, { hasFullSizeFormulas: true }),
+    renderCompactInline: (text) => markdown.renderInline(text),
     speak: (text) => speakText(text, renderA11yString),
   };
 }

@@ -12,7 +12,7 @@ const MAX_CACHE_BYTES = 5_000_000;
 
 /** Returns Markdown on one line, without its tables, for a list. */
 function flattenText(text) {
-  return replaceFormulas(text.replace(/^\s*\|.*$/gm, ''), (latex) => `$\\textstyle ${latex}$`)
+  return replaceFormulas(text.replace(/^\s*\|.*$/gm, ''), (latex) => `$${latex}$`)
     .replace(/\s+/g, ' ')
     .trim();
 }
@@ -34,7 +34,7 @@ export function createHtmlFilters() {
     renderBlock: renderer.renderBlock,
     renderInline: renderer.renderInline,
     renderExplanation: renderer.renderExplanation,
-    renderLine: (text) => renderer.renderInline(flattenText(text)),
+    renderLine: (text) => renderer.renderCompactInline(flattenText(text)),
     renderOptions: renderer.renderReviewOptions,
   };
   return Object.fromEntries(

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
+import { SUBMISSION_BATCH_SIZE } from '../../src/backoffice/editor/draftService.js';
 import { queryRow, queryRows } from '../../src/database/query.js';
 import { signUpUser } from '../support/apiClient.js';
 import { fetchQuestions } from '../support/attempts.js';
@@ -34,6 +35,11 @@ async function selectStatuses() {
     [author.user.id],
   );
   return rows.map(({ status }) => status);
+}
+
+async function importAndSubmit(content) {
+  const importId = readInputValue((await author.upload(content)).html, 'importId');
+  await author.post('/import/confirm', { importId, intent: 'submit' });
 }
 
 async function expectBlockedQuery() {
@@ -98,10 +104,16 @@ describe('sending all of an author’s drafts for review', () => {
 });
 
 describe('importing a file and sending it for review', () => {
+  it('sends more questions than one batch holds', async () => {
+    const [header, row] = String(EXAMPLE_CSV).split('\n');
+    const rowCount = SUBMISSION_BATCH_SIZE + 1;
+    await importAndSubmit([header, ...Array(rowCount).fill(row)].join('\n'));
+    expect(await selectStatuses()).toEqual(Array(rowCount).fill('review'));
+  });
+
   it('sends the imported questions and no other draft', async () => {
     await saveNewDraft(author);
-    const importId = readInputValue((await author.upload(EXAMPLE_CSV)).html, 'importId');
-    await author.post('/import/confirm', { importId, intent: 'submit' });
+    await importAndSubmit(EXAMPLE_CSV);
     expect(await selectStatuses()).toEqual(['draft', 'review', 'review']);
   });
 });

@@ -89,6 +89,15 @@ describe('importing questions from CSV', () => {
     expect(readInputValue(html, 'importId')).toBeUndefined();
   });
 
+  it('does not call a label ambiguous because its row’s concept is unknown', async () => {
+    await server.context.pool.query(
+      `INSERT INTO misconceptions (id, concept_id, label, explanation)
+       VALUES ('power-rule.duplicate', 'power-rule', 'Inner derivative left out', 'Duplicate')`,
+    );
+    const { html } = await reviewer.upload(replaceCell('concept', 'No such concept'));
+    expect(html).toContain('has 1 problem.');
+  });
+
   it.each([
     ['not UTF-8', Buffer.from(stringify([HEADER, ...ROWS]), 'latin1')],
     ['lacks these columns: concept', stringify([HEADER, ...ROWS].map((row) => row.slice(1)))],

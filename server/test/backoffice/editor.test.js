@@ -69,6 +69,7 @@ describe('sending a draft for review', () => {
       'not a known misconception',
     ],
     [{ stem: '$\\frac{1}$' }, 'stem', 'Question has invalid LaTeX'],
+    [{ stem: '$\\sqrt{x$' }, 'stem', 'Question has a { without its closing }'],
     [{ correctIndex: '' }, 'options', 'exactly 1 correct option'],
     [{ 'params.figure': '{' }, 'params.figure', 'must be valid JSON'],
     [{ kind: 'secant' }, 'params.secant.curve', 'needs at least one term'],

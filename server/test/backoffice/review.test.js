@@ -197,6 +197,11 @@ describe('browsing questions', () => {
     );
   });
 
+  it('lists invalid LaTeX as it was typed', async () => {
+    await saveNewDraft(author, { stem: 'Unclosed $\\sqrt{x$' });
+    expect((await author.get('/questions?search=unclosed')).html).toContain('>\\sqrt{x</span>');
+  });
+
   it('offers an empty choice in each filter', async () => {
     const { html } = await author.get('/questions');
     expect(html.match(/<option value="">(All|Anyone)</g)).toHaveLength(7);

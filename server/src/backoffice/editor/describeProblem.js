@@ -28,6 +28,7 @@ const FIELD_LABELS = {
 const MESSAGE_REPLACEMENTS = [
   [/^must be a list of terms.*/, 'needs at least one term, each with a function and valid numbers'],
   [/^must be \[minimum.*/, 'must be two numbers, the smaller one first'],
+  [/^has invalid LaTeX: Expected '\}', got 'EOF'/, 'has a { without its closing }'],
   [/^must be within range/, 'must be between the limits'],
   [/^must have at least 1 rule/, 'need at least one angle with its misconception'],
   [/^is the same as option (\d)/, (match, number) => `is the same as option ${'ABCD'[number - 1]}`],

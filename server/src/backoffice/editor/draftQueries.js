@@ -1,4 +1,5 @@
 import { queryRow, queryRows } from '../../database/query.js';
+import { listSelectedMisconceptionIds } from './formFields.js';
 
 /** A draft's columns serve lists and search. Its content is `formFields`. */
 export function insertDrafts(database, drafts, { authorId, originalId, now }) {
@@ -82,11 +83,16 @@ export function selectPendingCorrection(database, originalId) {
   );
 }
 
-export async function selectKnownIds(database) {
+/** Returns those of the concepts and misconceptions named in `fieldRecords` that exist. */
+export async function selectKnownIds(database, fieldRecords) {
   const { conceptIds, misconceptionIds } = await queryRow(
     database,
-    `SELECT ARRAY(SELECT id FROM concepts) AS concept_ids,
-       ARRAY(SELECT id FROM misconceptions) AS misconception_ids`,
+    `SELECT ARRAY(SELECT id FROM concepts WHERE id = ANY ($1)) AS concept_ids,
+       ARRAY(SELECT id FROM misconceptions WHERE id = ANY ($2)) AS misconception_ids`,
+    [
+      fieldRecords.map(({ conceptId }) => conceptId),
+      fieldRecords.flatMap(listSelectedMisconceptionIds),
+    ],
   );
   return { conceptIds: new Set(conceptIds), misconceptionIds: new Set(misconceptionIds) };
 }

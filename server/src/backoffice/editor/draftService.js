@@ -18,7 +18,7 @@ import { createFormFields } from './formFields.js';
 import { parseFormFields } from './parseFormFields.js';
 
 /** Bounds the memory and the synchronous work of one statement when an import has 5,000 drafts. */
-const SUBMISSION_BATCH_SIZE = 250;
+export const SUBMISSION_BATCH_SIZE = 250;
 
 function createDraftRow(id, formFields) {
   const { conceptId, level, kind, questionPool, stem = '' } = formFields;
@@ -72,7 +72,7 @@ async function storeDraft(client, { reference, fields }, actor) {
  */
 export async function saveDraft({ pool, clock }, user, form) {
   const { fields, isSubmitting } = form;
-  const knownIds = await selectKnownIds(pool);
+  const knownIds = await selectKnownIds(pool, [fields]);
   const classificationProblems = checkClassification(fields, knownIds);
   if (classificationProblems.length > 0) return { problems: classificationProblems };
 

@@ -11,7 +11,7 @@ import { parseFormFields } from './parseFormFields.js';
 /** Returns what the live preview shows for `fields`. */
 export async function loadPreview({ pool }, fields, { isCorrection }) {
   const [knownIds, misconceptions] = await Promise.all([
-    selectKnownIds(pool),
+    selectKnownIds(pool, [fields]),
     selectChapterMisconceptions(pool, fields.conceptId, listSelectedMisconceptionIds(fields)),
   ]);
   return {

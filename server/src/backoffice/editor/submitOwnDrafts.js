@@ -19,9 +19,11 @@ function listSkipReasons({ formFields, originalId, lastAction }, knownIds) {
 }
 
 async function checkOwnDrafts(pool, user) {
-  const knownIds = await selectKnownIds(pool);
+  const drafts = await selectAuthorDrafts(pool, user.id);
+  const fieldRecords = drafts.map(({ formFields }) => formFields);
+  const knownIds = await selectKnownIds(pool, fieldRecords);
   const checkedDrafts = [];
-  for (const draft of await selectAuthorDrafts(pool, user.id)) {
+  for (const draft of drafts) {
     checkedDrafts.push({ ...draft, skipReasons: listSkipReasons(draft, knownIds) });
     // KaTeX is synchronous, and thousands of drafts must not block other requests.
     await setImmediate();

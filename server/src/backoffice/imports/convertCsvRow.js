@@ -61,6 +61,8 @@ function resolveName(text, matches, noun) {
 function resolveMisconception(text, conceptId, catalog) {
   if (text === '') return {};
   const matches = catalog.misconceptionsByName.get(normalizeKey(text)) ?? [];
+  // The concept decides between equal labels, and an unresolved concept has its own problem.
+  if (!conceptId && matches.length > 1) return {};
   const ownMatches = matches.filter((misconception) => misconception.conceptId === conceptId);
   return resolveName(text, ownMatches.length > 0 ? ownMatches : matches, 'misconception');
 }

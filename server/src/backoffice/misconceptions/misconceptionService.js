@@ -23,7 +23,7 @@ export async function findMisconception({ pool }, misconceptionId) {
 }
 
 export async function checkMisconception({ pool }, fields) {
-  const { conceptIds } = await selectKnownIds(pool);
+  const { conceptIds } = await selectKnownIds(pool, [fields]);
   return [
     ...(conceptIds.has(fields.conceptId)
       ? []

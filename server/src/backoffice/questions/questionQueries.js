@@ -1,5 +1,5 @@
 import { QUESTION_COLUMNS } from '../../content/contentQueries.js';
-import { queryRow, queryRows } from '../../database/query.js';
+import { hideArrayLength, queryRow, queryRows } from '../../database/query.js';
 
 const CONCEPT_TITLE = '(SELECT title FROM concepts WHERE id = concept_id) AS concept_title';
 
@@ -102,7 +102,7 @@ export function selectAnswerCounts(database, questionIds, sampleSize) {
   return queryRows(
     database,
     `SELECT question_id, answer, correct, count(*) AS answer_count
-     FROM unnest($1::uuid[]) AS question (question_id),
+     FROM unnest(${hideArrayLength('$1', 'uuid[]')}) AS question (question_id),
        LATERAL (SELECT answer, correct, source FROM attempts
                 WHERE attempts.question_id = question.question_id
                 ORDER BY record_number DESC LIMIT $2) AS sample

@@ -1,4 +1,4 @@
-import { ApiError, createFieldError } from '../../ApiError.js';
+import { ApiError } from '../../ApiError.js';
 import { incrementContentRevisions } from '../../content/contentQueries.js';
 import { runTransaction } from '../../database/query.js';
 import { deleteReports } from '../../reports/reportQueries.js';
@@ -83,7 +83,8 @@ export function returnQuestions({ pool, clock }, user, { references, comment }) 
   return runTransaction(pool, async (client) => {
     const questions = await lockUnchangedQuestions(client, references, 'review');
     if (comment === '' && !questions.every((question) => isWrittenBy(question, user))) {
-      throw createFieldError('comment', 'is needed, so that the author knows what to change');
+      const message = 'Go back and write a comment, so that the author knows what to change.';
+      throw new ApiError(400, 'invalid_request', message);
     }
     const now = clock.getNow();
     const drafts = questions.map((question) => ({

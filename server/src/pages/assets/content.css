@@ -6,6 +6,9 @@
 .banner a {
   color: inherit;
 }
+.banner ul {
+  padding-left: 20px;
+}
 .banner li a {
   display: inline-block;
   padding: 2px 0;
@@ -130,6 +133,9 @@ tbody tr {
   text-decoration: none;
   outline-offset: -3px;
 }
+.stem-line .formula-short {
+  white-space: normal;
+}
 .stem-line::after {
   position: absolute;
   inset: 0;
@@ -227,5 +233,70 @@ meter::-moz-meter-bar {
 @media (max-width: 800px) {
   .review-view {
     grid-template-columns: minmax(0, 1fr);
+  }
+}
+@media (max-width: 560px) {
+  .tiles.counts {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    gap: 12px;
+    font-size: 0.875rem;
+  }
+  .list > li {
+    padding-inline: 14px;
+  }
+  .share {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: center;
+    gap: 0 8px;
+    width: 100%;
+    padding-left: 46px;
+  }
+  .share strong {
+    min-width: 3rem;
+  }
+  .share meter {
+    flex: 1 1 60%;
+  }
+
+  /* A concept's title takes a line of its own, above its five levels. */
+  .coverage tr {
+    display: grid;
+    grid-template-columns: repeat(5, minmax(0, 1fr));
+  }
+  .coverage th[scope='row'] {
+    grid-column: 1 / -1;
+    padding: 10px 0 0;
+  }
+  .coverage thead th:first-child {
+    display: none;
+  }
+  .coverage td,
+  .coverage thead th + th {
+    width: auto;
+  }
+  .coverage td .badge {
+    display: block;
+    padding: 13px 0;
+  }
+
+  .stacked thead {
+    display: none;
+  }
+  .stacked tr {
+    display: grid;
+    grid-template-columns: minmax(0, 1fr);
+    gap: 4px;
+    padding: 10px 0;
+  }
+  .stacked tr:first-child {
+    border-top: 0;
+    padding-top: 0;
+  }
+  .stacked :is(th, td) {
+    padding: 0;
+  }
+  .stacked th[scope='row']::before {
+    content: 'Row ';
   }
 }

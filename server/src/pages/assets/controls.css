@@ -11,6 +11,7 @@
   background: var(--cardBackground);
   color: var(--text);
   font-size: 1rem;
+  text-align: center;
   text-decoration: none;
   cursor: pointer;
 }
@@ -174,10 +175,23 @@ legend + * {
   .option-row {
     grid-template-columns: minmax(0, 1fr);
   }
+  .option-row + .option-row {
+    padding-top: 12px;
+    border-top: 1px solid var(--border);
+  }
   .option-row .toggle {
     margin-top: -8px;
   }
   .option-row:has(:checked[type='radio']) .field:has(select) {
     display: none;
+  }
+}
+@media (max-width: 480px) {
+  .filters {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+  }
+  .filters > :first-child,
+  .filters > :nth-last-child(-n + 2) {
+    grid-column: 1 / -1;
   }
 }

@@ -156,6 +156,11 @@ main.narrow ul {
   align-items: center;
   gap: 10px 16px;
 }
+:is(.row, .page-heading, .site-footer) > a:not(.button) {
+  /* The padding makes a target of 44 pixels, and the margin takes up the gap between lines. */
+  margin-block: -5px;
+  padding-block: 10px;
+}
 .page-heading {
   justify-content: space-between;
 }
