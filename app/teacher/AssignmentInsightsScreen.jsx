@@ -31,6 +31,8 @@ const SEGMENTS = [
 ];
 /** A block of the map has up to 36 cells, and two blocks fill a phone's screen. */
 const BLOCKS_PER_BATCH = 2;
+/** A poll can change every mounted row, so fewer stay mounted than the default 21 screens. */
+const WINDOW_SCREEN_COUNT = 7;
 
 export function AssignmentInsightsScreen({ navigation, route }) {
   const { assignmentId } = route.params;
@@ -143,6 +145,7 @@ export function AssignmentInsightsScreen({ navigation, route }) {
           </Column>
         }
         {...listPropsBySegment[segment]}
+        windowSize={WINDOW_SCREEN_COUNT}
         ListEmptyComponent={emptyState}
         onRefresh={insightsQuery.refetch}
       />

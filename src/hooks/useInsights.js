@@ -10,7 +10,7 @@ import {
 
 import { useApiClient } from './useAccount';
 import { useAdapters } from './useAdapters';
-import { TEACHER_KEY, useFocusedQueryOptions, useTeacherMutation } from './useTeacherQueries';
+import { TEACHER_KEY, usePolledQueryOptions, useTeacherMutation } from './useTeacherQueries';
 
 export const INSIGHTS_POLL_INTERVAL_MS = 3000;
 const INSIGHTS_KEY = [TEACHER_KEY, 'insights'];
@@ -18,11 +18,7 @@ const MAX_CACHED_INSIGHTS_COUNT = 10;
 const MAX_FILE_NAME_LENGTH = 60;
 
 function usePolledQuery(options) {
-  return useQuery({
-    ...useFocusedQueryOptions(),
-    refetchInterval: INSIGHTS_POLL_INTERVAL_MS,
-    ...options,
-  });
+  return useQuery({ ...usePolledQueryOptions(INSIGHTS_POLL_INTERVAL_MS), ...options });
 }
 
 /** Bounds the cache that is persisted on the device, by removing the least recently fetched entries. */

@@ -16,7 +16,7 @@ import { useApiClient } from './useAccount';
 import {
   LIST_POLL_INTERVAL_MS,
   TEACHER_KEY,
-  useFocusedQueryOptions,
+  usePolledQueryOptions,
   useTeacherMutation,
 } from './useTeacherQueries';
 
@@ -29,13 +29,12 @@ const mergePages = ({ pages }) => ({
 export function useAssignmentList(classId) {
   const apiClient = useApiClient();
   return useInfiniteQuery({
-    ...useFocusedQueryOptions(),
+    ...usePolledQueryOptions(LIST_POLL_INTERVAL_MS),
     queryKey: [TEACHER_KEY, 'assignments', { classId }],
     queryFn: ({ pageParam }) => fetchAssignments(apiClient, { classId, cursor: pageParam }),
     initialPageParam: 0,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     meta: { isPersisted: true },
-    refetchInterval: LIST_POLL_INTERVAL_MS,
     select: mergePages,
   });
 }

@@ -16,6 +16,7 @@ import {
   LIST_POLL_INTERVAL_MS,
   TEACHER_KEY,
   useFocusedQueryOptions,
+  usePolledQueryOptions,
   useTeacherMutation,
 } from './useTeacherQueries';
 
@@ -41,11 +42,10 @@ export function useClasses() {
 export function useClass(classId) {
   const apiClient = useApiClient();
   return useQuery({
-    ...useFocusedQueryOptions(),
+    ...usePolledQueryOptions(LIST_POLL_INTERVAL_MS),
     queryKey: [TEACHER_KEY, 'classes', classId],
     queryFn: () => fetchClass(apiClient, classId),
     meta: { isPersisted: true },
-    refetchInterval: LIST_POLL_INTERVAL_MS,
   });
 }
 

@@ -13,6 +13,18 @@ export function useFocusedQueryOptions() {
 }
 
 /**
+ * Adds polling to `useFocusedQueryOptions`. Only the listed properties cause a render: `QueryState`
+ * reads `isFetching` while loading, and by default every later poll would then render twice.
+ */
+export function usePolledQueryOptions(intervalMs) {
+  return {
+    ...useFocusedQueryOptions(),
+    refetchInterval: intervalMs,
+    notifyOnChangeProps: ['data', 'error', 'hasNextPage', 'isFetchingNextPage'],
+  };
+}
+
+/**
  * Returns a mutation that calls `sendRequest(apiClient, variables)`. Counts and limits appear in
  * several responses, so it invalidates every teacher query.
  */

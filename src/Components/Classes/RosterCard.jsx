@@ -4,7 +4,7 @@ import { AppText } from '@/Components/Common/AppText';
 import { Avatar } from '@/Components/Common/Avatar';
 import { Badge } from '@/Components/Common/Badge';
 import { ListCard } from '@/Components/Common/ListCard';
-import { useAccount } from '@/hooks/useAccount';
+import { useDailyNow } from '@/hooks/useDailyNow';
 import { formatRelativeDay } from '@/utils/formatDates';
 
 export function formatLastActivity({ lastActiveAt }, now) {
@@ -13,13 +13,13 @@ export function formatLastActivity({ lastActiveAt }, now) {
 
 /** Memoised, so that a poll renders only the students who have changed. */
 export const RosterCard = memo(function RosterCard({ student, onSelect }) {
-  const { getNow } = useAccount();
+  const now = useDailyNow();
   const { name, masteredCount, practicedCount, extraTimePercent } = student;
   return (
     <ListCard
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={formatLastActivity(student, getNow())}
+      subtitle={formatLastActivity(student, now)}
       trailing={
         extraTimePercent > 0 ? (
           <Badge tone="info" icon="timer-outline" label={`+${extraTimePercent}%`} />

@@ -10,7 +10,8 @@ import { Sheet } from '@/Components/Common/Sheet';
 import { Row } from '@/Components/Common/Stack';
 import { formatSchedule, isOpenExam } from '@/Components/Teacher/assignmentText';
 import { CompletionBar, formatHandedIn } from '@/Components/Teacher/CompletionBar';
-import { useAccount, useIsOnline } from '@/hooks/useAccount';
+import { useIsOnline } from '@/hooks/useAccount';
+import { useDailyNow } from '@/hooks/useDailyNow';
 import { MIN_TARGET_SIZE, SPACING } from '@/theme/tokens';
 
 import { NameBadges } from './NameBadges';
@@ -34,12 +35,12 @@ function formatUnfinished({ assignment, completion: { inProgress, submitted, tot
 
 /** @param props.query the result of `useInsights`, with data */
 export function CompletionCard({ query }) {
-  const { getNow } = useAccount();
+  const now = useDailyNow();
   const isOnline = useIsOnline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { assignment, completion, averagePercent, students } = query.data;
   const isLive = isOnline && !query.error && assignment.state === 'published';
-  const schedule = formatSchedule(assignment, getNow());
+  const schedule = formatSchedule(assignment, now);
   if (completion.total === 0) return <Notice icon="calendar">{schedule}</Notice>;
   return (
     <Card style={styles.card}>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/Components/Common/AppText';
 import { Icon } from '@/Components/Common/Icon';
 import { ListCard } from '@/Components/Common/ListCard';
-import { useAccount } from '@/hooks/useAccount';
+import { useDailyNow } from '@/hooks/useDailyNow';
 import { SPACING } from '@/theme/tokens';
 
 import {
@@ -16,7 +16,7 @@ import { CompletionBar, formatHandedIn } from './CompletionBar';
 
 /** Shows the completion bar with `showsCompletion`, and otherwise what the assignment contains. */
 export function AssignmentCard({ assignment, showsCompletion, trailingIcon, onPress }) {
-  const { getNow } = useAccount();
+  const now = useDailyNow();
   const { icon, tone } = getAssignmentAppearance(assignment);
   const { completion } = assignment;
   return (
@@ -25,7 +25,7 @@ export function AssignmentCard({ assignment, showsCompletion, trailingIcon, onPr
       tone={tone}
       caption={formatAssignmentCaption(assignment)}
       title={assignment.title}
-      subtitle={formatSchedule(assignment, getNow())}
+      subtitle={formatSchedule(assignment, now)}
       trailing={trailingIcon && <Icon name={trailingIcon} />}
       onPress={onPress}
     >
