@@ -4,13 +4,16 @@ import { Badge } from '@/Components/Common/Badge';
 import { Button } from '@/Components/Common/Button';
 import { EmptyState } from '@/Components/Common/EmptyState';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
+import { Row } from '@/Components/Common/Stack';
 import { AssignmentCard } from '@/Components/Teacher/AssignmentCard';
 import { AssignmentListScreen } from '@/Components/Teacher/AssignmentListScreen';
 import { AssignmentMenu } from '@/Components/Teacher/AssignmentMenu';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useAssignmentList } from '@/hooks/useTeacherAssignments';
 
 export function AssignScreen({ navigation }) {
   const listQuery = useAssignmentList();
+  const isLargeText = useIsLargeText();
   const [selectedAssignment, setSelectedAssignment] = useState(null);
   const { assignments = [], usage } = listQuery.data ?? {};
   const usageBadge = Boolean(usage?.activeAssignmentLimit) && (
@@ -22,7 +25,8 @@ export function AssignScreen({ navigation }) {
       <AssignmentListScreen
         query={listQuery}
         assignments={assignments}
-        header={<ScreenHeader title="Assign" action={usageBadge} />}
+        header={<ScreenHeader title="Assign" action={!isLargeText && usageBadge} />}
+        ListHeaderComponent={isLargeText && usageBadge ? <Row>{usageBadge}</Row> : null}
         footer={
           usage && (
             <Button

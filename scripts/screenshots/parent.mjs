@@ -39,8 +39,8 @@ async function playDemoParent({ openPhone, capture }) {
   await signIn(page, DEMO_LOGINS.parent.email, DEMO_PASSWORD);
   await waitForText(page, 'Maya’s week');
   await capture(page, 'overview');
-  await page.getByText('Practising now').evaluate((heading) => heading.scrollIntoView());
-  await capture(page, 'concepts');
+  await page.getByText('Minutes by day').evaluate((heading) => heading.scrollIntoView());
+  await capture(page, 'chart');
   await page.getByRole('button', { name: 'Unlink Maya' }).scrollIntoViewIfNeeded();
   await capture(page, 'overview-end');
   await page.getByRole('button', { name: /^Homework/ }).tap();

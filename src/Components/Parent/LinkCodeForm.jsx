@@ -4,13 +4,12 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/Components/Common/AppText';
-import { Button } from '@/Components/Common/Button';
 import { Card } from '@/Components/Common/Card';
 import { FormField } from '@/Components/Common/FormField';
 import { IconTile } from '@/Components/Common/IconTile';
-import { Notice } from '@/Components/Common/Notice';
 import { Screen } from '@/Components/Common/Screen';
 import { Column, Row } from '@/Components/Common/Stack';
+import { SubmitButton } from '@/Components/Common/SubmitButton';
 import { useRedeemLinkCode } from '@/hooks/useChildren';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { FONTS } from '@/theme/typography';
@@ -47,7 +46,14 @@ export function LinkCodeForm({ header, onLinked }) {
   return (
     <Screen
       header={header}
-      footer={<Button label="Link" isLoading={redeemCode.isPending} onPress={submitForm} />}
+      footer={
+        <SubmitButton
+          form={form}
+          label="Link"
+          isLoading={redeemCode.isPending}
+          onPress={submitForm}
+        />
+      }
     >
       <FormField
         form={form}
@@ -63,7 +69,6 @@ export function LinkCodeForm({ header, onLinked }) {
         maxFontSizeMultiplier={1.2}
         style={styles.code}
       />
-      <Notice tone="danger">{form.formState.errors.root?.message}</Notice>
       <Card backgroundColor="panelBackground">
         {STEPS.map(({ icon, tone, text }) => (
           <Row key={icon}>
