@@ -76,9 +76,10 @@
 }
 
 .stem {
+  --surface: var(--panelBackground);
   padding: 16px 18px 14px;
   border-radius: 20px;
-  background: var(--panelBackground);
+  background: var(--surface);
   font-size: 1.125rem;
   line-height: 1.75rem;
 }
@@ -89,6 +90,7 @@
   gap: 10px;
 }
 .option {
+  --surface: var(--cardBackground);
   display: flex;
   align-items: center;
   gap: 12px;
@@ -98,7 +100,7 @@
   border: 2px solid var(--border);
   border-bottom-width: 6px;
   border-radius: 16px;
-  background: var(--cardBackground);
+  background: var(--surface);
   color: inherit;
   font: inherit;
   font-size: 1rem;
@@ -151,24 +153,23 @@
 }
 .option:is(.selected, .correct, .wrong) {
   border-color: var(--state);
-  background: var(--stateTint);
 }
 .option:is(.selected, .correct, .wrong) .option-mark {
   display: block;
 }
 .option.selected {
   --state: var(--info);
-  --stateTint: var(--infoTint);
+  --surface: var(--infoTint);
   --icon: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 22 22'%3E%3Ccircle cx='11' cy='11' r='10' fill='none' stroke='black' stroke-width='2'/%3E%3Ccircle cx='11' cy='11' r='6.5'/%3E%3C/svg%3E");
 }
 .option.correct {
   --state: var(--success);
-  --stateTint: var(--successTint);
+  --surface: var(--successTint);
   --icon: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 22 22'%3E%3Cpath fill-rule='evenodd' d='M11 0a11 11 0 110 22 11 11 0 010-22zm4.6 6.3l-6 6.6-3-3-1.6 1.6 4.7 4.7 7.6-8.4z'/%3E%3C/svg%3E");
 }
 .option.wrong {
   --state: var(--danger);
-  --stateTint: var(--dangerTint);
+  --surface: var(--dangerTint);
   --icon: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 22 22'%3E%3Cpath fill-rule='evenodd' d='M11 0a11 11 0 110 22 11 11 0 010-22zM7.6 6L6 7.6 9.4 11 6 14.4 7.6 16 11 12.6 14.4 16 16 14.4 12.6 11 16 7.6 14.4 6 11 9.4z'/%3E%3C/svg%3E");
 }
 
@@ -181,9 +182,10 @@
   margin-bottom: 8px;
 }
 .solution {
+  --surface: var(--panelBackground);
   padding: 14px 16px 10px;
   border-radius: 16px;
-  background: var(--panelBackground);
+  background: var(--surface);
 }
 
 .figure {

@@ -14,9 +14,26 @@ main {
   flex-direction: column;
   gap: 14px;
   box-sizing: border-box;
+  container-type: inline-size;
 }
 main > :empty {
   display: none;
+}
+
+/* A shade marks each edge that hides content. A patch of --surface scrolls with the content, and
+   covers the shade once that edge is reached. */
+.prose,
+.formula-display,
+.option-text {
+  background:
+    linear-gradient(var(--surface) 0 0) left / 14px 100% no-repeat local,
+    linear-gradient(var(--surface) 0 0) right / 14px 100% no-repeat local,
+    radial-gradient(farthest-side at left, var(--textMuted), transparent) left / 10px 100% no-repeat,
+    radial-gradient(farthest-side at right, var(--textMuted), transparent) right / 10px 100%
+      no-repeat;
+}
+.explanation {
+  --surface: var(--cardBackground);
 }
 
 /* Options sit within reach of the thumb until they are answered. */
@@ -36,13 +53,13 @@ main > :empty {
   content: 'More options below';
   position: sticky;
   bottom: 2px;
-  margin: calc(-30px - 1.5rem) auto 16px;
+  margin: -54px 12px 16px auto;
   padding: 0 12px;
-  border-radius: 0.75rem;
+  border-radius: 12px;
   background: var(--primaryTint);
   color: var(--primaryText);
   font:
-    700 0.75rem/1.5rem 'Plus Jakarta Sans',
+    700 min(0.75rem, 17px) / 24px 'Plus Jakarta Sans',
     system-ui,
     sans-serif;
   pointer-events: none;
@@ -69,4 +86,43 @@ main > :empty {
 .has-short-options .option {
   gap: 6px;
   padding-inline: 8px;
+}
+
+/* With large text, the letter or mark moves onto the border, and formulas wrap at their operators. */
+@container (max-width: 13rem) {
+  .stem,
+  .solution {
+    padding-inline: 12px;
+  }
+  :is(.formula, .formula-short) {
+    display: inline-block;
+    white-space: normal;
+  }
+  .options {
+    gap: 0.625rem;
+    padding-top: 0.5rem;
+  }
+  .option {
+    position: relative;
+    padding: 0.25rem 10px 0;
+  }
+  .option::before,
+  .option :is(.option-letter, .option-mark) {
+    position: absolute;
+    top: -0.5rem;
+    left: 10px;
+    width: 1rem;
+    height: 1rem;
+    font-size: 0.6875rem;
+    line-height: 1rem;
+  }
+  /* Hides the border behind a mark, whose tick or cross is transparent. */
+  .option::before {
+    content: '';
+    border-radius: 50%;
+    background: var(--surface);
+  }
+  .option .option-letter {
+    background: var(--progressTrack);
+  }
 }

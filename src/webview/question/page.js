@@ -59,6 +59,15 @@ const hasShortOptions = ({ stem, options }) =>
   !stem &&
   Boolean(options?.items.every(({ text }) => countSymbols(text) <= MAX_SHORT_OPTION_SYMBOL_COUNT));
 
+function scrollToCorrectOption() {
+  // Only a teacher's preview has notes, and it is read from the stem down.
+  if (main.classList.contains('fills-screen') && !main.querySelector('.option-note'))
+    main.querySelector('.option.correct')?.scrollIntoView({ block: 'nearest' });
+}
+
+// The feedback panel can shorten the page after the options have been marked.
+window.addEventListener('resize', scrollToCorrectOption);
+
 connectPage((content) => {
   main.classList.toggle('has-short-options', hasShortOptions(content));
   main.classList.toggle('fills-screen', Boolean(content.fillsScreen));
@@ -68,7 +77,5 @@ connectPage((content) => {
   if (content.preloadText) setTimeout(renderer.renderBlock, PRELOAD_DELAY_MS, content.preloadText);
   if (content.scrollKey !== scrollKey) window.scrollTo(0, 0);
   scrollKey = content.scrollKey;
-  // Only a teacher's preview has notes, and it is read from the stem down.
-  if (content.fillsScreen && !main.querySelector('.option-note'))
-    main.querySelector('.option.correct')?.scrollIntoView({ block: 'nearest' });
+  scrollToCorrectOption();
 });
