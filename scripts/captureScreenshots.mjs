@@ -8,10 +8,13 @@ import axe from 'axe-core';
 
 import { DEMO_TIME_ZONE } from '../server/dev/seed/demoAccounts.js';
 import { seedDemoData } from '../server/dev/seed/seedDemoData.js';
-import { PHONE_VIEWPORT, startPreview } from '../test/e2e/support/startPreview.mjs';
+import {
+  PHONE_VIEWPORT,
+  SMALL_PHONE_VIEWPORT,
+  startPreview,
+} from '../test/e2e/support/startPreview.mjs';
 
 const SCENE_DIRECTORY = new URL('./screenshots/', import.meta.url);
-const SMALL_VIEWPORT = { width: 320, height: 568 };
 const ANIMATION_DURATION_MS = 700;
 const REPAINT_DURATION_MS = 350;
 
@@ -24,7 +27,7 @@ async function findAxeViolations(page) {
 }
 
 async function saveScreenshots(page, name) {
-  for (const viewport of [SMALL_VIEWPORT, PHONE_VIEWPORT]) {
+  for (const viewport of [SMALL_PHONE_VIEWPORT, PHONE_VIEWPORT]) {
     await page.setViewportSize(viewport);
     await sleep(ANIMATION_DURATION_MS);
     for (const colorScheme of ['dark', 'light']) {

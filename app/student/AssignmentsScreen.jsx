@@ -48,6 +48,7 @@ export function AssignmentsScreen({ navigation }) {
           <OfflineNotice query={assignmentsQuery} />
         </>
       }
+      listKey={segment}
       data={
         segment === 'toDo'
           ? listToDo(assignments, now)

@@ -4,11 +4,10 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/Components/Common/AppText';
-import { Button } from '@/Components/Common/Button';
 import { FormField } from '@/Components/Common/FormField';
-import { Notice } from '@/Components/Common/Notice';
 import { Screen } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
+import { SubmitButton } from '@/Components/Common/SubmitButton';
 import { useJoinClass } from '@/hooks/useJoinedClasses';
 import { useCurrentUser } from '@/hooks/useSession';
 import { FONTS } from '@/theme/typography';
@@ -17,6 +16,8 @@ import { showSuccessToast } from '@/utils/showToast';
 
 /** Leaves room for spaces and hyphens in a pasted code. */
 const MAX_CODE_TEXT_LENGTH = 2 * JOIN_CODE_LENGTH + 2;
+/** The code is already large, and at this scale it fills the field on a 320-point screen. */
+const MAX_CODE_FONT_SCALE = 1.2;
 
 export function JoinClassScreen({ navigation, route }) {
   const { displayName } = useCurrentUser();
@@ -39,7 +40,14 @@ export function JoinClassScreen({ navigation, route }) {
   return (
     <Screen
       header={<ScreenHeader title="Join a class" onBack={navigation.goBack} />}
-      footer={<Button label="Join class" isLoading={joinClass.isPending} onPress={submitForm} />}
+      footer={
+        <SubmitButton
+          form={form}
+          label="Join class"
+          isLoading={joinClass.isPending}
+          onPress={submitForm}
+        />
+      }
     >
       <AppText color="textMuted">
         Your teacher will see your class work, your levels and when you last practised.
@@ -57,6 +65,7 @@ export function JoinClassScreen({ navigation, route }) {
         autoCorrect={false}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('rosterName')}
+        maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
         style={styles.code}
       />
       <FormField
@@ -72,7 +81,6 @@ export function JoinClassScreen({ navigation, route }) {
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
-      <Notice tone="danger">{form.formState.errors.root?.message}</Notice>
     </Screen>
   );
 }

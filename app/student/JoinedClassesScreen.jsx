@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
 import { Button } from '@/Components/Common/Button';
-import { ConfirmSheet } from '@/Components/Common/ConfirmSheet';
+import { ConfirmMutationSheet } from '@/Components/Common/ConfirmMutationSheet';
 import { EmptyState } from '@/Components/Common/EmptyState';
 import { ListCard } from '@/Components/Common/ListCard';
 import { QueryState } from '@/Components/Common/LoadState';
-import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 import { OfflineNotice } from '@/Components/Common/OfflineNotice';
 import { ListScreen } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
@@ -17,24 +16,9 @@ function describeEnrollment({ teacherName, rosterName, extraTimePercent }) {
   return `${teacherName} sees you as ${rosterName}${extraTime}`;
 }
 
-function LeaveClassSheet({ joinedClass, onClose }) {
-  const leaveClass = useLeaveClass();
-  return (
-    <ConfirmSheet
-      title={`Leave ${joinedClass.name}?`}
-      message="You’ll stop getting its work. You keep your levels and mistakes, and can join again with its code."
-      confirmLabel="Leave class"
-      isLoading={leaveClass.isPending}
-      onConfirm={() => leaveClass.mutate(joinedClass.id, { onSuccess: onClose })}
-      onClose={onClose}
-    >
-      <RequestErrorNotice error={leaveClass.error} />
-    </ConfirmSheet>
-  );
-}
-
 export function JoinedClassesScreen({ navigation }) {
   const classesQuery = useJoinedClasses();
+  const leaveClass = useLeaveClass();
   const [classToLeave, setClassToLeave] = useState(null);
 
   const renderClass = ({ item }) => (
@@ -83,7 +67,14 @@ export function JoinedClassesScreen({ navigation }) {
         onRefresh={classesQuery.refetch}
       />
       {classToLeave && (
-        <LeaveClassSheet joinedClass={classToLeave} onClose={() => setClassToLeave(null)} />
+        <ConfirmMutationSheet
+          title={`Leave ${classToLeave.name}?`}
+          message="You’ll stop getting its work. You keep your levels and mistakes, and can join again with its code."
+          confirmLabel="Leave class"
+          mutation={leaveClass}
+          variables={classToLeave.id}
+          onClose={() => setClassToLeave(null)}
+        />
       )}
     </>
   );

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { DOUBLE_TAP_WINDOW_MS } from '@/hooks/useDoubleTapGuard';
 
 import * as classes from '../../server/test/support/classes';
-import { launchAppAs, pressButton } from '../support/device';
+import { launchAppAs, pressButton, pressRole } from '../support/device';
 import {
   answerQuestion,
   answerQuestions,
@@ -67,6 +67,14 @@ describe('homework', () => {
     await openAssignment(homework);
     await answerQuestions(server, device, { count: 1, isCorrect: true });
     expect(await screen.findByText('2/3')).toBeOnTheScreen();
+  });
+
+  it('is listed without its due date once the teacher has closed it early', async () => {
+    await classes.closeAssignment(classroom.teacher, homework);
+    await launchAppAs(server, student);
+    await pressButton(/^All assignments/);
+    await pressRole('tab', 'Done and past');
+    expect(await screen.findByText('Closed early')).toBeOnTheScreen();
   });
 
   it('stays on Home after it closes unfinished', async () => {

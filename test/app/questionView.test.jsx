@@ -1,6 +1,7 @@
 import { gradeAnswer } from '@secantly/domain/questions/gradeAnswer.js';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
+import { ScrollView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { QuestionView } from '@/Components/Question/QuestionView';
@@ -159,6 +160,14 @@ describe('the secant', () => {
 });
 
 describe('the solid', () => {
+  it('offers to scroll down to the options that a review has below the screen', () => {
+    render(createView(SOLID_QUESTION, { isRevealed: true, showsAllOptions: true }));
+    const scrollView = screen.UNSAFE_getByType(ScrollView);
+    fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: 400 } } });
+    fireEvent(scrollView, 'contentSizeChange', 320, 800);
+    expect(screen.getByRole('button', { name: 'Scroll down' })).toBeOnTheScreen();
+  });
+
   it('is answered with one tap', () => {
     render(createView(SOLID_QUESTION));
     pressButton('B: 1');

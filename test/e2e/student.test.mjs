@@ -1,18 +1,20 @@
 import assert from 'node:assert/strict';
 import { after, it } from 'node:test';
 
-import { createApiClient, TEST_PASSWORD } from '../../server/test/support/apiClient.js';
+import { createApiClient, signUpUser, TEST_PASSWORD } from '../../server/test/support/apiClient.js';
 import {
   answerQuestion,
   continueQuiz,
   fillField,
   getPageFrame,
   openConcept,
+  signIn,
   tapButton,
   tapRole,
   waitForText,
 } from './support/actions.mjs';
-import { startPreview } from './support/startPreview.mjs';
+import { SMALL_PHONE_VIEWPORT, startPreview } from './support/startPreview.mjs';
+import { waitForQuestion } from './support/widgetActions.mjs';
 
 const { server, openPhone, stop } = await startPreview();
 after(stop);
@@ -60,4 +62,38 @@ it('a new student reads an explanation, answers offline, reloads and reconnects'
     [distractor.id, correctOption.id],
   );
   assert.deepEqual(consoleProblems, []);
+});
+
+async function openQuiz() {
+  const { user } = await signUpUser(server);
+  const { page } = await openPhone();
+  await signIn(page, user.email);
+  await openConcept(page, 'Chain rule');
+  return page;
+}
+
+it('the correct option stays in view when the question’s page gets shorter', async () => {
+  const page = await openQuiz();
+  await answerQuestion(server, page, { isCorrect: true });
+  const option = getPageFrame(page, 'Question').locator('.option.correct');
+  await option.waitFor();
+
+  await page.setViewportSize({ width: 320, height: 400 });
+  await waitForQuestion(page);
+
+  const optionBox = await option.boundingBox();
+  const pageBox = await page.getByTitle('Question', { exact: true }).boundingBox();
+  assert.ok(Math.floor(optionBox.y + optionBox.height) <= pageBox.y + pageBox.height);
+});
+
+it('a report keeps its text when the window gets shorter', async () => {
+  const page = await openQuiz();
+  await answerQuestion(server, page, { isCorrect: false });
+  await tapButton(page, 'Report this question');
+  await fillField(page, 'Tell us more (optional)', 'Unclear');
+
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await waitForQuestion(page);
+
+  assert.equal(await page.getByRole('textbox', { name: /^Tell us more/ }).inputValue(), 'Unclear');
 });

@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { signUpUser } from '../../server/test/support/apiClient.js';
 import { publishSampleQuestions } from '../../server/test/support/publishSampleQuestions.js';
 import { signIn, waitForText } from './support/actions.mjs';
-import { startPreview } from './support/startPreview.mjs';
+import { SMALL_PHONE_VIEWPORT, startPreview } from './support/startPreview.mjs';
 import {
   dragFinger,
   dragThroughAngles,
@@ -20,6 +20,8 @@ import {
 } from './support/widgetActions.mjs';
 
 const IDLE_DURATION_MS = 500;
+const MIN_GRAPH_HEIGHT = 130;
+const SHEET_HANDLE_HEIGHT = 29;
 
 const { server, openPhone, stop } = await startPreview();
 const [angleQuestion, secantQuestion, solidQuestion] = await publishSampleQuestions(
@@ -76,6 +78,20 @@ it('a wrong angle is drawn beside the correct one, above the explanation', async
   const drawing = await page.getByRole('img', { name: /Chosen: 100 degrees/ }).boundingBox();
   const heading = await page.getByRole('heading', { name: 'Not quite' }).boundingBox();
   assert.ok(drawing.y > 0 && drawing.y + drawing.height < heading.y);
+});
+
+it('the tangent is drawn whole and legibly above the explanation on a small phone', async () => {
+  const page = await openQuestion('Gradient as a limit');
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+
+  await tapOption(page, secantQuestion, { isCorrect: false });
+  await submitAnswer(page);
+  await waitForQuestion(page);
+
+  const graph = await page.getByRole('img', { name: /^Graph/ }).boundingBox();
+  const caption = await page.getByText('What went wrong').boundingBox();
+  assert.ok(graph.height >= MIN_GRAPH_HEIGHT);
+  assert.ok(graph.y > 0 && graph.y + graph.height <= caption.y - SHEET_HANDLE_HEIGHT);
 });
 
 it('sliding h past 0 redraws the secant from the left', async () => {

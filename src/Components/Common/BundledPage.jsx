@@ -2,9 +2,8 @@ import { useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useAdapters } from '@/hooks/useAdapters';
+import { MAX_FONT_SCALE } from '@/theme/typography';
 import { useSchemeName } from '@/theme/useColors';
-
-const MAX_FONT_SCALE = 2;
 
 /** Every origin passes the whitelist, which would open a refused one in the browser, and stops here. */
 const ORIGIN_WHITELIST = ['*'];

@@ -8,7 +8,7 @@ import { Notice } from '@/Components/Common/Notice';
 import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 import { Screen } from '@/Components/Common/Screen';
 import { Row } from '@/Components/Common/Stack';
-import { StatTile } from '@/Components/Common/StatTile';
+import { StatTiles } from '@/Components/Progress/StatTiles';
 import { AssignmentHeader } from '@/Components/StudentWork/AssignmentHeader';
 import { useNow } from '@/hooks/useServerTime';
 import { useStartExam } from '@/hooks/useStudentWork';
@@ -39,18 +39,20 @@ export function ExamInstructions({ assignment }) {
   );
   return (
     <Screen header={<AssignmentHeader assignment={assignment} />} footer={footer}>
-      <Row gap="sm">
-        <StatTile
-          tone="primary"
-          value={Number(timeLimitMin.toFixed(1))}
-          label={timeLimitMin === 1 ? 'minute' : 'minutes'}
-        />
-        <StatTile
-          tone="info"
-          value={questionCount}
-          label={questionCount === 1 ? 'question' : 'questions'}
-        />
-      </Row>
+      <StatTiles
+        stats={[
+          {
+            tone: 'primary',
+            value: Number(timeLimitMin.toFixed(1)),
+            label: timeLimitMin === 1 ? 'minute' : 'minutes',
+          },
+          {
+            tone: 'info',
+            value: questionCount,
+            label: questionCount === 1 ? 'question' : 'questions',
+          },
+        ]}
+      />
       <AppText color="textMuted">{`Set by ${teacherName}. Finish ${formatDeadline(dueAt, now)} at the latest.`}</AppText>
       <Notice tone="success" icon="add-circle">
         {extraTimePercent > 0 && `This includes your ${extraTimePercent}% extra time.`}

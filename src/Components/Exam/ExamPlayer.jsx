@@ -8,15 +8,28 @@ import { IconButton } from '@/Components/Common/IconButton';
 import { ScreenFrame } from '@/Components/Common/Screen';
 import { Column, Row } from '@/Components/Common/Stack';
 import { QuestionView } from '@/Components/Question/QuestionView';
-import { QuizHeader } from '@/Components/Quiz/QuizHeader';
+import { NumberedQuizHeader } from '@/Components/Quiz/QuizHeader';
+import { PreviousQuestionButton } from '@/Components/StudentWork/QuestionPager';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useExamSession } from '@/hooks/useExamSession';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { SPACING } from '@/theme/tokens';
 
 import { ExamNavigatorSheet } from './ExamNavigatorSheet';
 import { ExamSyncNotice } from './ExamSyncNotice';
 import { ExamTimer } from './ExamTimer';
 import { SubmitExamSheet } from './SubmitExamSheet';
+
+function NavigatorButton({ work: { answers, questions }, onPress }) {
+  const answeredText = `${answers.length}/${questions.length}`;
+  const props = {
+    icon: 'grid',
+    'aria-label': `${answeredText} answered. Show all questions`,
+    onPress,
+  };
+  if (useIsLargeText()) return <IconButton {...props} color="primaryText" />;
+  return <Button {...props} label={answeredText} variant="link" />;
+}
 
 export function ExamPlayer({ work }) {
   const navigation = useNavigation();
@@ -28,7 +41,6 @@ export function ExamPlayer({ work }) {
   const askToSubmit = () => setSheetName('submit');
   const openNavigator = () => setSheetName('navigator');
   const showNextQuestion = () => showQuestion(index + 1);
-  const answeredText = `${work.answers.length}/${questions.length}`;
   const isLastQuestion = index === questions.length - 1;
   useAndroidBack(useIsFocused() && !sheetName, askToLeave);
 
@@ -39,9 +51,10 @@ export function ExamPlayer({ work }) {
 
   const header = (
     <>
-      <QuizHeader
+      <NumberedQuizHeader
         title={assignment.title}
-        status={`Question ${index + 1} of ${questions.length}`}
+        number={index + 1}
+        count={questions.length}
         action={<ExamTimer deadlineAt={deadlineAt} />}
         onClose={askToLeave}
       />
@@ -50,21 +63,8 @@ export function ExamPlayer({ work }) {
   );
   const footer = (
     <Row gap="sm">
-      <IconButton
-        icon="chevron-back"
-        label="Previous question"
-        size={28}
-        color="primaryText"
-        disabled={index === 0}
-        onPress={() => showQuestion(index - 1)}
-      />
-      <Button
-        label={answeredText}
-        aria-label={`${answeredText} answered. Show all questions`}
-        icon="grid"
-        variant="link"
-        onPress={openNavigator}
-      />
+      <PreviousQuestionButton index={index} onIndexChange={showQuestion} />
+      <NavigatorButton work={work} onPress={openNavigator} />
       <Column isFlexible style={styles.mainAction}>
         {isLastQuestion ? (
           <Button label="Finish" onPress={openNavigator} />

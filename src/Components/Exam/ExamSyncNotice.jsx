@@ -1,4 +1,5 @@
 import { Notice } from '@/Components/Common/Notice';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useProgress } from '@/hooks/useProgress';
 import { formatCount } from '@/utils/formatText';
 
@@ -9,10 +10,10 @@ export function ExamSyncNotice({ assignmentId }) {
     const examAttempts = attempts.filter((attempt) => attempt.assignmentId === assignmentId);
     return new Set(examAttempts.map(({ questionId }) => questionId)).size;
   });
+  const advice = useIsLargeText() ? '' : ' Check your connection.';
   return (
     <Notice tone="energy" icon="cloud-offline-outline">
-      {unsentCount > 0 &&
-        `${formatCount(unsentCount, 'answer')} not sent yet. Check your connection.`}
+      {unsentCount > 0 && `${formatCount(unsentCount, 'answer')} not sent yet.${advice}`}
     </Notice>
   );
 }

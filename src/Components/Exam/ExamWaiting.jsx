@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button } from '@/Components/Common/Button';
-import { EmptyState } from '@/Components/Common/EmptyState';
 import { Notice } from '@/Components/Common/Notice';
-import { Screen } from '@/Components/Common/Screen';
-import { ReminderPrompt } from '@/Components/Reminders/ReminderPrompt';
+import { CompletionHeading } from '@/Components/Quiz/CompletionHeading';
+import { CompletionScreen } from '@/Components/Quiz/CompletionScreen';
 import { AssignmentHeader } from '@/Components/StudentWork/AssignmentHeader';
 import { useNow } from '@/hooks/useServerTime';
 import { formatDeadline } from '@/utils/formatDeadlines';
@@ -29,27 +27,23 @@ export function ExamWaiting({ assignment, onRefresh }) {
   const now = useNow();
   const { title, detail } = describeEnding(assignment);
   const { startedAt, lateCount } = assignment.submission;
-  const footer = (
-    <>
-      {startedAt && <ReminderPrompt />}
-      <Button label="Done" onPress={navigation.goBack} />
-    </>
-  );
   return (
-    <Screen
+    <CompletionScreen
       header={<AssignmentHeader assignment={assignment} />}
-      footer={footer}
+      offersReminders={Boolean(startedAt)}
+      onDone={navigation.goBack}
       onRefresh={onRefresh}
     >
       <ExamSyncNotice assignmentId={assignment.id} />
       <Notice tone="energy">
         {lateCount > 0 && `${formatCount(lateCount, 'answer')} reached us too late to count.`}
       </Notice>
-      <EmptyState
+      <CompletionHeading
+        fillsScreen
         illustration="waiting"
         title={title}
         message={`${detail} Scores and explanations open ${formatDeadline(assignment.closesAt, now)}.`}
       />
-    </Screen>
+    </CompletionScreen>
   );
 }

@@ -4,6 +4,7 @@ import { AppText } from '@/Components/Common/AppText';
 import { Card } from '@/Components/Common/Card';
 import { Column, Row } from '@/Components/Common/Stack';
 import { ConceptRow } from '@/Components/Progress/ConceptRow';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { SPACING } from '@/theme/tokens';
 import { isMastered } from '@/utils/conceptSummaries';
 
@@ -13,13 +14,18 @@ export function ChapterCard({ chapter, onConceptPress }) {
   const { concepts } = chapter;
   const isHigherLevel = concepts.every(({ curriculum }) => curriculum === 'AA_HL');
   const mastery = `${concepts.filter(isMastered).length} of ${concepts.length} mastered`;
+  const isLargeText = useIsLargeText();
+  const title = (
+    <AppText variant={isLargeText ? 'subheading' : 'heading'} role="heading">
+      {chapter.title}
+    </AppText>
+  );
   return (
     <Card style={styles.card}>
+      {isLargeText && title}
       <Row gap="xs">
         <Column isFlexible>
-          <AppText variant="heading" role="heading">
-            {chapter.title}
-          </AppText>
+          {!isLargeText && title}
           <AppText variant="secondary" color="textMuted">
             {isHigherLevel ? `Higher Level · ${mastery}` : mastery}
           </AppText>

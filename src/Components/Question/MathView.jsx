@@ -8,7 +8,8 @@ const INITIAL_HEIGHT = 96;
 
 /**
  * Renders any of a question's `stem`, `options` and `explanation` with the bundled KaTeX. It takes
- * its content's height, up to `maxHeight`, unless `fillsScreen` is set.
+ * its content's height unless `fillsScreen` is set.
+ * @param {boolean} [props.isShrinkable] shrinks to fit its parent, and scrolls
  * @param {{ stem: string, params: object }} [props.stem]
  * @param {{ items: object[], isDisabled: boolean }} [props.options] from `getOptionsContent`
  * @param {{ explanation?: string, solution: string }} [props.explanation]
@@ -18,12 +19,12 @@ const INITIAL_HEIGHT = 96;
 export function MathView({
   label,
   fillsScreen = false,
-  maxHeight = Infinity,
+  isShrinkable = false,
   onOptionPress,
   ...content
 }) {
   const [contentHeight, setContentHeight] = useState(INITIAL_HEIGHT);
-  const isScrollable = fillsScreen || contentHeight > maxHeight;
+  const isScrollable = fillsScreen || isShrinkable;
 
   function handleEvent(event) {
     if (event.type === 'optionPress') onOptionPress(event.optionId);
@@ -31,7 +32,11 @@ export function MathView({
   }
 
   return (
-    <View style={fillsScreen ? styles.flexible : { height: Math.min(contentHeight, maxHeight) }}>
+    <View
+      style={
+        fillsScreen ? styles.flexible : { height: contentHeight, flexShrink: isShrinkable ? 1 : 0 }
+      }
+    >
       <BundledPage
         source={questionPage}
         label={label}

@@ -55,14 +55,12 @@ function SupportedQuestion({
   const questionKey = `${turnKey}/${question.id}`;
   const [draftAnswer, setDraftAnswer] = useDraftAnswer(questionKey, answer);
   const showsSubmit = requiresSubmit && !isAnswerEditable && !isRevealed;
+  const isObscured = obscuredHeight > 0;
   const shownAnswer = isRevealed ? answer : draftAnswer;
   const hasSeparateOptions = Boolean(Widget) && !isAngleQuestion(question);
   const options = getOptionsContent(question, { answer: shownAnswer, isRevealed, showsAllOptions });
-  const layout = useQuestionLayout({
-    questionKey,
-    showsFeedback: Boolean(Widget) && isRevealed && (!showsAllOptions || obscuredHeight > 0),
-    drawsFeedback,
-  });
+  const showsFeedback = Boolean(Widget) && isRevealed && (!showsAllOptions || isObscured);
+  const layout = useQuestionLayout({ questionKey, showsFeedback, drawsFeedback });
 
   function chooseAnswer(chosenAnswer) {
     if (requiresSubmit) setDraftAnswer(chosenAnswer);
@@ -101,6 +99,7 @@ function SupportedQuestion({
                   questionKey={questionKey}
                   answer={shownAnswer}
                   isRevealed={isRevealed}
+                  isObscured={isObscured}
                   space={layout.widgetSpace}
                   onChange={chooseAnswer}
                 />
@@ -119,7 +118,7 @@ function SupportedQuestion({
             />
           </RetainedView>
         </ScrollView>
-        {Widget && !isRevealed && layout.hasHiddenContent && (
+        {Widget && !showsFeedback && layout.hasHiddenContent && (
           <ScrollDownButton onPress={layout.scrollToEnd} />
         )}
       </View>

@@ -13,27 +13,69 @@ import { useSheetVisibility } from '@/Components/Common/useSheetVisibility';
 import { MathView } from '@/Components/Question/MathView';
 import { hasFeedbackDrawing } from '@/Components/Question/QuestionView';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
-import { CONTENT_COLUMN, MIN_TARGET_SIZE, SCREEN_PADDING, SPACING } from '@/theme/tokens';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { CONTENT_COLUMN, SCREEN_PADDING, SPACING } from '@/theme/tokens';
 
+import { OutcomeTitle } from './OutcomeTitle';
 import { ReportButton } from './ReportButton';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
-const MAX_TEXT_HEIGHT_SHARE = 0.42;
+const MAX_HEIGHT_SHARE = 0.7;
 /** Leaves room above the sheet for a widget's drawing of the correct answer. */
-const MAX_TEXT_HEIGHT_SHARE_BELOW_DRAWING = 0.28;
+const MAX_HEIGHT_SHARE_BELOW_DRAWING = 0.55;
+
+/** The sheet's share of the safe area grows with the font scale, up to all of it. */
+function useMaxContentHeight(question) {
+  const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const share = hasFeedbackDrawing(question) ? MAX_HEIGHT_SHARE_BELOW_DRAWING : MAX_HEIGHT_SHARE;
+  const scaledShare = Math.min(share * Math.max(fontScale, 1), 1);
+  const safeHeight = height - insets.top - insets.bottom;
+  return Math.floor(safeHeight * scaledShare) - SHEET_HANDLE_HEIGHT + insets.bottom;
+}
 
 function SheetHeading({ misconception, caption }) {
+  const isLargeText = useIsLargeText();
   const tone = misconception ? 'danger' : 'success';
   return (
     <Row accessible>
-      <IconTile icon="bulb" tone={tone} />
+      {!isLargeText && <IconTile icon="bulb" tone={tone} />}
       <Column isFlexible>
         <AppText variant="caption" color={tone}>
           {caption ?? (misconception ? 'What went wrong' : 'You got it')}
         </AppText>
-        <AppText variant="heading" role="heading" maxFontSizeMultiplier={1.4}>
-          {misconception?.label ?? 'How it works'}
-        </AppText>
+        <OutcomeTitle role="heading">{misconception?.label ?? 'How it works'}</OutcomeTitle>
       </Column>
+    </Row>
+  );
+}
+
+/** In a compact layout the actions share one row, which leaves the height to the explanation. */
+function SheetActions({ questionId, isMistake, isOpen, onContinue }) {
+  const isCompact = useIsCompactLayout();
+  return (
+    <Row
+      gap={isCompact ? 'sm' : null}
+      wraps
+      style={[styles.actions, !isCompact && styles.stackedActions]}
+    >
+      {isMistake && !isCompact && (
+        <Row gap="sm" style={styles.flexible}>
+          <Icon name="book" size={16} />
+          <AppText variant="secondary" color="textMuted" style={styles.flexible}>
+            Saved to your mistake book
+          </AppText>
+        </Row>
+      )}
+      <ReportButton
+        key={questionId}
+        questionId={questionId}
+        isIconOnly={isCompact}
+        isDisabled={!isOpen}
+      />
+      <View style={isCompact ? styles.flexible : styles.fullWidth}>
+        <Button label="Continue" disabled={!isOpen} onPress={onContinue} />
+      </View>
     </Row>
   );
 }
@@ -47,7 +89,6 @@ function SheetHeading({ misconception, caption }) {
  */
 export function ExplanationSheet({ content, nextSolution, onDismiss, onContinue, onHeightChange }) {
   const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
   const isOpen = content !== null;
 
   // The last content stays on the sheet while it slides away.
@@ -55,9 +96,7 @@ export function ExplanationSheet({ content, nextSolution, onDismiss, onContinue,
   if (content && content !== shownContent) setShownContent(content);
   const { question, misconception } = shownContent ?? {};
   const sheetProps = useSheetProps(misconception ? 'danger' : 'success');
-  const textHeightShare = hasFeedbackDrawing(question)
-    ? MAX_TEXT_HEIGHT_SHARE_BELOW_DRAWING
-    : MAX_TEXT_HEIGHT_SHARE;
+  const maxHeight = useMaxContentHeight(question);
 
   useAndroidBack(isOpen, onDismiss);
   const visibilityProps = useSheetVisibility(isOpen, onDismiss);
@@ -80,28 +119,24 @@ export function ExplanationSheet({ content, nextSolution, onDismiss, onContinue,
           onLayout={({ nativeEvent }) =>
             onHeightChange?.(nativeEvent.layout.height + SHEET_HANDLE_HEIGHT - insets.bottom)
           }
-          style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+          style={[styles.content, { maxHeight, paddingBottom: insets.bottom + SPACING.lg }]}
         >
           <SheetHeading misconception={misconception} caption={shownContent?.caption} />
           <MathView
             label="Explanation"
-            maxHeight={windowHeight * textHeightShare}
+            isShrinkable
             preloadText={nextSolution}
             scrollKey={question?.id}
             explanation={
               question && { explanation: misconception?.explanation, solution: question.solution }
             }
           />
-          <Column>
-            <Row gap="sm" style={styles.note}>
-              {misconception && <Icon name="book" size={16} />}
-              <AppText variant="secondary" color="textMuted" style={styles.noteText}>
-                {misconception && 'Saved to your mistake book'}
-              </AppText>
-              <ReportButton key={question?.id} questionId={question?.id} isDisabled={!isOpen} />
-            </Row>
-            <Button label="Continue" disabled={!isOpen} onPress={onContinue} />
-          </Column>
+          <SheetActions
+            questionId={question?.id}
+            isMistake={Boolean(misconception)}
+            isOpen={isOpen}
+            onContinue={onContinue}
+          />
         </View>
       </BottomSheetView>
     </BottomSheet>
@@ -110,6 +145,8 @@ export function ExplanationSheet({ content, nextSolution, onDismiss, onContinue,
 
 const styles = StyleSheet.create({
   content: { ...CONTENT_COLUMN, gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING },
-  note: { minHeight: MIN_TARGET_SIZE, marginTop: -SPACING.sm },
-  noteText: { flex: 1 },
+  actions: { justifyContent: 'flex-end' },
+  stackedActions: { marginTop: -SPACING.sm },
+  flexible: { flex: 1 },
+  fullWidth: { width: '100%' },
 });

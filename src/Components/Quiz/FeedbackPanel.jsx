@@ -10,9 +10,12 @@ import { IconTile } from '@/Components/Common/IconTile';
 import { Column, Row } from '@/Components/Common/Stack';
 import { LevelBars } from '@/Components/Progress/LevelBars';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useEnergy } from '@/hooks/useProgress';
+import { SPACING } from '@/theme/tokens';
 import { isMastered } from '@/utils/conceptSummaries';
 
+import { OutcomeTitle } from './OutcomeTitle';
 import { SuccessAnimation } from './SuccessAnimation';
 
 function describeResult({ correct, misconception, effects }, { isUnlimited }) {
@@ -35,27 +38,37 @@ function describeResult({ correct, misconception, effects }, { isUnlimited }) {
   };
 }
 
+function getExplanationLabel({ correct }, isLargeText) {
+  if (isLargeText) return correct ? 'Worked solution' : 'Explanation';
+  return correct ? 'See the worked solution' : 'See the explanation';
+}
+
 /** Follows a correct answer, and a wrong one whose explanation has been swiped away. */
 export function FeedbackPanel({ result, onShowExplanation, onContinue }) {
   const { title, detail } = describeResult(result, useEnergy());
+  const isLargeText = useIsLargeText();
+  const { newLevel } = result.effects;
   const tone = result.correct ? 'success' : 'danger';
   // The explanation sheet announces a wrong answer.
   useAnnouncement(result.correct && `${title}. ${detail}`);
   return (
     <Card backgroundColor={`${tone}Tint`} borderColor={tone} style={styles.panel}>
       <Row>
-        {result.correct ? <SuccessAnimation size={56} /> : <IconTile icon="bulb" tone="danger" />}
+        {!isLargeText &&
+          (result.correct ? (
+            <SuccessAnimation size={56} />
+          ) : (
+            <IconTile icon="bulb" tone="danger" />
+          ))}
         <Column isFlexible accessible>
-          <AppText variant="heading" color={tone}>
-            {title}
-          </AppText>
+          <OutcomeTitle color={tone}>{title}</OutcomeTitle>
           <AppText variant="secondary">{detail}</AppText>
         </Column>
-        {result.effects.newLevel && <LevelBars level={result.effects.newLevel} scale={1.4} />}
+        {newLevel && !isLargeText && <LevelBars level={newLevel} scale={1.4} />}
       </Row>
       <Button label="Continue" onPress={onContinue} />
       <Button
-        label={result.correct ? 'See the worked solution' : 'See the explanation'}
+        label={getExplanationLabel(result, isLargeText)}
         variant="link"
         onPress={onShowExplanation}
         style={styles.link}
@@ -66,5 +79,5 @@ export function FeedbackPanel({ result, onShowExplanation, onContinue }) {
 
 const styles = StyleSheet.create({
   panel: { paddingBottom: 0 },
-  link: { marginTop: -12 },
+  link: { marginTop: -SPACING.md },
 });

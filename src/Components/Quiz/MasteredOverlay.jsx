@@ -9,8 +9,10 @@ import { LevelBars } from '@/Components/Progress/LevelBars';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { SuccessAnimation } from './SuccessAnimation';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 export function MasteredOverlay({ conceptTitle, effects, onFinish, onContinue }) {
+  const isCompact = useIsCompactLayout();
   useAnnouncement(`Correct. You’ve mastered ${conceptTitle}.`);
   const footer = (
     <>
@@ -21,14 +23,14 @@ export function MasteredOverlay({ conceptTitle, effects, onFinish, onContinue })
   return (
     <View style={StyleSheet.absoluteFill} aria-modal role="dialog" aria-label="Mastered">
       <Screen footer={footer}>
-        <Column gap="lg" isCentered isFlexible style={styles.content}>
-          <SuccessAnimation size={180} />
+        <Column gap="lg" isCentered style={styles.content}>
+          <SuccessAnimation size={isCompact ? 120 : 180} />
           <Column gap="xs">
             <AppText variant="display" role="heading" isCentered>
               Mastered
             </AppText>
             <AppText
-              variant="lead"
+              variant={isCompact ? 'body' : 'lead'}
               color="textMuted"
               isCentered
             >{`You’ve climbed all five levels of ${conceptTitle}.`}</AppText>
@@ -42,5 +44,5 @@ export function MasteredOverlay({ conceptTitle, effects, onFinish, onContinue })
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center' },
+  content: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -7,6 +7,7 @@ import { useState } from 'react';
 
 import { Button } from '@/Components/Common/Button';
 import { ChoiceCard } from '@/Components/Common/ChoiceCard';
+import { IconButton } from '@/Components/Common/IconButton';
 import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 import { Sheet } from '@/Components/Common/Sheet';
 import { Column } from '@/Components/Common/Stack';
@@ -58,10 +59,16 @@ function ReportForm({ initialReport, onChange, onSent, onCancel }) {
 }
 
 /** Give it the question's id as its `key`. What was typed survives closing the sheet. */
-export function ReportButton({ questionId, isDisabled }) {
+export function ReportButton({ questionId, isIconOnly, isDisabled }) {
   const [isOpen, setIsOpen] = useState(false);
   const [report, setReport] = useState({ questionId, reason: undefined, comment: '' });
   const closeSheet = () => setIsOpen(false);
+  const buttonProps = {
+    icon: 'flag-outline',
+    'aria-label': 'Report this question',
+    disabled: isDisabled,
+    onPress: () => setIsOpen(true),
+  };
 
   function handleSent() {
     closeSheet();
@@ -70,14 +77,11 @@ export function ReportButton({ questionId, isDisabled }) {
 
   return (
     <>
-      <Button
-        label="Report"
-        aria-label="Report this question"
-        variant="link"
-        icon="flag-outline"
-        isDisabled={isDisabled}
-        onPress={() => setIsOpen(true)}
-      />
+      {isIconOnly ? (
+        <IconButton {...buttonProps} color="primaryText" />
+      ) : (
+        <Button {...buttonProps} label="Report" variant="link" />
+      )}
       {isOpen && (
         <Sheet title="Report a question" onClose={closeSheet}>
           <ReportForm

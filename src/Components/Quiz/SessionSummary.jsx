@@ -1,21 +1,12 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
-
-import { AppText } from '@/Components/Common/AppText';
 import { Badge } from '@/Components/Common/Badge';
-import { Button } from '@/Components/Common/Button';
-import { Illustration } from '@/Components/Common/Illustration';
 import { ListCard } from '@/Components/Common/ListCard';
-import { Screen } from '@/Components/Common/Screen';
 import { SectionHeader } from '@/Components/Common/SectionHeader';
-import { Column, Row } from '@/Components/Common/Stack';
-import { StatTile } from '@/Components/Common/StatTile';
+import { StatTiles } from '@/Components/Progress/StatTiles';
 import { SyncNotice } from '@/Components/Progress/SyncNotice';
-import { ReminderPrompt } from '@/Components/Reminders/ReminderPrompt';
-import { SPACING } from '@/theme/tokens';
 import { groupBy } from '@/utils/groupBy';
 
-/** In a shorter window, the illustration would push the figures behind the footer. */
-const MIN_ILLUSTRATED_WINDOW_HEIGHT = 640;
+import { CompletionHeading } from './CompletionHeading';
+import { CompletionScreen } from './CompletionScreen';
 
 /** `extraStat` holds the props of a `StatTile` that replaces the points. */
 export function SessionSummary({
@@ -25,7 +16,6 @@ export function SessionSummary({
   extraStat,
   onDone,
 }) {
-  const { height: windowHeight } = useWindowDimensions();
   const correctCount = results.filter(({ correct }) => correct).length;
   const points = results.reduce((sum, { effects }) => sum + effects.points, 0);
   const misconceptions = groupBy(
@@ -33,31 +23,16 @@ export function SessionSummary({
     ({ misconception }) => misconception.label,
   );
 
-  const footer = (
-    <>
-      {results.length > 0 && <ReminderPrompt />}
-      <Button label="Done" onPress={onDone} />
-    </>
-  );
-
   return (
-    <Screen footer={footer}>
-      <Column gap="lg" isCentered style={styles.hero}>
-        {windowHeight >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <Illustration name="success" />}
-        <Column gap="xs">
-          <AppText variant="title" role="heading" isCentered>
-            {heading}
-          </AppText>
-          <AppText color="textMuted" isCentered>
-            {title}
-          </AppText>
-        </Column>
-      </Column>
-      <Row gap="sm">
-        <StatTile tone="info" value={results.length} label="answered" />
-        <StatTile tone="success" value={correctCount} label="correct" />
-        <StatTile tone="energy" {...(extraStat ?? { value: points, label: 'points' })} />
-      </Row>
+    <CompletionScreen offersReminders={results.length > 0} onDone={onDone}>
+      <CompletionHeading illustration="success" title={heading} message={title} />
+      <StatTiles
+        stats={[
+          { tone: 'info', value: results.length, label: 'answered' },
+          { tone: 'success', value: correctCount, label: 'correct' },
+          { tone: 'energy', value: points, label: 'points', ...extraStat },
+        ]}
+      />
       <SyncNotice />
       {misconceptions.length > 0 && <SectionHeader title="Watch out for" />}
       {misconceptions.map(([label, misses]) => (
@@ -69,10 +44,6 @@ export function SessionSummary({
           trailing={misses.length > 1 && <Badge tone="danger" label={`${misses.length} times`} />}
         />
       ))}
-    </Screen>
+    </CompletionScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  hero: { paddingTop: SPACING.xxxl, paddingBottom: SPACING.md },
-});

@@ -5,31 +5,25 @@ import { ListCard } from '@/Components/Common/ListCard';
 import { Notice } from '@/Components/Common/Notice';
 import { ListScreen } from '@/Components/Common/Screen';
 import { SectionHeader } from '@/Components/Common/SectionHeader';
-import { Column, Row } from '@/Components/Common/Stack';
-import { StatTile } from '@/Components/Common/StatTile';
+import { Column } from '@/Components/Common/Stack';
+import { StatTiles } from '@/Components/Progress/StatTiles';
 import { SyncNotice } from '@/Components/Progress/SyncNotice';
-import { findMisconception } from '@/constants/misconceptions';
 import { formatCount } from '@/utils/formatText';
 import { formatScore, listReviewItems } from '@/utils/studentWork';
 
 import { AssignmentHeader } from './AssignmentHeader';
-
-/** Returns the `title`, `icon` and `tone` for a saved answer, which is undefined if none was given. */
-export function describeOutcome(savedAnswer, misconceptions) {
-  if (!savedAnswer) return { title: 'Not answered', icon: 'remove', tone: 'neutral' };
-  if (savedAnswer.correct) return { title: 'Correct', icon: 'checkmark', tone: 'success' };
-  const { label } = findMisconception(misconceptions, savedAnswer.misconceptionId);
-  return { title: label, icon: 'close', tone: 'danger' };
-}
+import { describeOutcome } from './describeOutcome';
 
 function ResultsSummary({ work: { assignment, hiddenQuestionCount }, notice }) {
   const { submission } = assignment;
   return (
     <>
-      <Row gap="sm">
-        <StatTile tone="success" value={formatScore(assignment)} label="your score" />
-        <StatTile tone="info" value={submission.answered} label="answered" />
-      </Row>
+      <StatTiles
+        stats={[
+          { tone: 'success', value: formatScore(assignment), label: 'your score' },
+          { tone: 'info', value: submission.answered, label: 'answered' },
+        ]}
+      />
       <SyncNotice />
       <Notice tone="energy">{notice}</Notice>
       <Notice>

@@ -3,10 +3,11 @@ import { useState } from 'react';
 import { Badge } from '@/Components/Common/Badge';
 import { Button } from '@/Components/Common/Button';
 import { ProgressBar } from '@/Components/Common/ProgressBar';
-import { QuizHeader } from '@/Components/Quiz/QuizHeader';
+import { NumberedQuizHeader } from '@/Components/Quiz/QuizHeader';
 import { QuizPlayer } from '@/Components/Quiz/QuizPlayer';
 import { ASSIGNMENT_TYPES } from '@/constants/assignmentTypes';
 import { useHomeworkSession } from '@/hooks/useHomeworkSession';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useHasPassed } from '@/hooks/useServerTime';
 import { formatCount } from '@/utils/formatText';
 import { formatScore, listUnansweredQuestions } from '@/utils/studentWork';
@@ -17,6 +18,7 @@ function HomeworkPlayer({ work, isClosed }) {
   const session = useHomeworkSession(work);
   const { assignment, questions } = work;
   const { label, tone } = ASSIGNMENT_TYPES[assignment.type];
+  const typeBadge = !useIsLargeText() && <Badge tone={tone} label={label} />;
   const remainingCount = listUnansweredQuestions(work).length;
   const questionNumber = questions.findIndex(({ id }) => id === session.question?.id) + 1;
   const summaryProps =
@@ -29,12 +31,11 @@ function HomeworkPlayer({ work, isClosed }) {
 
   const renderHeader = (onClose) => (
     <>
-      <QuizHeader
+      <NumberedQuizHeader
         title={assignment.title}
-        status={`Question ${questionNumber} of ${questions.length}`}
-        action={
-          isClosed ? <Badge tone="energy" label="Late" /> : <Badge tone={tone} label={label} />
-        }
+        number={questionNumber}
+        count={questions.length}
+        action={isClosed ? <Badge tone="energy" label="Late" /> : typeBadge}
         onClose={onClose}
       />
       <ProgressBar parts={[{ share: 1 - remainingCount / questions.length, color: 'success' }]} />

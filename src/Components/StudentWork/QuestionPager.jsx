@@ -3,24 +3,33 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '@/Components/Common/IconButton';
 import { Column, Row } from '@/Components/Common/Stack';
 
-/** Previous and next buttons on either side of its child. */
-export function QuestionPager({ index, count, onIndexChange, children }) {
-  const renderButton = (icon, label, newIndex) => (
-    <IconButton
-      icon={icon}
-      label={label}
-      size={28}
-      color="primaryText"
-      disabled={newIndex < 0 || newIndex >= count}
-      onPress={() => onIndexChange(newIndex)}
-      style={styles.button}
+function PagerButton(props) {
+  return <IconButton size={28} color="primaryText" style={styles.button} {...props} />;
+}
+
+export function PreviousQuestionButton({ index, onIndexChange }) {
+  return (
+    <PagerButton
+      icon="chevron-back"
+      label="Previous question"
+      disabled={index === 0}
+      onPress={() => onIndexChange(index - 1)}
     />
   );
+}
+
+/** Previous and next buttons on either side of its child. */
+export function QuestionPager({ index, count, onIndexChange, children }) {
   return (
-    <Row gap="sm">
-      {renderButton('chevron-back', 'Previous question', index - 1)}
+    <Row gap="xs">
+      <PreviousQuestionButton index={index} onIndexChange={onIndexChange} />
       <Column isFlexible>{children}</Column>
-      {renderButton('chevron-forward', 'Next question', index + 1)}
+      <PagerButton
+        icon="chevron-forward"
+        label="Next question"
+        disabled={index === count - 1}
+        onPress={() => onIndexChange(index + 1)}
+      />
     </Row>
   );
 }

@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/Components/Common/AppText';
 import { Button } from '@/Components/Common/Button';
 import { ScreenFrame } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
+import { Column } from '@/Components/Common/Stack';
 import { QuestionView } from '@/Components/Question/QuestionView';
 import { ExplanationSheet } from '@/Components/Quiz/ExplanationSheet';
 import { findMisconception } from '@/constants/misconceptions';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { TONES } from '@/theme/tokens';
 
-import { describeOutcome } from './AssignmentResults';
+import { describeOutcome } from './describeOutcome';
 import { QuestionPager } from './QuestionPager';
 
 /** Pages through `items` from `listReviewItems`, with each answer beside the correct one. */
@@ -27,6 +28,7 @@ export function ReviewPlayer({ work: { questions, misconceptions }, items, initi
   const { question, number, savedAnswer } = items[index];
   const { title, tone } = describeOutcome(savedAnswer, misconceptions);
   const isWrong = savedAnswer?.correct === false;
+  const explanationLabel = useIsLargeText() ? 'Explain' : 'Explanation';
   const closeExplanation = () => setExplanation(null);
   const openExplanation = () =>
     setExplanation({
@@ -39,7 +41,7 @@ export function ReviewPlayer({ work: { questions, misconceptions }, items, initi
 
   const header = (
     <ScreenHeader title={`Question ${number} of ${questions.length}`} onBack={navigation.goBack}>
-      <AppText variant="label" color={TONES[tone].foreground}>
+      <AppText variant="label" color={TONES[tone].foreground} numberOfLines={2}>
         {title}
       </AppText>
     </ScreenHeader>
@@ -50,11 +52,15 @@ export function ReviewPlayer({ work: { questions, misconceptions }, items, initi
       count={items.length}
       onIndexChange={(newIndex) => setQuestionId(items[newIndex].question.id)}
     >
-      <Button label={isWrong ? 'Explanation' : 'Solution'} icon="bulb" onPress={openExplanation} />
+      <Button
+        label={isWrong ? explanationLabel : 'Solution'}
+        icon="bulb"
+        onPress={openExplanation}
+      />
     </QuestionPager>
   );
   return (
-    <View style={styles.flexible}>
+    <Column isFlexible>
       <ScreenFrame header={header} footer={!explanation && footer}>
         <QuestionView
           question={question}
@@ -71,10 +77,6 @@ export function ReviewPlayer({ work: { questions, misconceptions }, items, initi
         onDismiss={closeExplanation}
         onContinue={closeExplanation}
       />
-    </View>
+    </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  flexible: { flex: 1 },
-});

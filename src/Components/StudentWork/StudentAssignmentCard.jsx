@@ -7,6 +7,7 @@ import { IconTile } from '@/Components/Common/IconTile';
 import { ListCard } from '@/Components/Common/ListCard';
 import { Column, Row } from '@/Components/Common/Stack';
 import { ASSIGNMENT_TYPES } from '@/constants/assignmentTypes';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { countDaysLeft, formatDeadline, formatDeadlineDay } from '@/utils/formatDeadlines';
 import { formatCount } from '@/utils/formatText';
 import {
@@ -22,6 +23,12 @@ function describeProgress({ submission: { answered }, questionCount }) {
   return answered > 0
     ? `${answered} of ${questionCount} done`
     : formatCount(questionCount, 'question');
+}
+
+function describeDeadline(assignment, now) {
+  const deadline = formatDeadline(assignment.dueAt, now);
+  if (Date.parse(assignment.dueAt) <= now) return `Was due ${deadline}`;
+  return isOpen(assignment) ? `Due ${deadline}` : 'Closed early';
 }
 
 function getBadgeProps(assignment, now) {
@@ -43,6 +50,7 @@ function getBadgeProps(assignment, now) {
 /** `showsDetails` adds the class and the exact due time. `isReadOnly` is for a parent. */
 export function StudentAssignmentCard({ assignment, now, showsDetails, isReadOnly }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { label, icon, tone } = ASSIGNMENT_TYPES[assignment.type];
   const summary = `${label} · ${describeProgress(assignment)}`;
   const badge = <Badge {...getBadgeProps(assignment, now)} />;
@@ -61,11 +69,10 @@ export function StudentAssignmentCard({ assignment, now, showsDetails, isReadOnl
       />
     );
   }
-  const dueText = Date.parse(assignment.dueAt) > now ? 'Due' : 'Was due';
   return (
     <Card onPress={handlePress}>
       <Row>
-        <IconTile icon={icon} tone={tone} />
+        {!isLargeText && <IconTile icon={icon} tone={tone} />}
         <Column isFlexible>
           <AppText variant="caption" color="textMuted">
             {assignment.className}
@@ -76,13 +83,13 @@ export function StudentAssignmentCard({ assignment, now, showsDetails, isReadOnl
       <Row>
         <Column isFlexible>
           <AppText variant="secondary">{summary}</AppText>
-          <AppText
-            variant="secondary"
-            color="textMuted"
-          >{`${dueText} ${formatDeadline(assignment.dueAt, now)}`}</AppText>
+          <AppText variant="secondary" color="textMuted">
+            {describeDeadline(assignment, now)}
+          </AppText>
         </Column>
-        {badge}
+        {!isLargeText && badge}
       </Row>
+      {isLargeText && <Row>{badge}</Row>}
     </Card>
   );
 }

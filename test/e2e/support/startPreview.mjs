@@ -5,6 +5,7 @@ import { serveDirectory } from '../../../server/test/support/serveDirectory.js';
 import { startTestServer } from '../../../server/test/support/startTestServer.js';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
 const ACTION_TIMEOUT_MS = 45_000;
 
 /** Chromium logs every failed request by itself, and each slow frame of its software WebGL. */

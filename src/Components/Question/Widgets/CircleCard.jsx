@@ -1,44 +1,52 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/Components/Common/AppText';
 import { Card } from '@/Components/Common/Card';
+import { Column, Row } from '@/Components/Common/Stack';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { SPACING } from '@/theme/tokens';
 
-const MAX_LEGEND_FONT_SCALE = 1.2;
-
 function LegendEntry({ label, value, color, style }) {
-  const textProps = { color, maxFontSizeMultiplier: MAX_LEGEND_FONT_SCALE };
   return (
-    <View aria-hidden style={[styles.entry, style]}>
-      <AppText variant="label" {...textProps}>
+    <Column style={style}>
+      <AppText variant="label" color={color}>
         {label}
       </AppText>
       {value && (
-        <AppText variant="subheading" {...textProps}>
+        <AppText variant="subheading" color={color}>
           {value}
         </AppText>
       )}
-    </View>
+    </Column>
   );
 }
 
 /**
- * Frames the circle, with a legend entry in each top corner.
+ * Frames the circle, with a legend entry in each top corner, or above the circle with large text.
  * @param {{ label: string, value?: string, color: string }} props.leftEntry
  */
 export function CircleCard({ leftEntry, rightEntry, children, ...props }) {
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card} {...props}>
-      <LegendEntry {...leftEntry} style={styles.left} />
-      <LegendEntry {...rightEntry} style={styles.right} />
+      <Row aria-hidden style={[styles.legend, !isLargeText && styles.overlaidLegend]}>
+        <LegendEntry {...leftEntry} />
+        <LegendEntry {...rightEntry} style={styles.rightEntry} />
+      </Row>
       {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, alignItems: 'center' },
-  entry: { position: 'absolute', top: SPACING.sm },
-  left: { left: SPACING.md },
-  right: { right: SPACING.md, alignItems: 'flex-end' },
+  card: { padding: 0, gap: 0, alignItems: 'center' },
+  legend: {
+    width: '100%',
+    justifyContent: 'space-between',
+    paddingTop: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    pointerEvents: 'none',
+  },
+  overlaidLegend: { position: 'absolute', top: 0 },
+  rightEntry: { alignItems: 'flex-end' },
 });

@@ -1,54 +1,43 @@
-import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/Components/Common/Badge';
 import { Card } from '@/Components/Common/Card';
-import { IconButton } from '@/Components/Common/IconButton';
-import { Row } from '@/Components/Common/Stack';
-import { useAdapters } from '@/hooks/useAdapters';
-import { MIN_TARGET_SIZE, SPACING } from '@/theme/tokens';
-import { useColors } from '@/theme/useColors';
+import { SPACING } from '@/theme/tokens';
 
-import { AdjustableView } from './AdjustableView';
 import { formatNumber } from './formatNumber';
 import { getDrawingHeight } from './getDrawingHeight';
-import { getSecantGradient, getTangentGradient, listSteps } from './secantGeometry';
+import { SecantControls } from './SecantControls';
+import {
+  getSecantGradient,
+  getTangentGradient,
+  listSteps,
+  READOUT_DECIMAL_COUNT,
+} from './secantGeometry';
 import { SecantPlot } from './SecantPlot';
 
-const HEIGHT_LIMITS = { minHeight: 160, maxHeight: 250, controlsHeight: 96, legendHeight: 40 };
-const DECIMAL_COUNT = 3;
+const HEIGHT_LIMITS = { minHeight: 160, maxHeight: 250, controlsHeight: 96, legendHeight: 42 };
 
 /** A curve can be undefined at a single point that validation did not sample. */
 const listDefinedSteps = (secant) =>
   listSteps(secant.maxStep).filter((step) => Number.isFinite(getSecantGradient(secant, step)));
 
-/** Lets the student explore secants. The answer is one of the question's options. */
-export function SecantWidget({ question, isRevealed, space }) {
+/**
+ * Lets the student explore secants. The answer is one of the question's options.
+ * @param {boolean} props.isObscured omits the controls, so that the card fits above a sheet
+ */
+export function SecantWidget({ question, isRevealed, isObscured, space }) {
   const { secant } = question.params;
-  const colors = useColors();
-  const { haptics } = useAdapters();
   const [plotWidth, setPlotWidth] = useState(0);
   const steps = listDefinedSteps(secant);
-  const lastIndex = steps.length - 1;
-  const [stepIndex, setStepIndex] = useState(lastIndex);
-  const step = steps[stepIndex];
-  const stepText = formatNumber(step, DECIMAL_COUNT);
-  const gradientText = formatNumber(getSecantGradient(secant, step), DECIMAL_COUNT);
+  const [stepIndex, setStepIndex] = useState(steps.length - 1);
   const plotHeight = getDrawingHeight(space, HEIGHT_LIMITS);
-
-  function selectStep(sliderValue) {
-    const index = Math.min(Math.max(Math.round(sliderValue), 0), lastIndex);
-    if (Math.sign(steps[index]) !== Math.sign(step)) haptics.playTick();
-    setStepIndex(index);
-  }
-  const adjustStep = (change) => selectStep(stepIndex + change);
 
   return (
     <Card style={styles.card}>
       {isRevealed && (
         <Badge
-          label={`Tangent gradient ${formatNumber(getTangentGradient(secant), DECIMAL_COUNT)}`}
+          label={`Tangent gradient ${formatNumber(getTangentGradient(secant), READOUT_DECIMAL_COUNT)}`}
           tone="success"
           style={styles.tangentBadge}
         />
@@ -63,49 +52,21 @@ export function SecantWidget({ question, isRevealed, space }) {
         {plotWidth > 0 && (
           <SecantPlot
             secant={secant}
-            step={step}
+            step={steps[stepIndex]}
             showsTangent={isRevealed}
             width={plotWidth}
             height={plotHeight}
           />
         )}
       </View>
-      <Row wraps style={styles.readouts}>
-        <Badge label={`h = ${stepText}`} tone="info" style={styles.readout} />
-        <Badge label={`Secant gradient ${gradientText}`} tone="primary" style={styles.readout} />
-      </Row>
-      <Row style={styles.controls}>
-        <IconButton icon="remove" label="Decrease h" onPress={() => adjustStep(-1)} />
-        <AdjustableView
-          label="h"
-          value={{
-            min: 0,
-            max: lastIndex,
-            now: stepIndex,
-            text: `${stepText}, secant gradient ${gradientText}`,
-          }}
-          style={styles.sliderArea}
-          onAdjust={adjustStep}
-        >
-          <View style={[styles.zeroMark, { backgroundColor: colors.textMuted }]} />
-          <View aria-hidden>
-            <Slider
-              testID="step-slider"
-              value={stepIndex}
-              minimumValue={0}
-              maximumValue={lastIndex}
-              step={1}
-              tapToSeek
-              minimumTrackTintColor={colors.info}
-              maximumTrackTintColor={colors.info}
-              thumbTintColor={colors.info}
-              style={styles.slider}
-              onValueChange={selectStep}
-            />
-          </View>
-        </AdjustableView>
-        <IconButton icon="add" label="Increase h" onPress={() => adjustStep(1)} />
-      </Row>
+      {!isObscured && (
+        <SecantControls
+          secant={secant}
+          steps={steps}
+          stepIndex={stepIndex}
+          onStepIndexChange={setStepIndex}
+        />
+      )}
     </Card>
   );
 }
@@ -114,10 +75,4 @@ const styles = StyleSheet.create({
   card: { padding: SPACING.sm, paddingBottom: 0, gap: SPACING.xs },
   tangentBadge: { alignSelf: 'center' },
   plot: { overflow: 'hidden' },
-  readouts: { justifyContent: 'space-between', gap: 0 },
-  readout: { paddingHorizontal: SPACING.sm },
-  controls: { gap: 0 },
-  sliderArea: { flex: 1, justifyContent: 'center' },
-  slider: { height: MIN_TARGET_SIZE },
-  zeroMark: { position: 'absolute', alignSelf: 'center', width: 2, height: 18, borderRadius: 1 },
 });

@@ -5,6 +5,7 @@ import { AppText } from '@/Components/Common/AppText';
 import { Button } from '@/Components/Common/Button';
 import { Column, Row } from '@/Components/Common/Stack';
 import { useAdapters } from '@/hooks/useAdapters';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { BORDER_WIDTH, SCREEN_PADDING } from '@/theme/tokens';
 
 import { AdjustableView } from './AdjustableView';
@@ -20,7 +21,10 @@ import {
 import { formatNumber } from './formatNumber';
 import { getDrawingHeight } from './getDrawingHeight';
 
-const HEIGHT_LIMITS = { minHeight: 180, maxHeight: 340, controlsHeight: 70 };
+const SIZE_LIMITS = { minHeight: 180, maxHeight: 340 };
+/** At a font scale of 1. */
+const CONTROLS_HEIGHT = 70;
+const LEGEND_HEIGHT = 44;
 const COARSE_ACTIONS = [
   {
     name: 'turnAnticlockwise',
@@ -44,15 +48,41 @@ function describePoint(degrees, showsAngle) {
 function AngleReadout({ degrees, showsAngle }) {
   if (degrees !== undefined && showsAngle) {
     return (
-      <AppText variant="title" isCentered maxFontSizeMultiplier={1.4} style={styles.readout}>
+      <AppText variant="title" isCentered style={styles.flexible}>
         {degrees}°
       </AppText>
     );
   }
   return (
-    <AppText variant="secondary" color="textMuted" isCentered style={styles.readout}>
+    <AppText variant="secondary" color="textMuted" isCentered style={styles.flexible}>
       {degrees === undefined ? 'Drag the point or tap the circle' : 'Use the marks as a guide'}
     </AppText>
+  );
+}
+
+/** The ±1° buttons, on either side of `children`, or below them with large text. */
+function AngleControls({ onAdjust, children }) {
+  const isLargeText = useIsLargeText();
+  const buttonProps = { variant: 'secondary', style: isLargeText && styles.flexible };
+  return (
+    <Column gap="sm">
+      {isLargeText && <Row>{children}</Row>}
+      <Row gap="sm">
+        <Button
+          {...buttonProps}
+          label="−1°"
+          aria-label="Turn 1 degree clockwise"
+          onPress={() => onAdjust(-1)}
+        />
+        {!isLargeText && children}
+        <Button
+          {...buttonProps}
+          label="+1°"
+          aria-label="Turn 1 degree anticlockwise"
+          onPress={() => onAdjust(1)}
+        />
+      </Row>
+    </Column>
   );
 }
 
@@ -104,29 +134,24 @@ function AngleInput({ size, settledDegrees, showsAngle, onChange }) {
           />
         </AdjustableView>
       </CircleCard>
-      <Row gap="sm">
-        <Button
-          label="−1°"
-          aria-label="Turn 1 degree clockwise"
-          variant="secondary"
-          onPress={() => adjustAngle(-1)}
-        />
+      <AngleControls onAdjust={adjustAngle}>
         <AngleReadout degrees={chosenDegrees} showsAngle={showsAngle} />
-        <Button
-          label="+1°"
-          aria-label="Turn 1 degree anticlockwise"
-          variant="secondary"
-          onPress={() => adjustAngle(1)}
-        />
-      </Row>
+      </AngleControls>
     </Column>
   );
 }
 
+function useCircleSize(space) {
+  const { width, fontScale } = useWindowDimensions();
+  const legendHeight = useIsLargeText() ? LEGEND_HEIGHT * fontScale : 0;
+  const controlsHeight = CONTROLS_HEIGHT * fontScale + legendHeight;
+  const height = getDrawingHeight(space, { ...SIZE_LIMITS, controlsHeight, legendHeight });
+  return Math.min(height, width - 2 * (SCREEN_PADDING + BORDER_WIDTH));
+}
+
 /** Calls `onChange` with `{ angleDegrees }` whenever the point comes to rest at a new angle. */
 export function UnitCircleWidget({ question, answer, isRevealed, space, onChange }) {
-  const maxWidth = useWindowDimensions().width - 2 * (SCREEN_PADDING + BORDER_WIDTH);
-  const size = Math.min(getDrawingHeight(space, HEIGHT_LIMITS), maxWidth);
+  const size = useCircleSize(space);
   if (isRevealed) return <AngleFeedback question={question} answer={answer} size={size} />;
   return (
     <AngleInput
@@ -139,5 +164,5 @@ export function UnitCircleWidget({ question, answer, isRevealed, space, onChange
 }
 
 const styles = StyleSheet.create({
-  readout: { flex: 1 },
+  flexible: { flex: 1 },
 });

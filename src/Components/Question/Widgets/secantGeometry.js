@@ -1,5 +1,7 @@
 import { evaluateCurve, listSamples } from '@secantly/domain/questions/curves.js';
 
+export const READOUT_DECIMAL_COUNT = 3;
+
 const FINE_STEPS = [0.001, 0.01];
 const COARSE_STEP_COUNT = 20;
 const TANGENT_STEP = 1e-6;
