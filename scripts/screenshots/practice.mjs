@@ -9,6 +9,20 @@ import {
   tapButton,
   waitForText,
 } from '../../test/e2e/support/actions.mjs';
+import { dragFinger } from '../../test/e2e/support/widgetActions.mjs';
+
+const HANDLE_OFFSET = 16;
+
+/** Drags the sheet down by its handle, which is directly above its content. */
+async function dismissExplanation(page) {
+  const caption = page.getByText('What went wrong');
+  const { y, height } = await caption.boundingBox();
+  await dragFinger(caption, [
+    [0.5, -HANDLE_OFFSET / height],
+    [0.5, (page.viewportSize().height - HANDLE_OFFSET - y) / height],
+  ]);
+  await page.getByRole('button', { name: /explanation$/i }).waitFor();
+}
 
 export default async function playPractice({ server, openPhone, capture }) {
   const { page, goOffline, goOnline } = await openPhone();
@@ -32,10 +46,14 @@ export default async function playPractice({ server, openPhone, capture }) {
   await tapButton(page, /^Chain rule/);
   await answer(true);
   await capture(page, 'correct');
+  await tapButton(page, /solution$/);
+  await capture(page, 'worked-solution');
   await continueQuiz(page);
   await capture(page, 'question');
   await answer(false);
   await capture(page, 'explanation');
+  await dismissExplanation(page);
+  await capture(page, 'explanation-dismissed');
   await continueQuiz(page);
   await answerCorrectly(3);
   await capture(page, 'level-up');
@@ -61,11 +79,15 @@ export default async function playPractice({ server, openPhone, capture }) {
   await waitForText(page, 'You’re offline');
   await capture(page, 'chapter-unavailable');
   await tapButton(page, 'Close');
+  await fillField(page, 'Search concepts', 'rule');
+  await capture(page, 'search');
   await fillField(page, 'Search concepts', 'zzz');
   await capture(page, 'search-empty');
   await openTab(page, 'Profile');
   await tapButton(page, /^Downloads/);
   await capture(page, 'downloads');
+  await tapButton(page, /^Remove the download/);
+  await capture(page, 'remove-download');
 
   await Promise.all([page.waitForResponse(/attempts$/), goOnline()]);
   await server.queryRows('UPDATE energy_ledgers SET balance = 0');

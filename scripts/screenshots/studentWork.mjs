@@ -44,7 +44,7 @@ async function playHomework({ server, page, capture }) {
   await page.getByRole('button', { name: /^All assignments/ }).scrollIntoViewIfNeeded();
   await capture(page, 'due-soon');
   await tapButton(page, /^Chain rule practice/);
-  await waitForText(page, 'Question 3 of');
+  await waitForText(page, /3 of \d+$/);
   await capture(page, 'homework');
   await tapButton(page, 'Close');
   await tapButton(page, /^Daily check-in/);
@@ -94,7 +94,7 @@ async function playReview({ page, capture }) {
   await capture(page, 'exam-results');
   await tapButton(page, /^Question 1 /);
   await capture(page, 'review');
-  await tapButton(page, 'Explanation');
+  await tapButton(page, /^Expla/);
   await capture(page, 'review-explanation');
   await tapButton(page, 'Continue');
   await tapButton(page, 'Back');
