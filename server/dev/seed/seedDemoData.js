@@ -1,9 +1,9 @@
 import { subDays } from 'date-fns/subDays';
 
-import { loadBank } from '../../content/loadBank.js';
 import { importBank } from '../../src/content/importBank.js';
 import { queryRow } from '../../src/database/query.js';
 import { addSchool } from '../../src/schools/schoolService.js';
+import { loadCachedBank } from '../loadCachedBank.js';
 import { createDemoUser, DEMO_LOGINS } from './demoAccounts.js';
 import { seedBackoffice } from './seedBackoffice.js';
 import { seedClass } from './seedClass.js';
@@ -53,7 +53,7 @@ async function seedStudentHistory(context, student) {
 /** Publishes the seed questions and, the first time, creates the demo accounts and their history. */
 export async function seedDemoData(context) {
   const isSeeded = await hasDemoData(context.pool);
-  await importBank(context.pool, await loadBank(), 'published');
+  await importBank(context.pool, await loadCachedBank(), 'published');
   if (isSeeded) return;
 
   const schools = await Promise.all(DEMO_SCHOOLS.map((school) => addSchool(context, school)));
