@@ -10,20 +10,17 @@ import {
   math,
   tex,
 } from '#authoring/format.js';
-import { integrate, isClose } from '#authoring/numerics.js';
-import { createLatexOptions, createOptions } from '#authoring/options.js';
+import { integrate, isClose, solveDifferentialEquation } from '#authoring/numerics.js';
+import { createLatexOptions } from '#authoring/options.js';
 import {
   createGeneralSolutionTemplate,
   createSeparationTemplate,
   SEPARATION_MISCONCEPTIONS,
 } from '#authoring/sharedTemplates/separationTemplates.js';
-import {
-  isParticularSolution,
-  isSolution,
-  solveInitialValueProblem,
-} from '#authoring/verifiers.js';
+import { isParticularSolution, isSolution, readSlopeFunction } from '#authoring/verifiers.js';
 
 const formatSolution = (latex) => `y = ${latex}`;
+const formatNegativeLogarithm = (value) => tex`-\ln\left(${value}\right)`;
 
 export default {
   id: 'bc-separation-of-variables',
@@ -158,30 +155,42 @@ export default {
       },
     },
     {
-      id: 'exponential-in-denominator',
+      id: 'limit-of-solution',
       level: 5,
       generate(random) {
-        const [m, c] = [random.drawInteger(1, 4), random.drawInteger(2, 9)];
-        const end = random.drawInteger(2, 4);
-        const formatLogarithm = (value) => tex`\ln(${value})`;
-        const total = m * (end ** 3 - 1) + c;
-        if (c <= m) return null;
+        // `area` is the integral of the x side from 0 to infinity.
+        const [k, area] = [random.drawInteger(2, 3), random.drawInteger(2, 4)];
+        const m = area * k ** 2;
+        const c = m + random.drawInteger(2, 9);
+        const decay = formatExponential(-k, 'x', 'e');
+        const xTerm = `(${formatPolynomial([area * k, area])})${decay}`;
         return {
-          stem: tex`Given that $$\frac{dy}{dx} = \frac{${3 * m}x^{2}}{e^{y}}$$ and $y(1) = \ln(${c})$, find $y(${end})$.`,
-          ...createOptions(formatLogarithm(total), {
-            constantOmitted: formatLogarithm(m * end ** 3),
-            constantAddedLast: formatLogarithm(c * end ** 3),
-            xSideNotIntegrated: formatLogarithm(3 * m * (end ** 2 - 1) + c),
-            logarithmSplit: formatLogarithm(m * end ** 3 * (c - m)),
-          }),
+          stem: tex`A solution of $$\frac{dy}{dx} = ${m}xe^{y - ${k}x}$$ has $y(0) = -\ln(${c})$. Find $\displaystyle\lim_{x \to \infty} y$.`,
+          ...createLatexOptions(
+            c - area,
+            {
+              xTermIgnoredInConstant: c,
+              yFactorNotInverted: createFraction(c, area * c + 1),
+              logarithmSplit: createFraction(c, area),
+              'bc-integration-by-parts.innerConstantIgnored': c - m,
+            },
+            formatNegativeLogarithm,
+          ),
           solution: [
-            tex`$\int e^{y}\,dy = \int ${3 * m}x^{2}\,dx$, so $e^{y} = ${formatMonomial(m, 3)} + C$.`,
-            tex`At $x = 1$, $e^{y} = ${c}$, so $C = ${c - m}$.`,
-            tex`At $x = ${end}$, $e^{y} = ${total}$, so $y = \ln(${total})$.`,
+            tex`Split the exponential: $\int e^{-y}\,dy = \int ${m}x${decay}\,dx$.`,
+            tex`By parts, $e^{-y} = ${xTerm} + C$.`,
+            tex`At $x = 0$, $${c} = ${area} + C$, so $C = ${c - area}$.`,
+            tex`As $x \to \infty$, $e^{-y} \to ${c - area}$, so $y \to -\ln(${c - area})$.`,
           ],
         };
       },
-      verify: (stem, option) => option.formula.isEqualTo(solveInitialValueProblem(stem)),
+      // By x = 12, the solution is within 1e-9 of its limit.
+      verify({ formula, formulas: [, initialValue] }, option) {
+        const start = [0, initialValue.value];
+        return option.formula.isEqualTo(
+          solveDifferentialEquation(readSlopeFunction(formula), start, 12, 600),
+        );
+      },
     },
   ],
 };
