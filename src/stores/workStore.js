@@ -17,6 +17,7 @@ const MAX_PREFETCH_COUNT = 20;
  */
 export function createWorkStore({ adapters, apiClient, userId, progressStore }) {
   const cache = createWorkCache(adapters, userId);
+  const savedSequenceNumbersById = new Map();
   let mutationCount = 0;
 
   return createStore((set, get) => {
@@ -37,12 +38,15 @@ export function createWorkStore({ adapters, apiClient, userId, progressStore }) 
 
     /**
      * The response includes every attempt that was acknowledged before the request was sent. It is
-     * discarded if `isStale()` is true when it arrives.
+     * discarded if, when it arrives, `isStale()` is true or the saved copy includes later attempts.
      */
     async function requestWork(sendRequest, assignmentId, isStale = () => false) {
       const { lastAcknowledgedSequenceNumber } = progressStore.getState().checkpoint;
       const { serverTime, ...work } = await sendRequest(apiClient, assignmentId);
-      if (isStale()) return;
+      const isSuperseded =
+        lastAcknowledgedSequenceNumber < (savedSequenceNumbersById.get(assignmentId) ?? 0);
+      if (isStale() || isSuperseded) return;
+      savedSequenceNumbersById.set(assignmentId, lastAcknowledgedSequenceNumber);
       progressStore.getState().setServerTime(serverTime);
       saveWork(work);
       removeLocalAnswers(
