@@ -18,7 +18,13 @@ import {
 } from '../../server/test/support/classes';
 import { postLevelUp } from '../../server/test/support/leaderboards';
 import { createLinkCode, linkParent, signUpParent } from '../../server/test/support/parents';
-import { launchAppAs, openTab, pressButton, typeText } from '../support/device';
+import {
+  launchAppAs,
+  openTab,
+  pressButton,
+  typeText,
+  waitUntilTextIsAbsent,
+} from '../support/device';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const server = setUpTestServer();
@@ -143,7 +149,7 @@ describe('the progress card', () => {
 
     await pressButton('Share progress card');
     await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
-    await waitFor(() => expect(screen.queryByText(/couldn’t share the picture/)).toBeNull());
+    await waitUntilTextIsAbsent(/couldn’t share the picture/);
   });
 
   it('captures a view that is opaque and not collapsable', async () => {

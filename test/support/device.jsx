@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '../../app/App';
 import { TEST_PASSWORD } from '../../server/test/support/apiClient';
@@ -23,6 +23,11 @@ export const openTab = (name) => pressRole('tab', name);
 
 export async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Compares a count, because a failing matcher would format the element's whole tree on each poll. */
+export function waitUntilTextIsAbsent(text) {
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
 
 /** Fills in the sign-in screen as `account`, which `signUpUser` returned. */
