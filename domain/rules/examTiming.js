@@ -1,5 +1,5 @@
 /** An answer that reaches the server this long after the deadline is still scored. */
-export const EXAM_GRACE_PERIOD_MS = 30_000;
+const EXAM_GRACE_PERIOD_MS = 30_000;
 
 const MS_PER_MINUTE = 60_000;
 

@@ -2,7 +2,7 @@ export const MAX_QUESTION_LEVEL = 5;
 export const MASTERED_LEVEL = 6;
 export const STREAK_TO_LEVEL_UP = 3;
 
-export function createConceptProgress(conceptId) {
+function createConceptProgress(conceptId) {
   return { conceptId, level: 1, streak: 0, lastPracticedAt: null };
 }
 

@@ -1,7 +1,7 @@
 import { checkLatex } from './checkLatex.js';
 import { isText } from './valueChecks.js';
 
-export const MAX_MISCONCEPTION_LABEL_LENGTH = 48;
+const MAX_MISCONCEPTION_LABEL_LENGTH = 48;
 
 function checkLabel(label) {
   if (!isText(label)) return ['must not be empty'];

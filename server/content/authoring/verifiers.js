@@ -12,7 +12,7 @@ export function rewriteFormula(formula, pattern, replacement) {
 }
 
 /** Returns `formula` with each first derivative written as the variable `p`. */
-export function replaceDerivative(formula) {
+function replaceDerivative(formula) {
   return rewriteFormula(formula, DERIVATIVE_PATTERN, ' p ');
 }
 

@@ -14,7 +14,7 @@ const multiplyAll = (...factors) => factors.reduce((product, factor) => product.
 const computeFactorial = (n) => (n <= 1 ? 1 : n * computeFactorial(n - 1));
 
 /** A negative base with an odd root is real, as in school mathematics: (-8)^(1/3) is -2. */
-function raise(base, exponent) {
+function computePower(base, exponent) {
   if (!isReal(base) || !isReal(exponent)) return base.pow(exponent);
   if (base.re >= 0 || Number.isInteger(exponent.re)) return new Complex(base.re ** exponent.re, 0);
   const oddIndex = [3, 5, 7].find(
@@ -42,9 +42,9 @@ const OPERATORS = {
   InvisibleOperator: multiplyAll,
   Divide: (first, second) => first.div(second),
   Rational: (first, second) => first.div(second),
-  Power: raise,
+  Power: computePower,
   Sqrt: (value) => value.sqrt(),
-  Root: (value, index) => raise(value, index.inverse()),
+  Root: (value, index) => computePower(value, index.inverse()),
   Delimiter: (value) => value,
   List: (value, ...rest) => (rest.length === 0 ? value : Complex.NAN),
   Abs: (value) => toComplex(value.abs()),

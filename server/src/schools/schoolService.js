@@ -8,7 +8,7 @@ const MAX_RESULT_COUNT = 30;
 const REGION_NAMES = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
 
 /** "St. Zoë's" gives "st zoes". The result holds no LIKE wildcard. */
-export function getSearchName(name) {
+function getSearchName(name) {
   return name
     .normalize('NFKD')
     .toLowerCase()

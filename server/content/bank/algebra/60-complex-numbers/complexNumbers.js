@@ -36,8 +36,7 @@ export function formatCartesian(squaredModulus, degrees) {
 }
 
 /** Compares two results of `Formula.evaluateComplex`. */
-export const isSameComplex = (first, second) =>
-  first.sub(second).abs() < 1e-7 * Math.max(1, first.abs());
+const isSameComplex = (first, second) => first.sub(second).abs() < 1e-7 * Math.max(1, first.abs());
 
 export const isEqualToStem = (stem, option) =>
   isSameComplex(option.formula.evaluateComplex(), stem.formula.evaluateComplex());

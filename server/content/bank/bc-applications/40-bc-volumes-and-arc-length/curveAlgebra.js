@@ -12,7 +12,7 @@ export const createExponential = (coefficient) => [{ type: 'exp', coefficient }]
 export const toFunction = (curve) => (input) => evaluateCurve(curve, input);
 
 /** Adds curves, collecting like terms and dropping those with coefficient 0. */
-export function addCurves(...curves) {
+function addCurves(...curves) {
   const termsByKey = new Map();
   for (const term of curves.flat()) {
     const key = `${term.type} ${term.exponent}`;
@@ -22,7 +22,7 @@ export function addCurves(...curves) {
   return [...termsByKey.values()].filter(({ coefficient }) => coefficient !== 0);
 }
 
-export function scaleCurve(curve, factor) {
+function scaleCurve(curve, factor) {
   return curve.map((term) => ({ ...term, coefficient: term.coefficient * factor }));
 }
 
