@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { setReviewerFlag } from '../../server/src/backoffice/session/setReviewerFlag.js';
 import { signUpUser, TEST_PASSWORD } from '../../server/test/support/apiClient.js';
+import { signInReviewer, submitNewQuestion } from '../../server/test/support/backofficeClient.js';
 import { fillField, tapButton, tapRole, waitForText } from '../../test/e2e/support/actions.mjs';
 
 const EXAMPLE_CSV_PATH = 'server/src/pages/assets/example-questions.csv';
@@ -54,6 +55,7 @@ export default async function playBackoffice({ server, openPhone, capture }) {
   await server.queryRows("UPDATE questions SET status = 'review' WHERE concept_id = $1", [
     'quotient-rule',
   ]);
+  await submitNewQuestion(await signInReviewer(server, { displayName: 'Second author' }));
   const { user } = await signUpUser(server, { role: 'teacher', displayName: 'New reviewer' });
   const { page } = await openPhone({ path: '/empty' });
   page.on('dialog', (dialog) => dialog.accept());

@@ -244,6 +244,9 @@ meter::-moz-meter-bar {
   .list > li {
     padding-inline: 14px;
   }
+  .list .list-main {
+    flex-basis: 100%;
+  }
   .share {
     display: flex;
     flex-wrap: wrap;
