@@ -133,9 +133,6 @@ tbody tr {
   text-decoration: none;
   outline-offset: -3px;
 }
-.stem-line .formula-short {
-  white-space: normal;
-}
 .stem-line::after {
   position: absolute;
   inset: 0;
