@@ -4,6 +4,12 @@ import { importBank } from '../src/content/importBank.js';
 import { runDatabaseCommand } from './runDatabaseCommand.js';
 
 await runDatabaseCommand(async ({ pool }) => {
-  const { addedCount, retiredCount } = await importBank(pool, await loadBank(), 'review');
-  console.log(`Added ${addedCount} questions for review and retired ${retiredCount}.`);
+  const { addedCount, retiredCount, restoredCount } = await importBank(
+    pool,
+    await loadBank(),
+    'review',
+  );
+  console.log(
+    `Added ${addedCount} questions for review, retired ${retiredCount} and restored ${restoredCount}.`,
+  );
 });

@@ -1,6 +1,7 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { loadBank } from '../content/loadBank.js';
+import { retireQuestion } from '../src/backoffice/review/reviewService.js';
 import { importBank } from '../src/content/importBank.js';
 import { queryRows } from '../src/database/query.js';
 import { signUpUser } from './support/apiClient.js';
@@ -10,10 +11,12 @@ import { useTestServer } from './support/useTestServer.js';
 
 const server = useTestServer();
 let student;
+let reviewer;
 let bank;
 
 beforeAll(async () => {
   student = await signUpUser(server);
+  reviewer = await signUpUser(server, { role: 'teacher' });
   bank = await loadBank(TEST_CHAPTERS);
 });
 
@@ -83,6 +86,32 @@ describe('importBank', () => {
   it('retires a published question that has left the bank', async () => {
     const smallerBank = { ...bank, questions: bank.questions.slice(1) };
     const counts = await importBank(server.context.pool, smallerBank, 'review');
-    expect(counts).toEqual({ addedCount: 0, retiredCount: 1 });
+    expect(counts).toEqual({ addedCount: 0, retiredCount: 1, restoredCount: 0 });
+  });
+
+  async function reimportQuestion({ id }, whileRetired) {
+    const { pool } = server.context;
+    const questions = bank.questions.filter((question) => question.id !== id);
+    await importBank(pool, { ...bank, questions }, 'review');
+    await whileRetired?.();
+    await importBank(pool, bank, 'review');
+    return (await selectContent()).find((row) => row.id === id).status;
+  }
+
+  it('publishes a retired question again when it returns to the bank', async () => {
+    expect(await reimportQuestion(bank.questions[1])).toBe('published');
+  });
+
+  it('leaves a question retired that a reviewer voided', async () => {
+    const { id } = bank.questions[2];
+    const voidQuestion = async () =>
+      retireQuestion(server.context, reviewer.user, { questionId: id, isVoided: true });
+    expect(await reimportQuestion({ id }, voidQuestion)).toBe('retired');
+  });
+
+  it('leaves a question retired that a reviewer retired', async () => {
+    const { id } = bank.questions[3];
+    await retireQuestion(server.context, reviewer.user, { questionId: id, isVoided: false });
+    expect(await reimportQuestion({ id })).toBe('retired');
   });
 });

@@ -4,6 +4,7 @@ import {
   insertMisconceptions,
   insertQuestions,
   removeSeedQuestions,
+  restoreSeedQuestions,
   selectSeedQuestionIds,
   upsertConcepts,
 } from './importQueries.js';
@@ -33,11 +34,16 @@ export function importBank(pool, bank, status) {
       client,
       [...storedIds].filter((id) => !bankIds.has(id)),
     );
+    const restoredQuestions = await restoreSeedQuestions(client, [...bankIds]);
 
-    const changedConceptIds = [...newQuestions, ...retiredQuestions].map(
+    const changedConceptIds = [...newQuestions, ...retiredQuestions, ...restoredQuestions].map(
       ({ conceptId }) => conceptId,
     );
     await incrementContentRevisions(client, [...new Set(changedConceptIds)]);
-    return { addedCount: newQuestions.length, retiredCount: retiredQuestions.length };
+    return {
+      addedCount: newQuestions.length,
+      retiredCount: retiredQuestions.length,
+      restoredCount: restoredQuestions.length,
+    };
   });
 }

@@ -63,3 +63,16 @@ export function removeSeedQuestions(database, questionIds) {
     [questionIds],
   );
 }
+
+/** Publishes again those of `questionIds` that an import retired and no reviewer has withdrawn. */
+export function restoreSeedQuestions(database, questionIds) {
+  return queryRows(
+    database,
+    `UPDATE questions SET status = 'published'
+     WHERE id = ANY ($1) AND status = 'retired' AND NOT is_voided
+       AND NOT EXISTS (SELECT FROM question_events WHERE question_id = questions.id AND action = 'retired')
+       AND NOT EXISTS (SELECT FROM questions AS correction WHERE correction.original_id = questions.id)
+     RETURNING concept_id`,
+    [questionIds],
+  );
+}

@@ -85,10 +85,11 @@ export async function releaseClosedExams(context) {
  * results would be lost if the teacher deleted their account. Returns a function that stops it.
  */
 export function startExamReleaseTimer(context) {
+  let activeRelease = null;
   const timer = setInterval(() => {
-    releaseClosedExams(context).catch((error) =>
-      context.logger.error({ error }, 'Releasing closed exams failed'),
-    );
+    activeRelease ??= releaseClosedExams(context)
+      .catch((error) => context.logger.error({ error }, 'Releasing closed exams failed'))
+      .finally(() => (activeRelease = null));
   }, RELEASE_INTERVAL_MS);
   timer.unref();
   return () => clearInterval(timer);
