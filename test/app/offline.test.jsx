@@ -1,7 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { signUpUser } from '../../server/test/support/apiClient';
-import { launchAppAs, openTab, pressButton, signIn, signOut } from '../support/device';
+import {
+  launchAppAs,
+  openTab,
+  pressButton,
+  signIn,
+  signOut,
+  waitUntilTextIsAbsent,
+} from '../support/device';
 import {
   answerQuestion,
   answerQuestions,
@@ -76,7 +83,7 @@ describe('the attempt queue', () => {
     await finishQuiz();
     await screen.findByText(/2 answers waiting/);
     device.proxy.mode = 'forward';
-    await waitFor(() => expect(screen.queryByText(/answers waiting/)).not.toBeOnTheScreen());
+    await waitUntilTextIsAbsent(/answers waiting/);
     expect((await student.get('/progress')).body.energy.balance).toBe(38);
   });
 

@@ -34,6 +34,23 @@ describe('chapter cache', () => {
     await expect(download).rejects.toMatchObject({ code: 'storage_full' });
     expect(storage.values.size).toBe(0);
   });
+
+  it('keeps the previous chapter when the app is killed before its replacement is written', async () => {
+    const { cache, storage } = createStores();
+    await cache.writeChapter(createChapter('rules'), 'previous');
+    await new Promise((resolve) => {
+      storage.multiSet = () => new Promise(() => resolve());
+      cache.writeChapter(createChapter('rules'), 'next');
+    });
+    expect((await cache.readChapter('rules')).content).toBe('previous');
+  });
+
+  it('frees the space of a chapter that a smaller one replaces', async () => {
+    const { cache, storage } = createStores();
+    await cache.writeChapter(createChapter('rules'), 'x'.repeat(MEGABYTE));
+    await cache.writeChapter(createChapter('rules'), 'x');
+    expect(storage.getUsedBytes()).toBeLessThan(1000);
+  });
 });
 
 describe('attempt queue', () => {

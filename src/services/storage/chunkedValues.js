@@ -14,14 +14,24 @@ export async function removeChunkedValue(storage, key) {
   await removeStorageKeys(storage, [key, ...chunkKeys]);
 }
 
-/** Stores `text` in chunks, then `metadata` under `key`. A failure leaves nothing behind. */
+/**
+ * Stores `text` in chunks and `metadata` under `key`, in one write, so that the previous value
+ * survives if the app is killed first. A failure leaves nothing behind.
+ */
 export async function writeChunkedValue(storage, key, text, metadata) {
   const chunks = text.match(CHUNK_PATTERN);
+  const chunkKeys = chunks.map((chunk, index) => getChunkKey(key, index));
+  const manifest = { ...metadata, chunkCount: chunks.length, length: text.length };
   try {
-    await removeChunkedValue(storage, key);
-    await storage.multiSet(chunks.map((chunk, index) => [getChunkKey(key, index), chunk]));
-    const manifest = { ...metadata, chunkCount: chunks.length, length: text.length };
-    await storage.setItem(key, JSON.stringify(manifest));
+    await storage.multiSet([
+      ...chunks.map((chunk, index) => [chunkKeys[index], chunk]),
+      [key, JSON.stringify(manifest)],
+    ]);
+    const storedKeys = await listStorageKeys(storage, getChunkKey(key, ''));
+    await removeStorageKeys(
+      storage,
+      storedKeys.filter((storedKey) => !chunkKeys.includes(storedKey)),
+    );
   } catch (cause) {
     await removeChunkedValue(storage, key);
     throw new StorageFullError(`Cannot store ${text.length} characters: ${cause.message}`);
