@@ -1,8 +1,7 @@
 import { AppText } from '@/Components/Common/AppText';
 import { Card } from '@/Components/Common/Card';
 import { ProgressBar } from '@/Components/Common/ProgressBar';
-import { Row } from '@/Components/Common/Stack';
-import { StatTile } from '@/Components/Common/StatTile';
+import { StatTiles } from '@/Components/Progress/StatTiles';
 import { useStudentConcepts } from '@/hooks/useConcepts';
 import { summarizeMastery } from '@/utils/conceptSummaries';
 
@@ -13,11 +12,13 @@ export function MasteryFigures() {
   const { masteredCount, inProgressCount, levelUpCount } = summarizeMastery(concepts);
   return (
     <>
-      <Row gap="sm">
-        <StatTile value={masteredCount} label="mastered" tone="success" />
-        <StatTile value={inProgressCount} label="started" tone="primary" />
-        <StatTile value={levelUpCount} label="level-ups" tone="info" />
-      </Row>
+      <StatTiles
+        stats={[
+          { value: masteredCount, label: 'mastered', tone: 'success' },
+          { value: inProgressCount, label: 'started', tone: 'primary' },
+          { value: levelUpCount, label: 'level-ups', tone: 'info' },
+        ]}
+      />
       <Card>
         <AppText variant="label">{`${masteredCount} of ${concepts.length} concepts mastered`}</AppText>
         <ProgressBar

@@ -1,7 +1,8 @@
 import { BRAND_COLORS } from '@secantly/domain/design/palettes.js';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { MIN_TARGET_SIZE } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
 import { ListCard } from './ListCard';
@@ -22,6 +23,13 @@ export function SwitchCard({ title, isOn, onChange, isDisabled, ...props }) {
       activeThumbColor={BRAND_COLORS.foreground}
     />
   );
-  if (isLargeText) return <ListCard title={title} footer={<Row>{control}</Row>} {...props} />;
+  if (isLargeText)
+    return (
+      <ListCard title={title} footer={<Row style={styles.footer}>{control}</Row>} {...props} />
+    );
   return <ListCard title={title} trailing={control} {...props} />;
 }
+
+const styles = StyleSheet.create({
+  footer: { minHeight: MIN_TARGET_SIZE },
+});

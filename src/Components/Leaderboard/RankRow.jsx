@@ -23,7 +23,7 @@ export function RankRow({ row, detail, isPinned }) {
   const { schoolName } = useCurrentUser();
   const isLargeText = useIsLargeText();
   const secondLine = detail ?? (isSchoolRow(row) ? formatSchoolDetail(row) : schoolName);
-  const nameLineCount = !isPinned && (isLargeText || isSchoolRow(row)) ? 2 : 1;
+  const nameLineCount = isLargeText || (isSchoolRow(row) && !isPinned) ? 2 : 1;
   return (
     <Card
       role="group"
