@@ -92,7 +92,7 @@ export default async function playBuilder({ server, openPhone, capture }) {
   await capture(page, 'questions');
   await tapButton(page, /^Level 3/);
   await capture(page, 'preview');
-  await openTab(page, 'Worked solution');
+  await openTab(page, 'Solution');
   await capture(page, 'solution');
   await tapButton(page, 'Back');
   await tapButton(page, 'Done (9)');

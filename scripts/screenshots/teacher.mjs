@@ -4,7 +4,6 @@ import { openTab, signIn, tapButton, waitForText } from '../../test/e2e/support/
 /** The label is shorter with large text. */
 const FOLLOW_UP_LABEL = /^(Assign a follow-up|Follow up$)/;
 
-const scrollToText = (page, text) => page.getByText(text).scrollIntoViewIfNeeded();
 const tapFirstButton = (page, name) => page.getByRole('button', { name }).first().tap();
 
 export default async function playTeacher({ openPhone, capture }) {
@@ -57,7 +56,7 @@ export default async function playTeacher({ openPhone, capture }) {
   await tapButton(page, /Chain rule practice/);
   await waitForText(page, 'Students per cell');
   await capture(page, 'insights');
-  await scrollToText(page, 'Students per cell');
+  await page.getByRole('tab', { name: 'Misconceptions' }).evaluate((tab) => tab.scrollIntoView());
   await capture(page, 'map');
   await tapButton(page, /not started$/);
   await capture(page, 'not-started');
@@ -66,7 +65,7 @@ export default async function playTeacher({ openPhone, capture }) {
   await waitForText(page, 'Where it happened');
   await capture(page, 'cell');
   await tapFirstButton(page, /^Question \d/);
-  await waitForText(page, 'Worked solution');
+  await waitForText(page, /^Question \d+ of/);
   await tapButton(page, 'Back');
   await tapButton(page, /^Assign to/);
   await waitForText(page, 'no longer make it');

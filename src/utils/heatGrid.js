@@ -11,14 +11,15 @@ export function findRowLabel(insights, misconceptionId) {
 }
 
 function listColumns(concepts, blockCells) {
-  if (concepts.length <= MAX_UNFILTERED_COLUMN_COUNT) return concepts;
   const conceptIds = new Set(blockCells.map(({ conceptId }) => conceptId));
+  if (concepts.length <= MAX_UNFILTERED_COLUMN_COUNT)
+    concepts.forEach(({ id }) => conceptIds.add(id));
   return [...conceptIds].map((conceptId) => concepts.find(({ id }) => id === conceptId));
 }
 
 /**
- * Splits the map into blocks of rows, so that column headings stay in view. A large map is sparse,
- * so each of its blocks has only its non-empty columns, highest count first.
+ * Splits the map into blocks of rows, so that column headings stay in view. The highest count comes
+ * first, where a narrow phone shows it. A large map is sparse, so its blocks have no empty columns.
  * @returns {{ id: string, rows: object[], columns: object[], cells: object[] }[]}
  */
 export function listGridBlocks({ concepts, misconceptions, cells }) {

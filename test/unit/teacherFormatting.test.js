@@ -68,3 +68,10 @@ describe('listGridBlocks with 10 concepts and 30 misconceptions', () => {
     expect(blocks[0].columns).toEqual(concepts.slice(0, 6));
   });
 });
+
+it('puts the column with the highest count first in a small map', () => {
+  const concepts = [{ id: 'empty' }, { id: 'highest' }];
+  const cells = [{ conceptId: 'highest', misconceptionId: 'row' }];
+  const [block] = listGridBlocks({ concepts, misconceptions: [{ id: 'row' }], cells });
+  expect(block.columns).toEqual([{ id: 'highest' }, { id: 'empty' }]);
+});

@@ -5,6 +5,7 @@ import { Avatar } from '@/Components/Common/Avatar';
 import { Badge } from '@/Components/Common/Badge';
 import { ListCard } from '@/Components/Common/ListCard';
 import { useDailyNow } from '@/hooks/useDailyNow';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatRelativeDay } from '@/utils/formatDates';
 
 export function formatLastActivity({ lastActiveAt }, now) {
@@ -13,11 +14,12 @@ export function formatLastActivity({ lastActiveAt }, now) {
 
 /** Memoised, so that a poll renders only the students who have changed. */
 export const RosterCard = memo(function RosterCard({ student, onSelect }) {
+  const isLargeText = useIsLargeText();
   const now = useDailyNow();
   const { name, masteredCount, practicedCount, extraTimePercent } = student;
   return (
     <ListCard
-      leading={<Avatar name={name} />}
+      leading={!isLargeText && <Avatar name={name} />}
       title={name}
       subtitle={formatLastActivity(student, now)}
       trailing={

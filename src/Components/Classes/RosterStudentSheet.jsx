@@ -8,9 +8,8 @@ import { Button } from '@/Components/Common/Button';
 import { ConfirmMutationSheet } from '@/Components/Common/ConfirmMutationSheet';
 import { RequestErrorNotice } from '@/Components/Common/RequestErrorNotice';
 import { Sheet } from '@/Components/Common/Sheet';
-import { Row } from '@/Components/Common/Stack';
-import { StatTile } from '@/Components/Common/StatTile';
 import { Stepper } from '@/Components/Common/Stepper';
+import { StatTiles } from '@/Components/Progress/StatTiles';
 import { useAccount } from '@/hooks/useAccount';
 import { useRemoveStudent, useUpdateExtraTime } from '@/hooks/useTeacherClasses';
 import { formatCount } from '@/utils/formatText';
@@ -51,15 +50,17 @@ export function RosterStudentSheet({ schoolClass, student, onClose }) {
       <AppText color="textMuted">
         {`${formatLastActivity(student, getNow())}. The course has ${formatCount(schoolClass.conceptCount, 'concept')}.`}
       </AppText>
-      <Row gap="sm">
-        <StatTile tone="success" value={student.masteredCount} label="mastered" />
-        <StatTile tone="info" value={student.practicedCount} label="practised" />
-        <StatTile
-          tone="primary"
-          value={formatAverageLevel(student.averageLevel)}
-          label="average level"
-        />
-      </Row>
+      <StatTiles
+        stats={[
+          { tone: 'success', value: student.masteredCount, label: 'mastered' },
+          { tone: 'info', value: student.practicedCount, label: 'practised' },
+          {
+            tone: 'primary',
+            value: formatAverageLevel(student.averageLevel),
+            label: 'average level',
+          },
+        ]}
+      />
       <Stepper
         label="Extra time in exams (%)"
         value={extraTimePercent}

@@ -30,7 +30,8 @@ function NotStartedSheet({ students, onClose }) {
 
 function formatUnfinished({ assignment, completion: { inProgress, submitted, total } }) {
   if (submitted === total) return 'Everyone has handed in';
-  return `${inProgress} ${assignment.state === 'closed' ? 'unfinished' : 'in progress'}`;
+  if (assignment.state !== 'closed') return `${inProgress} in progress`;
+  return inProgress > 0 ? `${inProgress} unfinished` : '';
 }
 
 /** @param props.query the result of `useInsights`, with data */

@@ -5,6 +5,7 @@ import { Avatar } from '@/Components/Common/Avatar';
 import { Badge } from '@/Components/Common/Badge';
 import { ListCard } from '@/Components/Common/ListCard';
 import { formatStudentProgress } from '@/Components/Teacher/assignmentText';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 const OUTCOME_LABELS = {
   resolved: { text: 'No longer makes it', color: 'success' },
@@ -25,11 +26,12 @@ export const StudentResultCard = memo(function StudentResultCard({
   assignment,
   onSelect,
 }) {
+  const isLargeText = useIsLargeText();
   const { name, state, scorePercent, followUpOutcome } = student;
   const outcome = OUTCOME_LABELS[followUpOutcome];
   return (
     <ListCard
-      leading={<Avatar name={name} />}
+      leading={!isLargeText && <Avatar name={name} />}
       title={name}
       subtitle={formatStudentProgress(student, assignment)}
       trailing={

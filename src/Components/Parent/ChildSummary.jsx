@@ -3,8 +3,7 @@ import { format } from 'date-fns/format';
 import { AppText } from '@/Components/Common/AppText';
 import { EmptyState } from '@/Components/Common/EmptyState';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
-import { Row } from '@/Components/Common/Stack';
-import { StatTile } from '@/Components/Common/StatTile';
+import { StatTiles } from '@/Components/Progress/StatTiles';
 import { useAccount } from '@/hooks/useAccount';
 import { formatRelativeDay } from '@/utils/formatDates';
 
@@ -13,8 +12,8 @@ import { OpenMistakesCard } from './OpenMistakesCard';
 import { RecentConceptsCard } from './RecentConceptsCard';
 import { WeekChart } from './WeekChart';
 
-function CountTile({ count, noun, tone }) {
-  return <StatTile value={count} label={count === 1 ? noun : `${noun}s`} tone={tone} />;
+function createStat(value, noun, tone) {
+  return { value, label: value === 1 ? noun : `${noun}s`, tone };
 }
 
 export function ChildSummary({ progress, onOpenHomework }) {
@@ -31,11 +30,13 @@ export function ChildSummary({ progress, onOpenHomework }) {
       </ScreenHeader>
       {lastPracticedAt ? (
         <>
-          <Row gap="sm">
-            <CountTile count={week.minutes} noun="minute" tone="info" />
-            <CountTile count={week.levelUpCount} noun="level-up" tone="success" />
-            <CountTile count={progress.openMistakeCount} noun="open mistake" tone="primary" />
-          </Row>
+          <StatTiles
+            stats={[
+              createStat(week.minutes, 'minute', 'info'),
+              createStat(week.levelUpCount, 'level-up', 'success'),
+              createStat(progress.openMistakeCount, 'open mistake', 'primary'),
+            ]}
+          />
           <WeekChart days={week.days} localDate={progress.localDate} />
         </>
       ) : (

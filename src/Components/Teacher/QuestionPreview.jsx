@@ -2,7 +2,6 @@ import { isAngleQuestion } from '@secantly/domain/questions/questionKinds.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/Components/Common/AppText';
 import { IconButton } from '@/Components/Common/IconButton';
 import { ScreenFrame } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
@@ -15,9 +14,11 @@ import { findMisconception } from '@/constants/misconceptions';
 import { CONTENT_COLUMN, SCREEN_PADDING } from '@/theme/tokens';
 import { formatCount } from '@/utils/formatText';
 
+import { AngleNotes } from './AngleNotes';
+
 const SEGMENTS = [
   { value: 'question', label: 'Answers' },
-  { value: 'solution', label: 'Worked solution' },
+  { value: 'solution', label: 'Solution' },
 ];
 
 function formatNote({ misconceptions, result }, misconceptionId) {
@@ -35,15 +36,10 @@ function annotateOptions(preview) {
   return { ...preview.question, options };
 }
 
-function AngleRules({ preview }) {
-  return (
-    <Column gap="xs">
-      {preview.question.params.rules.map(({ angleDegrees, misconceptionId }) => (
-        <AppText key={angleDegrees} variant="label" color="primaryText">
-          {`${angleDegrees}°: ${formatNote(preview, misconceptionId)}`}
-        </AppText>
-      ))}
-    </Column>
+function listAngleNotes(preview) {
+  return preview.question.params.rules.map(
+    ({ angleDegrees, misconceptionId }) =>
+      `${angleDegrees}°: ${formatNote(preview, misconceptionId)}`,
   );
 }
 
@@ -77,7 +73,9 @@ export function QuestionPreview({ previews, initialQuestionId, renderAction, onB
       }
       footer={
         <>
-          {isAngleQuestion(question) && segment === 'question' && <AngleRules preview={preview} />}
+          {isAngleQuestion(question) && segment === 'question' && (
+            <AngleNotes notes={listAngleNotes(preview)} />
+          )}
           <Row gap="xs">
             <IconButton
               icon="chevron-back"
