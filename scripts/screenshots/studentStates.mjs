@@ -71,6 +71,20 @@ async function playMissingContent({ page, capture }) {
   await tapButton(page, 'Close');
 }
 
+async function playUnknownKind({ server, openPhone, capture }) {
+  const { user } = await signUpUser(server);
+  const { page } = await openPhone();
+  await page.route(/\/questions\?/, async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll('"kind":"mcq"', '"kind":"unknown"');
+    await route.fulfill({ response, body });
+  });
+  await signIn(page, user.email);
+  await openConcept(page, 'Composite functions');
+  await waitForText(page, 'Update Secantly');
+  await capture(page, 'unknown-kind');
+}
+
 async function playCrash({ page, capture, consoleProblems }) {
   const problemCount = consoleProblems.length;
   await page.evaluate(() => {
@@ -99,4 +113,5 @@ export default async function playStudentStates({ server, openPhone, capture }) 
   await playLongQuestions({ server, page, capture });
   await playMissingContent({ page, capture });
   await playCrash({ page, capture, consoleProblems });
+  await playUnknownKind({ server, openPhone, capture });
 }

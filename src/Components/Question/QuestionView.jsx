@@ -151,15 +151,16 @@ export function QuestionView(props) {
     );
   }
   return (
-    <View style={[styles.column, styles.flexible]}>
+    <ScrollView contentContainerStyle={[styles.column, styles.notice]}>
       <UpdateNotice onSkip={props.onSkip} />
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
   column: { ...CONTENT_COLUMN, paddingHorizontal: SCREEN_PADDING },
+  notice: { flexGrow: 1 },
   widgetContent: { paddingBottom: PART_GAP },
   part: { marginTop: PART_GAP },
   footer: { paddingTop: SPACING.sm, paddingBottom: SPACING.lg },

@@ -17,6 +17,11 @@ import {
 import { SecantPlot } from './SecantPlot';
 
 const HEIGHT_LIMITS = { minHeight: 160, maxHeight: 250, controlsHeight: 96, legendHeight: 42 };
+/** The plot takes the height of the omitted controls. */
+const OBSCURED_HEIGHT_LIMITS = {
+  ...HEIGHT_LIMITS,
+  maxHeight: HEIGHT_LIMITS.maxHeight + HEIGHT_LIMITS.controlsHeight,
+};
 
 /** A curve can be undefined at a single point that validation did not sample. */
 const listDefinedSteps = (secant) =>
@@ -31,7 +36,7 @@ export function SecantWidget({ question, isRevealed, isObscured, space }) {
   const [plotWidth, setPlotWidth] = useState(0);
   const steps = listDefinedSteps(secant);
   const [stepIndex, setStepIndex] = useState(steps.length - 1);
-  const plotHeight = getDrawingHeight(space, HEIGHT_LIMITS);
+  const plotHeight = getDrawingHeight(space, isObscured ? OBSCURED_HEIGHT_LIMITS : HEIGHT_LIMITS);
 
   return (
     <Card style={styles.card}>
