@@ -36,7 +36,7 @@ const EMPTY_STATES = {
 export function ClassScreen({ navigation, route }) {
   const { classId } = route.params;
   const classQuery = useClass(classId);
-  const [segment, setSegment] = useState('students');
+  const [selectedSegment, setSelectedSegment] = useState('students');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [selectedStudent, setSelectedStudent] = useState(null);
   const schoolClass = classQuery.data;
@@ -50,6 +50,7 @@ export function ClassScreen({ navigation, route }) {
   }
 
   const { name, curriculum, isArchived, students } = schoolClass;
+  const segment = students.length > 0 ? selectedSegment : 'students';
   const segments = [
     { value: 'students', label: `Students (${students.length})` },
     { value: 'misconceptions', label: 'Misconceptions' },
@@ -101,14 +102,20 @@ export function ClassScreen({ navigation, route }) {
               <JoinCodeCard schoolClass={schoolClass} />
             )}
             {students.length > 0 && (
-              <ListCard
-                icon="stats-chart"
-                tone="info"
-                title="Work and results"
-                onPress={() => navigation.navigate('ClassInsights', { classId, className: name })}
-              />
+              <>
+                <ListCard
+                  icon="stats-chart"
+                  tone="info"
+                  title="Work and results"
+                  onPress={() => navigation.navigate('ClassInsights', { classId, className: name })}
+                />
+                <SegmentedControl
+                  segments={segments}
+                  value={segment}
+                  onChange={setSelectedSegment}
+                />
+              </>
             )}
-            <SegmentedControl segments={segments} value={segment} onChange={setSegment} />
           </Column>
         }
         data={schoolClass[segment]}

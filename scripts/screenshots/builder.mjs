@@ -76,8 +76,8 @@ export default async function playBuilder({ server, openPhone, capture }) {
   await tapButton(page, 'Done (1)');
   await capture(page, 'homework');
   await tapButton(page, /^Due/);
-  await fillField(page, 'Time (24-hour)', '0830');
   await capture(page, 'due-date');
+  await fillField(page, 'Time (24-hour)', '0830');
   await tapButton(page, 'Set due date');
   await openTab(page, 'Exam');
   await page.getByRole('textbox', { name: 'Title' }).scrollIntoViewIfNeeded();
