@@ -13,13 +13,21 @@ export function selectRecordedAttemptIds(client, userId, attemptIds) {
 export function selectGradableQuestions(client, questionIds) {
   return queryRows(
     client,
-    `SELECT id, concept_id, level, kind, question_pool, is_voided, correct_answer, tolerance,
+    `SELECT id, concept_id, level, kind, question_pool, correct_answer, tolerance,
        jsonb_build_object('rules', params -> 'rules') AS params,
        (SELECT coalesce(json_agg(json_build_object('id', id, 'isCorrect', is_correct,
           'misconceptionId', misconception_id)), '[]')
         FROM options WHERE question_id = questions.id) AS options
      FROM questions WHERE id = ANY (${hideArrayLength('$1', 'uuid[]')})
        AND status IN ('published', 'retired')`,
+    [questionIds],
+  );
+}
+
+export function selectVoidedQuestionIds(client, questionIds) {
+  return queryRows(
+    client,
+    `SELECT id FROM questions WHERE is_voided AND id = ANY (${hideArrayLength('$1', 'uuid[]')})`,
     [questionIds],
   );
 }

@@ -1,6 +1,5 @@
 import { reconcileEnergy } from '@secantly/domain/rules/energy.js';
 
-import { indexById } from '../collections.js';
 import { runTransaction } from '../database/query.js';
 import { lockProgress, releaseStudentExams } from '../progress/examRelease.js';
 import { serializeProgress } from '../progress/progressService.js';
@@ -12,10 +11,10 @@ import {
   createAttemptRow,
   insertAttempts,
   selectAttempts,
-  selectGradableQuestions,
   selectRecordedAttemptIds,
 } from './attemptQueries.js';
 import { findRejectionReason, gradeAttempt } from './gradeAttempt.js';
+import { loadGradableQuestions } from './loadGradableQuestions.js';
 
 const SECRET_OUTCOME = { correct: null, misconceptionId: null };
 
@@ -35,14 +34,14 @@ function normalizeIds({ id, questionId, assignmentId, answer, source, at, durati
 
 /** The queries share one round trip and run in order, so every read follows the lock. */
 async function lockAndLoad(client, userId, attempts, now) {
-  const [progress, recordedAttempts, questions] = await Promise.all([
+  const [progress, recordedAttempts, questionsById] = await Promise.all([
     lockProgress(client, userId, now),
     selectRecordedAttemptIds(
       client,
       userId,
       attempts.map(({ id }) => id),
     ),
-    selectGradableQuestions(
+    loadGradableQuestions(
       client,
       attempts.map(({ questionId }) => questionId),
     ),
@@ -57,7 +56,7 @@ async function lockAndLoad(client, userId, attempts, now) {
     progress,
     assignments,
     recordedIds: new Set(recordedAttempts.map(({ id }) => id)),
-    questionsById: indexById(questions),
+    questionsById,
   };
 }
 

@@ -30,6 +30,10 @@ export async function queryRows(database, text, values = []) {
  */
 export const hideArrayLength = (parameter, type) => `(SELECT ${parameter}::${type})::${type}`;
 
+/** Returns SQL for a timestamp `column` as the API's text, for JSON and for results with many rows. */
+export const formatInstant = (column) =>
+  `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
 /** Returns the first row, or undefined. */
 export async function queryRow(database, text, values) {
   const [row] = await queryRows(database, text, values);

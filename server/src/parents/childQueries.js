@@ -1,4 +1,4 @@
-import { hideArrayLength, queryRow, queryRows } from '../database/query.js';
+import { formatInstant, hideArrayLength, queryRow, queryRows } from '../database/query.js';
 
 /** Returns undefined unless the student is linked to the parent. */
 export function selectChild(database, { parentId, studentId }) {
@@ -14,7 +14,8 @@ export function selectChild(database, { parentId, studentId }) {
 export function selectAttemptsSince(database, studentId, since) {
   return queryRows(
     database,
-    'SELECT at, duration_ms, points FROM attempts WHERE user_id = $1 AND at >= $2',
+    `SELECT ${formatInstant('at')} AS at, duration_ms, points FROM attempts
+     WHERE user_id = $1 AND at >= $2`,
     [studentId, since],
   );
 }

@@ -9,7 +9,10 @@ import { selectAttemptsSince, selectChild, selectConceptTitles } from './childQu
 import { listWeekDays, summarizeWeek } from './summarizeWeek.js';
 
 function sortNewestFirst(items, field) {
-  return items.toSorted((first, second) => Date.parse(second[field]) - Date.parse(first[field]));
+  return items
+    .map((item) => ({ item, time: Date.parse(item[field]) }))
+    .sort((first, second) => second.time - first.time)
+    .map(({ item }) => item);
 }
 
 /** Adds titles and labels, and merges the open entries that share a concept and a misconception. */

@@ -1,7 +1,4 @@
-import { queryRow, queryRows } from '../database/query.js';
-
-const formatInstant = (column) =>
-  `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+import { formatInstant, queryRow, queryRows } from '../database/query.js';
 
 export function insertEnergyLedger(database, userId, { balance, lastRefillDate }) {
   return queryRows(

@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
@@ -7,6 +8,8 @@ import { fileURLToPath } from 'node:url';
 import { createApiClient } from './apiClient.js';
 
 export const PRODUCTION_ENTRY_PATH = fileURLToPath(new URL('../../src/index.js', import.meta.url));
+const { scripts } = JSON.parse(readFileSync(new URL('../../package.json', import.meta.url)));
+const NODE_OPTIONS = scripts.start.match(/--\S+/g);
 const POLL_INTERVAL_MS = 100;
 
 async function findFreePort() {
@@ -25,7 +28,7 @@ export async function spawnServer({
   stdout = 'ignore',
 }) {
   const serverPort = port ?? (await findFreePort());
-  const child = spawn(process.execPath, [entryPath], {
+  const child = spawn(process.execPath, [...NODE_OPTIONS, entryPath], {
     env: { ...process.env, DATABASE_URL: databaseUrl, HOST: '127.0.0.1', PORT: serverPort },
     stdio: ['ignore', stdout, 'inherit'],
   });

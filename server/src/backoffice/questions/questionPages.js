@@ -16,6 +16,8 @@ import {
 } from './questionQueries.js';
 
 const MAX_REPORT_COUNT = 50;
+/** A list's statistics read thousands of attempts. A question's own page always reads them anew. */
+const LIST_STATISTICS_MAX_AGE_MS = 60_000;
 
 export async function findQuestion({ pool }, questionId) {
   const [question] = await selectQuestionDetails(pool, [questionId]);
@@ -53,7 +55,8 @@ async function loadSummaryPage(pool, conditions, page) {
     conditions,
     getPageBounds(page),
   );
-  return { summaries: await selectQuestionSummaries(pool, questionIds), totalCount };
+  const summaries = await selectQuestionSummaries(pool, questionIds);
+  return { summaries: await addAnswerStatistics(pool, summaries), totalCount };
 }
 
 async function addAuthorNames(pool, questions) {
@@ -66,9 +69,9 @@ async function addAuthorNames(pool, questions) {
   }));
 }
 
-/** Authors' names and answer statistics are not bank data, so they are added after the cache. */
+/** Authors' names are not bank data, so they are added after the cache. */
 export async function searchQuestions(
-  { pool },
+  { pool, clock },
   { user, bankCache },
   { source, page = 1, ...filters },
 ) {
@@ -79,11 +82,10 @@ export async function searchQuestions(
     excludedAuthorId: source === 'others' ? user.id : undefined,
   };
   const { summaries, totalCount } = await bankCache.fetchValue(
-    ['questions', conditions, page],
+    ['questions', conditions, page, Math.floor(clock.getNow() / LIST_STATISTICS_MAX_AGE_MS)],
     () => loadSummaryPage(pool, conditions, page),
   );
-  const questions = await addAnswerStatistics(pool, await addAuthorNames(pool, summaries));
-  return { questions, totalCount };
+  return { questions: await addAuthorNames(pool, summaries), totalCount };
 }
 
 /** Returns the first page of other teachers' questions in review. */
