@@ -28,7 +28,7 @@ function renderColumn(question) {
     ...option,
     state: option.isCorrect ? 'correct' : undefined,
   }));
-  return `<article data-template-id="${question.templateId}">${renderer.renderStem(question)}${renderer.renderOptions(options)}${renderer.renderExplanation(question)}</article>`;
+  return `<article data-template-id="${question.templateId}">${renderer.renderStem(question)}${renderer.renderOptions(options)}${renderer.renderSolution(question.solution)}</article>`;
 }
 
 function listOverflowingTemplateIds(articles) {

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { getConceptProgress } from '@secantly/domain/rules/levels.js';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { EmptyState } from '@/Components/Common/EmptyState';
 import { QueryState } from '@/Components/Common/LoadState';
@@ -17,7 +17,7 @@ import { useProgress } from '@/hooks/useProgress';
 import { useCurrentUser } from '@/hooks/useSession';
 import { isMastered, listChapters } from '@/utils/conceptSummaries';
 
-function ConceptHeader({ concept, onClose }) {
+const ConceptHeader = memo(function ConceptHeader({ concept, onClose }) {
   const level = useProgress(({ progress }) => getConceptProgress(progress, concept.id).level);
   const streak = useProgress(({ progress }) => getConceptProgress(progress, concept.id).streak);
   return (
@@ -25,7 +25,7 @@ function ConceptHeader({ concept, onClose }) {
       {!isMastered({ level }) && <StreakDots count={streak} />}
     </QuizHeader>
   );
-}
+});
 
 function PracticeSession({ concept, questions, misconceptions }) {
   const session = usePracticeSession({ conceptId: concept.id, questions, misconceptions });

@@ -9,20 +9,7 @@ import {
   tapButton,
   waitForText,
 } from '../../test/e2e/support/actions.mjs';
-import { dragFinger } from '../../test/e2e/support/widgetActions.mjs';
-
-const HANDLE_OFFSET = 16;
-
-/** Drags the sheet down by its handle, which is directly above its content. */
-async function dismissExplanation(page) {
-  const caption = page.getByText('What went wrong');
-  const { y, height } = await caption.boundingBox();
-  await dragFinger(caption, [
-    [0.5, -HANDLE_OFFSET / height],
-    [0.5, (page.viewportSize().height - HANDLE_OFFSET - y) / height],
-  ]);
-  await page.getByRole('button', { name: /explanation$/i }).waitFor();
-}
+import { dismissExplanation } from '../../test/e2e/support/widgetActions.mjs';
 
 export default async function playPractice({ server, openPhone, capture }) {
   const { page, goOffline, goOnline } = await openPhone();

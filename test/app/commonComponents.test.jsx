@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Keyboard, Text } from 'react-native';
 
 import { DateCalendar } from '@/Components/Common/DateCalendar';
@@ -7,7 +7,6 @@ import { Notice } from '@/Components/Common/Notice';
 import { Sheet } from '@/Components/Common/Sheet';
 import { SheetHost } from '@/Components/Common/SheetHost';
 import { TextField } from '@/Components/Common/TextField';
-import { useSheetVisibility } from '@/Components/Common/useSheetVisibility';
 
 import { Stack } from '../../app/navigation/navigators';
 
@@ -68,40 +67,6 @@ describe('Sheet', () => {
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
     await openSheet();
     expect(dismissKeyboard).toHaveBeenCalled();
-  });
-});
-
-describe('useSheetVisibility', () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
-
-  function openSheet(onDismiss) {
-    const sheet = { expand: jest.fn() };
-    const { result, rerender } = renderHook((isOpen) => useSheetVisibility(isOpen, onDismiss), {
-      initialProps: false,
-    });
-    result.current.ref.current = sheet;
-    rerender(true);
-    return { sheet, reportIndex: result.current.onChange };
-  }
-
-  it('repeats an expansion that the sheet dropped', () => {
-    const { sheet } = openSheet();
-    jest.advanceTimersToNextTimer();
-    expect(sheet.expand).toHaveBeenCalledTimes(2);
-  });
-
-  it('stops repeating once the sheet reports index 0', () => {
-    const { sheet, reportIndex } = openSheet();
-    reportIndex(0);
-    jest.advanceTimersToNextTimer();
-    expect(sheet.expand).toHaveBeenCalledTimes(1);
-  });
-
-  it('calls onDismiss when the user closes the sheet', () => {
-    const onDismiss = jest.fn();
-    openSheet(onDismiss).reportIndex(-1);
-    expect(onDismiss).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -9,17 +9,20 @@ import {
   signIn,
   tapButton,
 } from './support/actions.mjs';
-import { PHONE_VIEWPORT, startPreview } from './support/startPreview.mjs';
+import { startPreview } from './support/startPreview.mjs';
 
 const { server, openPhone, stop } = await startPreview();
 after(stop);
 
-/** A closed explanation sheet stays mounted, below the viewport. */
+/** A closed explanation sheet stays mounted, outside the viewport. */
 async function waitForPosition(page, text, { isInViewport }) {
   const element = await page.getByText(text, { exact: true }).elementHandle();
   await page.waitForFunction(
-    ([node, height, expected]) => node.getBoundingClientRect().top < height === expected,
-    [element, PHONE_VIEWPORT.height, isInViewport],
+    ([node, expected]) => {
+      const { left, top } = node.getBoundingClientRect();
+      return (left >= 0 && top < innerHeight) === expected;
+    },
+    [element, isInViewport],
   );
 }
 
@@ -34,7 +37,7 @@ it('with reduced motion, two explanations and the 0-energy sheet open and close'
     const { label } = await answerQuestion(server, page, { isCorrect: false });
     await waitForPosition(page, label, { isInViewport: true });
     await continueQuiz(page);
-    if (answerCount === 0) await waitForPosition(page, label, { isInViewport: false });
+    if (answerCount === 0) await waitForPosition(page, 'What went wrong', { isInViewport: false });
   }
   await waitForPosition(page, 'Not now', { isInViewport: true });
   await tapButton(page, 'Not now');

@@ -13,8 +13,8 @@ import {
   tapRole,
   waitForText,
 } from './support/actions.mjs';
-import { SMALL_PHONE_VIEWPORT, startPreview } from './support/startPreview.mjs';
-import { waitForQuestion } from './support/widgetActions.mjs';
+import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT, startPreview } from './support/startPreview.mjs';
+import { dismissExplanation, waitForQuestion } from './support/widgetActions.mjs';
 
 const { server, openPhone, stop } = await startPreview();
 after(stop);
@@ -96,4 +96,18 @@ it('a report keeps its text when the window gets shorter', async () => {
   await waitForQuestion(page);
 
   assert.equal(await page.getByRole('textbox', { name: /^Tell us more/ }).inputValue(), 'Unclear');
+});
+
+it('the next explanation opens after one was swiped away', async () => {
+  const page = await openQuiz();
+  await answerQuestion(server, page, { isCorrect: false });
+  await waitForQuestion(page);
+  await dismissExplanation(page);
+  await continueQuiz(page);
+
+  const { label } = await answerQuestion(server, page, { isCorrect: false });
+
+  const heading = page.getByRole('heading', { name: label });
+  await heading.tap({ trial: true });
+  assert.ok((await heading.boundingBox()).y < PHONE_VIEWPORT.height);
 });

@@ -7,7 +7,7 @@ import { Pressable, Text, View } from 'react-native';
 /** Speaks the pages' messages. It shows text as its source, and each option as a labelled button. */
 export function FakeWebView({ ref, source, onMessage, ...props }) {
   const [content, setContent] = useState({});
-  const { stem, options, explanation } = content;
+  const { stem, options, explanation, solution } = content;
   const sendEvent = (event) => onMessage({ nativeEvent: { data: JSON.stringify(event) } });
   const sendReady = useEffectEvent(() => sendEvent({ type: 'ready' }));
 
@@ -29,8 +29,8 @@ export function FakeWebView({ ref, source, onMessage, ...props }) {
           />
         ),
       )}
-      {explanation?.explanation && <Text>{explanation.explanation}</Text>}
-      {explanation && <Text>{explanation.solution}</Text>}
+      {explanation && <Text>{explanation}</Text>}
+      {solution && <Text>{solution}</Text>}
     </View>
   );
 }

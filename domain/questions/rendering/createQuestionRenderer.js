@@ -29,13 +29,21 @@ export function createQuestionRenderer(libraries) {
     return `<section class="stem"><p class="caption">${caption}</p><div class="prose">${text.renderBlock(stem)}</div>${figure}</section>`;
   }
 
+  /** Returns what changes about an option's button with its `state`. */
+  function describeOption(option, index) {
+    const spokenText = [text.speak(option.text), option.note].filter(Boolean).join('. ');
+    return {
+      className: `option ${option.state ?? ''}`,
+      label: formatOptionLabel(spokenText, index, option.state),
+    };
+  }
+
   /** @param {{ id: string, text: string, note?: string, state?: 'selected'|'correct'|'wrong'|'hidden' }[]} options */
-  function renderOptions(options, { isDisabled = false } = {}) {
+  function renderOptions(options) {
     const buttons = options.map((option, index) => {
-      const spokenText = [text.speak(option.text), option.note].filter(Boolean).join('. ');
-      const label = formatOptionLabel(spokenText, index, option.state);
+      const { className, label } = describeOption(option, index);
       const note = option.note ? `<span class="option-note">${escapeHtml(option.note)}</span>` : '';
-      return `<button type="button" class="option ${option.state ?? ''}" data-option-id="${escapeHtml(option.id)}" aria-label="${escapeHtml(label)}"${isDisabled ? ' disabled' : ''}><span class="option-letter" aria-hidden="true">${OPTION_LETTERS[index]}</span><span class="option-text" aria-hidden="true">${text.renderInline(option.text)}${note}</span><span class="option-mark"></span></button>`;
+      return `<button type="button" class="${className}" data-option-id="${escapeHtml(option.id)}" aria-label="${escapeHtml(label)}"><span class="option-letter" aria-hidden="true">${OPTION_LETTERS[index]}</span><span class="option-text" aria-hidden="true">${text.renderInline(option.text)}${note}</span><span class="option-mark"></span></button>`;
     });
     return `<div class="options">${buttons.join('')}</div>`;
   }
@@ -49,19 +57,22 @@ export function createQuestionRenderer(libraries) {
     return `<div class="options">${items.join('')}</div>`;
   }
 
-  function renderExplanation({ explanation, solution }) {
-    const explanationHtml = explanation
-      ? `<div class="explanation prose">${text.renderBlock(explanation)}</div>`
-      : '';
-    return `${explanationHtml}<section class="solution"><p class="caption">Worked solution</p><div class="prose">${text.renderBlock(solution)}</div></section>`;
+  function renderExplanation(explanation) {
+    return `<div class="explanation prose">${text.renderBlock(explanation)}</div>`;
+  }
+
+  function renderSolution(solution) {
+    return `<section class="solution"><p class="caption">Worked solution</p><div class="prose">${text.renderBlock(solution)}</div></section>`;
   }
 
   const { renderBlock, renderInline, renderCompactInline } = text;
   return {
+    describeOption,
     renderStem,
     renderOptions,
     renderReviewOptions,
     renderExplanation,
+    renderSolution,
     renderBlock,
     renderInline,
     renderCompactInline,

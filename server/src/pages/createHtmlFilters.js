@@ -33,7 +33,7 @@ export function createHtmlFilters() {
     renderStem: renderer.renderStem,
     renderBlock: renderer.renderBlock,
     renderInline: renderer.renderInline,
-    renderExplanation: renderer.renderExplanation,
+    renderSolution: renderer.renderSolution,
     renderLine: (text) => renderer.renderCompactInline(flattenText(text)),
     renderOptions: renderer.renderReviewOptions,
   };

@@ -7,13 +7,13 @@ import questionPage from '@/webview/generated/questionPage.json';
 const INITIAL_HEIGHT = 96;
 
 /**
- * Renders any of a question's `stem`, `options` and `explanation` with the bundled KaTeX. It takes
- * its content's height unless `fillsScreen` is set.
+ * Renders any of a question's `stem`, `options`, `explanation` and `solution` with the bundled
+ * KaTeX. It takes its content's height unless `fillsScreen` is set.
  * @param {boolean} [props.isShrinkable] shrinks to fit its parent, and scrolls
  * @param {{ stem: string, params: object }} [props.stem]
  * @param {{ items: object[], isDisabled: boolean }} [props.options] from `getOptionsContent`
- * @param {{ explanation?: string, solution: string }} [props.explanation]
- * @param {string} [props.preloadText] typeset in advance, so that it shows sooner when it is needed
+ * @param {string} [props.explanation] of a misconception
+ * @param {string} [props.solution]
  * @param {unknown} [props.scrollKey] the page scrolls to the top when this changes
  */
 export function MathView({

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,17 +9,22 @@ import { Icon } from '@/Components/Common/Icon';
 import { IconTile } from '@/Components/Common/IconTile';
 import { Column, Row } from '@/Components/Common/Stack';
 import { SHEET_HANDLE_HEIGHT, useSheetProps } from '@/Components/Common/useSheetProps';
-import { useSheetVisibility } from '@/Components/Common/useSheetVisibility';
 import { MathView } from '@/Components/Question/MathView';
 import { hasFeedbackDrawing } from '@/Components/Question/QuestionView';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { CONTENT_COLUMN, SCREEN_PADDING, SPACING } from '@/theme/tokens';
 
 import { OutcomeTitle } from './OutcomeTitle';
 import { ReportButton } from './ReportButton';
+import { useExpandedSheet } from './useExpandedSheet';
 import { useIsCompactLayout } from './useIsCompactLayout';
 
+/** A closed sheet changes only after the next question has been drawn. */
+const PREPARE_DELAY_MS = 400;
+/** A closed sheet is laid out for a mistake, because that opens it without being asked. */
+const EXPECTED_CONTENT = { misconception: { label: '' } };
 const MAX_HEIGHT_SHARE = 0.7;
 /** Leaves room above the sheet for a widget's drawing of the correct answer. */
 const MAX_HEIGHT_SHARE_BELOW_DRAWING = 0.55;
@@ -81,25 +86,23 @@ function SheetActions({ questionId, isMistake, isOpen, onContinue }) {
 }
 
 /**
- * Explains an answer. It stays mounted while closed, so that its WebView is ready for the first tap.
- * @param {{ question: object, misconception: object | null, caption?: string } | null} props.content
- *   null closes it
- * @param {string} [props.nextSolution] the solution that the sheet will show next
+ * Explains the answer to `question`. While closed, it waits off screen, expanded and with the
+ * solution laid out, so that it is readable in the frame in which it opens.
+ * @param {{ misconception: object | null, caption?: string } | null} props.content null closes it
  * @param {(height: number) => void} [props.onHeightChange] of the open sheet, above the safe area
  */
-export function ExplanationSheet({ content, nextSolution, onDismiss, onContinue, onHeightChange }) {
+export function ExplanationSheet({ question, content, onDismiss, onContinue, onHeightChange }) {
   const insets = useSafeAreaInsets();
   const isOpen = content !== null;
-
-  // The last content stays on the sheet while it slides away.
-  const [shownContent, setShownContent] = useState(content);
-  if (content && content !== shownContent) setShownContent(content);
-  const { question, misconception } = shownContent ?? {};
+  const current = useMemo(() => ({ question, content }), [question, content]);
+  const delayed = useDebouncedValue(current, PREPARE_DELAY_MS);
+  const shown = isOpen ? current : delayed;
+  const { misconception, caption } = shown.content ?? EXPECTED_CONTENT;
   const sheetProps = useSheetProps(misconception ? 'danger' : 'success');
-  const maxHeight = useMaxContentHeight(question);
+  const maxHeight = useMaxContentHeight(shown.question);
 
   useAndroidBack(isOpen, onDismiss);
-  const visibilityProps = useSheetVisibility(isOpen, onDismiss);
+  const expansionProps = useExpandedSheet(() => isOpen && onDismiss());
   useEffect(() => {
     if (content?.misconception)
       AccessibilityInfo.announceForAccessibility(content.misconception.label);
@@ -107,8 +110,9 @@ export function ExplanationSheet({ content, nextSolution, onDismiss, onContinue,
 
   return (
     <BottomSheet
-      {...visibilityProps}
+      {...expansionProps}
       {...sheetProps}
+      containerStyle={!isOpen && styles.offScreen}
       topInset={insets.top}
       enableContentPanningGesture={false}
     >
@@ -121,18 +125,16 @@ export function ExplanationSheet({ content, nextSolution, onDismiss, onContinue,
           }
           style={[styles.content, { maxHeight, paddingBottom: insets.bottom + SPACING.lg }]}
         >
-          <SheetHeading misconception={misconception} caption={shownContent?.caption} />
+          <SheetHeading misconception={misconception} caption={caption} />
           <MathView
             label="Explanation"
             isShrinkable
-            preloadText={nextSolution}
-            scrollKey={question?.id}
-            explanation={
-              question && { explanation: misconception?.explanation, solution: question.solution }
-            }
+            scrollKey={shown.question.id}
+            explanation={misconception?.explanation}
+            solution={shown.question.solution}
           />
           <SheetActions
-            questionId={question?.id}
+            questionId={shown.question.id}
             isMistake={Boolean(misconception)}
             isOpen={isOpen}
             onContinue={onContinue}
@@ -144,6 +146,7 @@ export function ExplanationSheet({ content, nextSolution, onDismiss, onContinue,
 }
 
 const styles = StyleSheet.create({
+  offScreen: { transform: [{ translateX: '-100%' }] },
   content: { ...CONTENT_COLUMN, gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING },
   actions: { justifyContent: 'flex-end' },
   stackedActions: { marginTop: -SPACING.sm },

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { MASTERED_LEVEL } from '@secantly/domain/rules/levels.js';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ScreenFrame } from '@/Components/Common/Screen';
@@ -13,13 +13,13 @@ import { MasteredOverlay } from './MasteredOverlay';
 import { SessionSummary } from './SessionSummary';
 
 /** The explanation opens by itself for a wrong answer, and on request for a correct one. */
-function useExplanation({ question, result }) {
+function useExplanation({ result }) {
   const [toggledResult, setToggledResult] = useState(null);
   const isOpen = result !== null && result.correct === (toggledResult === result);
   return {
     content: useMemo(
-      () => (isOpen ? { question, misconception: result.misconception } : null),
-      [isOpen, question, result],
+      () => (isOpen ? { misconception: result.misconception } : null),
+      [isOpen, result],
     ),
     toggle: () => setToggledResult(toggledResult === result ? null : result),
   };
@@ -39,7 +39,11 @@ export function QuizPlayer({ title, session, renderHeader, summaryProps }) {
   const explanation = useExplanation(session);
   const showsSummary = isFinished || !question;
   const isMastered = result?.effects.newLevel === MASTERED_LEVEL;
-  const finishSession = () => (results.length > 0 ? setIsFinished(true) : navigation.goBack());
+  const hasResults = results.length > 0;
+  const finishSession = useCallback(
+    () => (hasResults ? setIsFinished(true) : navigation.goBack()),
+    [hasResults, navigation],
+  );
   useAndroidBack(useIsFocused() && !showsSummary, finishSession);
 
   if (showsSummary)
@@ -80,8 +84,8 @@ export function QuizPlayer({ title, session, renderHeader, summaryProps }) {
         </ScreenFrame>
       </View>
       <ExplanationSheet
+        question={question}
         content={explanation.content}
-        nextSolution={question.solution}
         onHeightChange={setSheetHeight}
         onDismiss={explanation.toggle}
         onContinue={showNextQuestion}

@@ -32,7 +32,6 @@ export function ReviewPlayer({ work: { questions, misconceptions }, items, initi
   const closeExplanation = () => setExplanation(null);
   const openExplanation = () =>
     setExplanation({
-      question,
       misconception: isWrong
         ? findMisconception(misconceptions, savedAnswer.misconceptionId)
         : null,
@@ -72,6 +71,7 @@ export function ReviewPlayer({ work: { questions, misconceptions }, items, initi
         />
       </ScreenFrame>
       <ExplanationSheet
+        question={question}
         content={explanation}
         onHeightChange={setSheetHeight}
         onDismiss={closeExplanation}

@@ -109,7 +109,7 @@ export function QuestionPreview({ previews, initialQuestionId, renderAction, onB
             fillsScreen
             scrollKey={question.id}
             stem={getStemContent(question)}
-            explanation={{ solution: question.solution }}
+            solution={question.solution}
           />
         </View>
       )}

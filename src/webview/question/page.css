@@ -16,6 +16,10 @@ main {
   box-sizing: border-box;
   container-type: inline-size;
 }
+/* An explanation sits closer to its solution than the other parts do to each other. */
+.part-explanation {
+  margin-bottom: -14px;
+}
 main > :empty {
   display: none;
 }

@@ -7,10 +7,8 @@ import { memoize } from '../memoize';
 import { connectPage, sendEvent } from '../pageBridge';
 
 const MAX_SHORT_OPTION_SYMBOL_COUNT = 5;
-/** Long enough for the question to be drawn first. */
-const PRELOAD_DELAY_MS = 400;
 
-// After a tap, the options and the preloaded solution are drawn again without being typeset again.
+// Formulas recur in a concept's questions and explanations, and labels with each change of state.
 const renderer = createQuestionRenderer({
   MarkdownIt,
   katex: { renderToString: memoize(katex.renderToString) },
@@ -32,11 +30,20 @@ function createPart(name, renderHtml) {
 }
 
 const renderStem = createPart('stem', renderer.renderStem);
-const renderOptions = createPart('options', ({ items, isDisabled }) =>
-  renderer.renderOptions(items, { isDisabled }),
-);
+const renderOptions = createPart('options', renderer.renderOptions);
 const renderExplanation = createPart('explanation', renderer.renderExplanation);
+const renderSolution = createPart('solution', renderer.renderSolution);
 let scrollKey;
+
+/** Marks the buttons in place, so that an answer neither typesets them again nor moves the focus. */
+function updateOptions(options) {
+  renderOptions(options?.items.map(({ id, text, note }) => ({ id, text, note })));
+  main.querySelectorAll('.option').forEach((button, index) => {
+    const { className, label } = renderer.describeOption(options.items[index], index);
+    Object.assign(button, { className, disabled: options.isDisabled });
+    button.setAttribute('aria-label', label);
+  });
+}
 
 main.addEventListener('click', ({ target }) => {
   const optionId = target.closest('.option')?.dataset.optionId;
@@ -72,9 +79,9 @@ connectPage((content) => {
   main.classList.toggle('has-short-options', hasShortOptions(content));
   main.classList.toggle('fills-screen', Boolean(content.fillsScreen));
   renderStem(content.stem);
-  renderOptions(content.options);
+  updateOptions(content.options);
   renderExplanation(content.explanation);
-  if (content.preloadText) setTimeout(renderer.renderBlock, PRELOAD_DELAY_MS, content.preloadText);
+  renderSolution(content.solution);
   if (content.scrollKey !== scrollKey) window.scrollTo(0, 0);
   scrollKey = content.scrollKey;
   scrollToCorrectOption();

@@ -77,3 +77,16 @@ export function tapOption(page, question, { isCorrect }) {
 }
 
 export const submitAnswer = (page) => tapButton(page, 'Submit');
+
+const HANDLE_OFFSET = 16;
+
+/** Drags the sheet down by its handle, which is directly above its content. */
+export async function dismissExplanation(page) {
+  const caption = page.getByText('What went wrong');
+  const { y, height } = await caption.boundingBox();
+  await dragFinger(caption, [
+    [0.5, -HANDLE_OFFSET / height],
+    [0.5, (page.viewportSize().height - HANDLE_OFFSET - y) / height],
+  ]);
+  await page.getByRole('button', { name: /explanation$/i }).waitFor();
+}
