@@ -13,7 +13,7 @@ import { useAdapters } from './useAdapters';
 import { useDeleteDraft, usePublishDraft, useSaveDraft } from './useTeacherAssignments';
 
 /**
- * Holds the builder's values. Every action saves the draft first, so a refused publication loses
+ * Holds the builder's values. Publishing saves the draft first, so a refused publication loses
  * nothing. An action resolves to the AssignmentDetail, or to null after a validation or request error.
  */
 export function useAssignmentBuilder({ initialValues, initialDraftId }) {
@@ -38,16 +38,13 @@ export function useAssignmentBuilder({ initialValues, initialDraftId }) {
     setRequestError(null);
   }
 
-  async function runAction(actionName, continueWithDraft) {
+  async function runAction(actionName, action) {
     setIsSubmitted(true);
     if (problems.length > 0 || pendingAction) return null;
     setPendingAction(actionName);
     setRequestError(null);
     try {
-      const draft = await saveMutation.mutateAsync({ draftId: saved.draftId, fields });
-      const isTemporary = actionName === 'select' && (!saved.draftId || saved.isTemporary);
-      setSaved({ draftId: draft.id, values, isTemporary });
-      return await continueWithDraft(draft);
+      return await action();
     } catch (error) {
       setRequestError(error);
       return null;
@@ -56,7 +53,16 @@ export function useAssignmentBuilder({ initialValues, initialDraftId }) {
     }
   }
 
-  function pickDraftQuestions(draft) {
+  async function saveValues() {
+    const draft = await saveMutation.mutateAsync({ draftId: saved.draftId, fields });
+    setSaved({ draftId: draft.id, values });
+    return draft;
+  }
+
+  /** The server selects questions only for a draft. A temporary one leaves the saved draft as it is. */
+  async function pickSelectedQuestions() {
+    const draft = await saveMutation.mutateAsync({ fields });
+    deleteMutation.mutate(draft.id);
     changeValues({
       source: 'questions',
       title: draft.title,
@@ -78,11 +84,10 @@ export function useAssignmentBuilder({ initialValues, initialDraftId }) {
       const problem = visibleProblems.find(({ field }) => field === fieldName);
       return problem && getErrorMessage(problem);
     },
-    saveDraft: () => runAction('save', (draft) => draft),
-    publishDraft: () => runAction('publish', ({ id }) => publishMutation.mutateAsync(id)),
+    saveDraft: () => runAction('save', saveValues),
+    publishDraft: () =>
+      runAction('publish', async () => publishMutation.mutateAsync((await saveValues()).id)),
     /** Replaces the concepts with the questions that the server selects for them. */
-    selectQuestions: () => runAction('select', pickDraftQuestions),
-    /** Deletes a draft that only `selectQuestions` has saved. After a failure it stays in Assign. */
-    deleteTemporaryDraft: () => saved.isTemporary && deleteMutation.mutate(saved.draftId),
+    selectQuestions: () => runAction('select', pickSelectedQuestions),
   };
 }

@@ -40,11 +40,6 @@ export function AssignmentBuilder({ title, classes, initialValues, draftId }) {
     if (await builder.selectQuestions()) setStep('picked');
   }
 
-  function discardChanges() {
-    builder.deleteTemporaryDraft();
-    navigation.goBack();
-  }
-
   const Step = STEPS[step];
   if (Step)
     return (
@@ -68,7 +63,7 @@ export function AssignmentBuilder({ title, classes, initialValues, draftId }) {
           title="Discard your changes?"
           message="To keep them as a draft, go back and tap Save."
           confirmLabel="Yes, discard them"
-          onConfirm={discardChanges}
+          onConfirm={navigation.goBack}
           onClose={() => setIsDiscarding(false)}
         />
       )}
