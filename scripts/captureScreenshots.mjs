@@ -32,6 +32,9 @@ async function saveScreenshots(page, name) {
     await sleep(ANIMATION_DURATION_MS);
     for (const colorScheme of ['dark', 'light']) {
       await page.emulateMedia({ colorScheme });
+      await page.evaluate(
+        () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 })),
+      );
       await sleep(REPAINT_DURATION_MS);
       await page.screenshot({ path: `screenshots/${viewport.width}-${colorScheme}/${name}.png` });
     }

@@ -6,6 +6,7 @@ import { Button } from '@/Components/Common/Button';
 import { ScreenFrame } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
 import { Column } from '@/Components/Common/Stack';
+import { QuestionPager } from '@/Components/Question/QuestionPager';
 import { QuestionView } from '@/Components/Question/QuestionView';
 import { ExplanationSheet } from '@/Components/Quiz/ExplanationSheet';
 import { findMisconception } from '@/constants/misconceptions';
@@ -13,7 +14,6 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { TONES } from '@/theme/tokens';
 
 import { describeOutcome } from './describeOutcome';
-import { QuestionPager } from './QuestionPager';
 
 /** Pages through `items` from `listReviewItems`, with each answer beside the correct one. */
 export function ReviewPlayer({ work: { questions, misconceptions }, items, initialQuestionId }) {

@@ -2,14 +2,13 @@ import { isAngleQuestion } from '@secantly/domain/questions/questionKinds.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/Components/Common/IconButton';
 import { ScreenFrame } from '@/Components/Common/Screen';
 import { ScreenHeader } from '@/Components/Common/ScreenHeader';
 import { SegmentedControl } from '@/Components/Common/SegmentedControl';
-import { Column, Row } from '@/Components/Common/Stack';
 import { MathView } from '@/Components/Question/MathView';
 import { getStemContent } from '@/Components/Question/questionContent';
 import { QuestionView } from '@/Components/Question/QuestionView';
+import { QuestionPager } from '@/Components/Question/QuestionPager';
 import { findMisconception } from '@/constants/misconceptions';
 import { CONTENT_COLUMN, SCREEN_PADDING } from '@/theme/tokens';
 import { formatCount } from '@/utils/formatText';
@@ -57,7 +56,7 @@ export function QuestionPreview({ previews, initialQuestionId, renderAction, onB
   );
   const preview = previews[index];
   const { question, concept } = preview;
-  const moveBy = (offset) => setQuestionId(previews[index + offset].question.id);
+  const showQuestion = (newIndex) => setQuestionId(previews[newIndex].question.id);
 
   return (
     <ScreenFrame
@@ -76,21 +75,9 @@ export function QuestionPreview({ previews, initialQuestionId, renderAction, onB
           {isAngleQuestion(question) && segment === 'question' && (
             <AngleNotes notes={listAngleNotes(preview)} />
           )}
-          <Row gap="xs">
-            <IconButton
-              icon="chevron-back"
-              label="Previous question"
-              disabled={index === 0}
-              onPress={() => moveBy(-1)}
-            />
-            <Column isFlexible>{renderAction(preview)}</Column>
-            <IconButton
-              icon="chevron-forward"
-              label="Next question"
-              disabled={index === previews.length - 1}
-              onPress={() => moveBy(1)}
-            />
-          </Row>
+          <QuestionPager index={index} count={previews.length} onIndexChange={showQuestion}>
+            {renderAction(preview)}
+          </QuestionPager>
         </>
       }
     >
