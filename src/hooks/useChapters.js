@@ -33,7 +33,7 @@ export function useChapterContent(chapter) {
     const cached = await student.chapterCache.readChapter(chapter.id);
     if (!cached) return downloadContent();
     const canUseCache =
-      cached.revision === chapter.revision || !connectionStore.getState().isOnline;
+      cached.revision === chapter.revision || !connectionStore.getState().isReachable;
     return canUseCache ? cached.content : downloadContent().catch(() => cached.content);
   }
 

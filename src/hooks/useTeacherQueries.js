@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { useApiClient } from './useAccount';
+import { useApiClient, useIsOnline } from './useAccount';
 
 /** The first element of every teacher query's key. */
 export const TEACHER_KEY = 'teacher';
@@ -15,8 +15,10 @@ export function useFocusedQueryOptions() {
 /**
  * Adds polling to `useFocusedQueryOptions`. Only the listed properties cause a render: `QueryState`
  * reads `isFetching` while loading, and by default every later poll would then render twice.
+ * `OfflineNotice` needs the latest `dataUpdatedAt`, so the screen renders on going offline too.
  */
 export function usePolledQueryOptions(intervalMs) {
+  useIsOnline();
   return {
     ...useFocusedQueryOptions(),
     refetchInterval: intervalMs,

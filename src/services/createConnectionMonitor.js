@@ -11,16 +11,15 @@ export const RECOVERY_DELAY_MS = REQUEST_TIMEOUT_MS + 2000;
 
 /**
  * Tracks whether the server answers. Requests decide: a failed one counts as offline whatever the
- * phone reports, and `checkServer` is then retried until one succeeds. `onReconnect` runs at once,
- * but `isOnline` returns only after `RECOVERY_DELAY_MS` without a failure, or when the phone has
- * joined a network that works, so that the offline notice does not flicker on a lossy link.
+ * phone reports, and `checkServer` is then retried until one succeeds. `isReachable` and `onReconnect`
+ * follow at once, but `isOnline` returns only after `RECOVERY_DELAY_MS` without a failure, or when
+ * the phone has joined a network that works, so that the offline notice does not flicker.
  */
 export function createConnectionMonitor({ network, random }, { checkServer, onReconnect }) {
-  const store = createStore(() => ({ isOnline: true }));
+  const store = createStore(() => ({ isOnline: true, isReachable: true }));
   const probeServer = () => checkServer().catch(() => {});
   const retryTimer = createRetryTimer(probeServer, random.getRandom);
   let unsubscribe = null;
-  let isReachable = true;
   let recoveryTimer;
   let throttleTimer = null;
   let isReconnectPending = false;
@@ -37,17 +36,17 @@ export function createConnectionMonitor({ network, random }, { checkServer, onRe
 
   function publishReachability() {
     clearTimeout(recoveryTimer);
-    store.setState({ isOnline: isReachable });
+    store.setState(({ isReachable }) => ({ isOnline: isReachable }));
   }
 
   function reportConnection(hasServerAnswered) {
     if (!unsubscribe) return;
-    const wasReachable = isReachable;
-    isReachable = hasServerAnswered;
-    if (!isReachable) {
-      publishReachability();
+    if (!hasServerAnswered) {
+      clearTimeout(recoveryTimer);
+      store.setState({ isOnline: false, isReachable: false });
       retryTimer.schedule();
-    } else if (!wasReachable) {
+    } else if (!store.getState().isReachable) {
+      store.setState({ isReachable: true });
       retryTimer.reset();
       recoveryTimer = setTimeout(publishReachability, RECOVERY_DELAY_MS);
       notifyReconnect();

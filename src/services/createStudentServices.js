@@ -59,11 +59,11 @@ export function createStudentServices({ adapters, apiClient, userId, onStorageEr
     },
 
     load: () =>
-      Promise.all(
-        [progressStore, mistakeStore, workStore, reminderStore].map((store) =>
-          store.getState().load(),
-        ),
-      ),
+      Promise.all([
+        progressStore.getState().load().then(workStore.getState().load),
+        mistakeStore.getState().load(),
+        reminderStore.getState().load(),
+      ]),
 
     start() {
       clockTimer = setInterval(progressStore.getState().refreshClock, CLOCK_REFRESH_INTERVAL_MS);

@@ -11,6 +11,20 @@ import { isExam, isOpen } from '@/utils/studentWork';
 
 const MAX_PREFETCH_COUNT = 20;
 
+/** @param {object} entry the attempt queue's entry. An exam's has no `outcome`. */
+function createLocalAnswer({ sequenceNumber, attempt, outcome }, worksById) {
+  const { assignmentId, questionId, answer, at } = attempt;
+  return {
+    sequenceNumber,
+    assignmentId,
+    questionId,
+    answer,
+    isLate: Date.parse(at) >= Date.parse(worksById[assignmentId]?.assignment.closesAt),
+    correct: outcome?.correct ?? null,
+    misconceptionId: outcome?.misconceptionId ?? null,
+  };
+}
+
 /**
  * Holds the server's last copy of each assignment in `worksById`, and in `localAnswers` the answers
  * given since. `applyLocalAnswers` combines the two.
@@ -80,25 +94,23 @@ export function createWorkStore({ adapters, apiClient, userId, progressStore }) 
       worksById: {},
       localAnswers: [],
 
+      /** Call it after `progressStore` has loaded. The queue restores answers that the cache has lost. */
       async load() {
         const { works, localAnswers } = await cache.load();
         const worksById = Object.fromEntries(works.map((work) => [work.assignment.id, work]));
-        set({ worksById, localAnswers });
+        const lastSequenceNumber = localAnswers.at(-1)?.sequenceNumber ?? 0;
+        const restoredAnswers = progressStore
+          .getState()
+          .entries.filter(
+            ({ attempt, sequenceNumber }) =>
+              attempt.assignmentId && sequenceNumber > lastSequenceNumber,
+          )
+          .map((entry) => createLocalAnswer(entry, worksById));
+        set({ worksById, localAnswers: [...localAnswers, ...restoredAnswers] });
       },
 
-      /** @param {object} entry the attempt queue's entry. An exam's has no `outcome`. */
-      addLocalAnswer({ sequenceNumber, attempt, outcome }) {
-        const { assignmentId, questionId, answer, at } = attempt;
-        const localAnswer = {
-          sequenceNumber,
-          assignmentId,
-          questionId,
-          answer,
-          isLate: Date.parse(at) >= Date.parse(get().worksById[assignmentId].assignment.closesAt),
-          correct: outcome?.correct ?? null,
-          misconceptionId: outcome?.misconceptionId ?? null,
-        };
-        set({ localAnswers: [...get().localAnswers, localAnswer] });
+      addLocalAnswer(entry) {
+        set({ localAnswers: [...get().localAnswers, createLocalAnswer(entry, get().worksById)] });
         cache.writeLocalAnswers(get().localAnswers);
       },
 

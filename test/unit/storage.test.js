@@ -45,6 +45,17 @@ describe('chapter cache', () => {
     expect((await cache.readChapter('rules')).content).toBe('previous');
   });
 
+  it('returns no chapter when the app is killed between the chunks of its replacement', async () => {
+    const { cache, storage } = createStores();
+    await cache.writeChapter(createChapter('rules'), 'x'.repeat(MEGABYTE));
+    await new Promise((resolve) => {
+      storage.multiSet = ([[key, chunk]]) =>
+        new Promise(() => resolve(storage.values.set(key, chunk)));
+      cache.writeChapter(createChapter('rules'), 'y'.repeat(MEGABYTE));
+    });
+    expect(await cache.readChapter('rules')).toBeNull();
+  });
+
   it('frees the space of a chapter that a smaller one replaces', async () => {
     const { cache, storage } = createStores();
     await cache.writeChapter(createChapter('rules'), 'x'.repeat(MEGABYTE));

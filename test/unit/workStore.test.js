@@ -1,4 +1,5 @@
 import { createStudentServices } from '@/services/createStudentServices';
+import { createAttemptQueue } from '@/services/storage/attemptQueue';
 
 import { createTestAdapters } from '../support/createTestAdapters';
 
@@ -26,4 +27,15 @@ it('keeps an acknowledged answer when an earlier read arrives after a later one'
   await earlierRead;
 
   expect(workStore.getState().worksById.homework.answers).toEqual(answers);
+});
+
+it('restores a queued homework answer after the cache was erased', async () => {
+  const adapters = createTestAdapters();
+  const attempt = { assignmentId: 'homework', questionId: 'question', at: serverTime };
+  await createAttemptQueue(adapters, 'user').appendEntry({ sequenceNumber: 7, attempt });
+  const { workStore, load } = createStudentServices({ adapters, userId: 'user' });
+
+  await load();
+
+  expect(workStore.getState().localAnswers).toMatchObject([{ questionId: 'question' }]);
 });

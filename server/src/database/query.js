@@ -43,10 +43,13 @@ export async function queryRow(database, text, values) {
 /** Runs the reads that `listQueries(client)` issues in one round trip, and returns their results. */
 export async function runPipeline(pool, listQueries) {
   const client = await pool.connect();
-  const queries = listQueries(client);
-  await Promise.allSettled(queries);
-  client.release();
-  return Promise.all(queries);
+  try {
+    const queries = listQueries(client);
+    await Promise.allSettled(queries);
+    return await Promise.all(queries);
+  } finally {
+    client.release();
+  }
 }
 
 /**

@@ -12,7 +12,7 @@ import {
 import { createTeacherScope } from '../classes/teacherAccess.js';
 import { runPipeline } from '../database/query.js';
 import { selectStudentAnswers } from '../submissions/answerQueries.js';
-import { selectAssignmentStudents, selectStudentDigest } from '../submissions/submissionQueries.js';
+import { selectStudentDigest } from '../submissions/submissionQueries.js';
 import {
   countOutcome,
   loadFollowUpSummary,
@@ -43,11 +43,6 @@ export async function findInsights(context, teacher, assignmentId) {
   return { scope, descriptions, version: hash('sha1', JSON.stringify(descriptions), 'base64url') };
 }
 
-async function addStudents({ database, now }, { assignment, questions }) {
-  const students = await selectAssignmentStudents(database, assignment.id);
-  return { assignment, students, questions, now };
-}
-
 function describeFollowUp(assignment, students, getLabel) {
   if (!assignment.sourceAssignmentId) return null;
   return {
@@ -63,7 +58,7 @@ function describeFollowUp(assignment, students, getLabel) {
 
 export async function loadInsights({ scope, descriptions }) {
   const [snapshot, ...followUpSnapshots] = await Promise.all(
-    descriptions.map((description) => addStudents(scope, description)),
+    descriptions.map(({ assignment, questions }) => loadSnapshot(scope, assignment, questions)),
   );
   const { assignment, questions } = snapshot;
   const [{ answerGroups, ...results }, ...followUps] = await Promise.all([

@@ -16,10 +16,10 @@ import { selectAnswerGroups } from './insightQueries.js';
  */
 
 /** @returns {Promise<Snapshot>} */
-export async function loadSnapshot({ database, now }, assignment) {
+export async function loadSnapshot({ database, now }, assignment, loadedQuestions) {
   const [students, questions] = await Promise.all([
     selectAssignmentStudents(database, assignment.id),
-    selectAssignmentQuestions(database, assignment.id),
+    loadedQuestions ?? selectAssignmentQuestions(database, assignment.id),
   ]);
   return { assignment, students, questions, now };
 }

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/Components/Common/Badge';
 import { Button } from '@/Components/Common/Button';
@@ -14,7 +13,7 @@ export function NameBadges({ students, tone, initialCount }) {
     <Column>
       <Row gap="xs" wraps>
         {visibleStudents.map(({ id, name }) => (
-          <Badge key={id} tone={tone} label={name} style={styles.name} />
+          <Badge key={id} tone={tone} label={name} />
         ))}
       </Row>
       {hiddenCount > 0 && (
@@ -27,7 +26,3 @@ export function NameBadges({ students, tone, initialCount }) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  name: { maxWidth: '100%' },
-});

@@ -24,7 +24,7 @@ import { useIsCompactLayout } from './useIsCompactLayout';
 /** A closed sheet changes only after the next question has been drawn. */
 const PREPARE_DELAY_MS = 400;
 /** A closed sheet is laid out for a mistake, because that opens it without being asked. */
-const EXPECTED_CONTENT = { misconception: { label: '' } };
+const PLACEHOLDER_CONTENT = { misconception: { label: '' } };
 const MAX_HEIGHT_SHARE = 0.7;
 /** Leaves room above the sheet for a widget's drawing of the correct answer. */
 const MAX_HEIGHT_SHARE_BELOW_DRAWING = 0.55;
@@ -94,12 +94,12 @@ function SheetActions({ questionId, isMistake, isOpen, onContinue }) {
 export function ExplanationSheet({ question, content, onDismiss, onContinue, onHeightChange }) {
   const insets = useSafeAreaInsets();
   const isOpen = content !== null;
-  const current = useMemo(() => ({ question, content }), [question, content]);
-  const delayed = useDebouncedValue(current, PREPARE_DELAY_MS);
-  const shown = isOpen ? current : delayed;
-  const { misconception, caption } = shown.content ?? EXPECTED_CONTENT;
+  const currentProps = useMemo(() => ({ question, content }), [question, content]);
+  const delayedProps = useDebouncedValue(currentProps, PREPARE_DELAY_MS);
+  const shownProps = isOpen ? currentProps : delayedProps;
+  const { misconception, caption } = shownProps.content ?? PLACEHOLDER_CONTENT;
   const sheetProps = useSheetProps(misconception ? 'danger' : 'success');
-  const maxHeight = useMaxContentHeight(shown.question);
+  const maxHeight = useMaxContentHeight(shownProps.question);
 
   useAndroidBack(isOpen, onDismiss);
   const expansionProps = useExpandedSheet(() => isOpen && onDismiss());
@@ -118,6 +118,8 @@ export function ExplanationSheet({ question, content, onDismiss, onContinue, onH
     >
       <BottomSheetView>
         <View
+          // Fabric would flatten the open view, which then receives no escape gesture.
+          collapsable={false}
           aria-hidden={!isOpen}
           onAccessibilityEscape={onDismiss}
           onLayout={({ nativeEvent }) =>
@@ -129,12 +131,12 @@ export function ExplanationSheet({ question, content, onDismiss, onContinue, onH
           <MathView
             label="Explanation"
             isShrinkable
-            scrollKey={shown.question.id}
+            scrollKey={shownProps.question.id}
             explanation={misconception?.explanation}
-            solution={shown.question.solution}
+            solution={shownProps.question.solution}
           />
           <SheetActions
-            questionId={shown.question.id}
+            questionId={shownProps.question.id}
             isMistake={Boolean(misconception)}
             isOpen={isOpen}
             onContinue={onContinue}
@@ -146,7 +148,8 @@ export function ExplanationSheet({ question, content, onDismiss, onContinue, onH
 }
 
 const styles = StyleSheet.create({
-  offScreen: { transform: [{ translateX: '-100%' }] },
+  // It would otherwise show during a horizontal screen transition.
+  offScreen: { opacity: 0, transform: [{ translateX: '-100%' }] },
   content: { ...CONTENT_COLUMN, gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING },
   actions: { justifyContent: 'flex-end' },
   stackedActions: { marginTop: -SPACING.sm },

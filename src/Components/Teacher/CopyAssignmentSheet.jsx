@@ -30,7 +30,7 @@ export function CopyAssignmentSheet({ assignment, onClose }) {
       <AppText color="textMuted">
         {classesQuery.data && !classId
           ? 'Create or restore a class first.'
-          : `The copy is a draft with ${assignment.repeat ? 'fresh' : 'the same'} questions. Check it, then publish.`}
+          : 'The copy is a draft. Check its questions and date, then publish.'}
       </AppText>
       <QueryState query={classesQuery}>
         {() => <ClassChoices classes={classes} value={classId} onChange={setSelectedClassId} />}

@@ -15,14 +15,16 @@ export async function removeChunkedValue(storage, key) {
 }
 
 /**
- * Stores `text` in chunks and `metadata` under `key`, in one write, so that the previous value
- * survives if the app is killed first. A failure leaves nothing behind.
+ * Stores `text` in chunks and `metadata` under `key`. A failure leaves nothing behind. A single chunk
+ * replaces the previous value in place, so that killing the app does not lose both.
  */
 export async function writeChunkedValue(storage, key, text, metadata) {
   const chunks = text.match(CHUNK_PATTERN);
   const chunkKeys = chunks.map((chunk, index) => getChunkKey(key, index));
   const manifest = { ...metadata, chunkCount: chunks.length, length: text.length };
   try {
+    // iOS writes each chunk separately, and the previous manifest must not describe a mixture.
+    if (chunks.length > 1) await storage.removeItem(key);
     await storage.multiSet([
       ...chunks.map((chunk, index) => [chunkKeys[index], chunk]),
       [key, JSON.stringify(manifest)],
