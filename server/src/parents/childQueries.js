@@ -1,4 +1,4 @@
-import { formatInstant, hideArrayLength, queryRow, queryRows } from '../database/query.js';
+import { formatInstant, hideArrayLength, queryRow } from '../database/query.js';
 
 /** Returns undefined unless the student is linked to the parent. */
 export function selectChild(database, { parentId, studentId }) {
@@ -11,19 +11,27 @@ export function selectChild(database, { parentId, studentId }) {
   );
 }
 
-export function selectAttemptsSince(database, studentId, since) {
-  return queryRows(
+/** One JSON value parses faster than hundreds of rows. */
+export async function selectAttemptsSince(database, studentId, since) {
+  const { attempts } = await queryRow(
     database,
-    `SELECT ${formatInstant('at')} AS at, duration_ms, points FROM attempts
-     WHERE user_id = $1 AND at >= $2`,
+    `SELECT coalesce(json_agg(attempt), '[]') AS attempts FROM (
+       SELECT ${formatInstant('at')} AS at, duration_ms AS "durationMs", points FROM attempts
+       WHERE user_id = $1 AND at >= $2) AS attempt`,
     [studentId, since],
   );
+  return attempts;
 }
 
-export function selectConceptTitles(database, conceptIds) {
-  return queryRows(
+/** Returns `titles` by concept id and `labels` by misconception id. */
+export function selectNames(database, { conceptIds, misconceptionIds }) {
+  return queryRow(
     database,
-    `SELECT id, title FROM concepts WHERE id = ANY (${hideArrayLength('$1', 'text[]')})`,
-    [conceptIds],
+    `SELECT
+       (SELECT coalesce(json_object_agg(id, title), '{}') FROM concepts
+        WHERE id = ANY (${hideArrayLength('$1', 'text[]')})) AS titles,
+       (SELECT coalesce(json_object_agg(id, label), '{}') FROM misconceptions
+        WHERE id = ANY (${hideArrayLength('$2', 'text[]')})) AS labels`,
+    [conceptIds, misconceptionIds],
   );
 }

@@ -1,11 +1,10 @@
 import { createNotFoundError } from '../ApiError.js';
-import { groupItems, indexById } from '../collections.js';
-import { selectMisconceptions } from '../content/contentQueries.js';
+import { groupItems } from '../collections.js';
 import { runPipeline } from '../database/query.js';
 import { loadProgress } from '../progress/progressService.js';
 import { listStudentAssignments } from '../submissions/submissionService.js';
 import { getLocalDate } from '../time/localDates.js';
-import { selectAttemptsSince, selectChild, selectConceptTitles } from './childQueries.js';
+import { selectAttemptsSince, selectChild, selectNames } from './childQueries.js';
 import { listWeekDays, summarizeWeek } from './summarizeWeek.js';
 
 function sortNewestFirst(items, field) {
@@ -17,29 +16,23 @@ function sortNewestFirst(items, field) {
 
 /** Adds titles and labels, and merges the open entries that share a concept and a misconception. */
 async function describeProgress(pool, { concepts, mistakes }) {
-  const [conceptsById, misconceptionsById] = await runPipeline(pool, (client) => [
-    selectConceptTitles(
-      client,
-      [...concepts, ...mistakes].map(({ conceptId }) => conceptId),
-    ).then(indexById),
-    selectMisconceptions(
-      client,
-      mistakes.map(({ misconceptionId }) => misconceptionId),
-    ).then(indexById),
-  ]);
+  const { titles, labels } = await selectNames(pool, {
+    conceptIds: [...concepts, ...mistakes].map(({ conceptId }) => conceptId),
+    misconceptionIds: mistakes.map(({ misconceptionId }) => misconceptionId),
+  });
   const mistakeGroups = groupItems(
     sortNewestFirst(mistakes, 'lastMissedAt'),
     ({ conceptId, misconceptionId }) => `${conceptId} ${misconceptionId}`,
   );
   return {
     concepts: sortNewestFirst(concepts, 'lastPracticedAt').map((concept) => ({
-      title: conceptsById.get(concept.conceptId).title,
+      title: titles[concept.conceptId],
       ...concept,
     })),
     openMistakeCount: mistakes.length,
     mistakes: [...mistakeGroups.values()].map((entries) => ({
-      conceptTitle: conceptsById.get(entries[0].conceptId).title,
-      label: misconceptionsById.get(entries[0].misconceptionId)?.label ?? null,
+      conceptTitle: titles[entries[0].conceptId],
+      label: labels[entries[0].misconceptionId] ?? null,
       questionCount: entries.length,
       lastMissedAt: entries[0].lastMissedAt,
     })),
@@ -54,10 +47,12 @@ export async function getChildProgress(context, parent, studentId) {
 
   const now = clock.getNow();
   const weekDays = listWeekDays(now, child.timeZone);
-  const [progress, attempts, assignments] = await Promise.all([
+  const [progress, [attempts, assignments]] = await Promise.all([
     loadProgress(context, child.id),
-    selectAttemptsSince(pool, child.id, weekDays[0].startsAt),
-    listStudentAssignments(context, child.id),
+    runPipeline(pool, (client) => [
+      selectAttemptsSince(client, child.id, weekDays[0].startsAt),
+      listStudentAssignments({ pool: client, clock }, child.id),
+    ]),
   ]);
   return {
     displayName: child.displayName,

@@ -15,6 +15,8 @@ import { lockStudent, selectProgress } from './progressQueries.js';
 import { ProgressUpdate } from './ProgressUpdate.js';
 
 const RELEASE_INTERVAL_MS = 60_000;
+/** Leaves most of the pool's connections to requests. */
+const RELEASE_BATCH_SIZE = 4;
 
 async function gradeExamAttempts(client, studentId, examIds) {
   const attempts = await selectUngradedAttempts(client, studentId, examIds);
@@ -74,10 +76,16 @@ export async function releaseStudentExams({ pool, clock }, studentId) {
 }
 
 /** Safe to run on several servers at once, because each student is released under their lock. */
-export async function releaseClosedExams(context) {
-  for (const { studentId } of await selectStudentsToRelease(context.pool, context.clock.getNow())) {
-    await releaseStudentExams(context, studentId);
+export async function releaseExamsInBatches(context, students) {
+  for (let index = 0; index < students.length; index += RELEASE_BATCH_SIZE) {
+    const batch = students.slice(index, index + RELEASE_BATCH_SIZE);
+    await Promise.all(batch.map(({ studentId }) => releaseStudentExams(context, studentId)));
   }
+}
+
+export async function releaseClosedExams(context) {
+  const students = await selectStudentsToRelease(context.pool, context.clock.getNow());
+  await releaseExamsInBatches(context, students);
 }
 
 /**

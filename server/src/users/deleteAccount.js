@@ -2,15 +2,13 @@ import { closeAllAssignments } from '../assignments/scheduleService.js';
 import { deleteUserFlows } from '../auth/provider/providerQueries.js';
 import { deleteRateLimits } from '../createRateLimiter.js';
 import { runTransaction } from '../database/query.js';
-import { releaseStudentExams } from '../progress/examRelease.js';
+import { releaseExamsInBatches } from '../progress/examRelease.js';
 import { deleteEnergyLedger, deleteUser, selectUnreleasedStudents } from './userQueries.js';
 
 /** An exam's attempts are graded from its submissions, which are deleted with the teacher. */
 async function releaseTeacherExams(context, teacher) {
   await closeAllAssignments(context, teacher);
-  for (const { studentId } of await selectUnreleasedStudents(context.pool, teacher.id)) {
-    await releaseStudentExams(context, studentId);
-  }
+  await releaseExamsInBatches(context, await selectUnreleasedStudents(context.pool, teacher.id));
 }
 
 /** Deletes `user` and, through the foreign keys, everything of theirs. The caller verifies them. */
