@@ -4,6 +4,7 @@
 import { readdir } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { PALETTES } from '@secantly/domain/design/palettes.js';
 import axe from 'axe-core';
 
 import { DEMO_TIME_ZONE } from '../server/dev/seed/demoAccounts.js';
@@ -17,6 +18,7 @@ import {
 const SCENE_DIRECTORY = new URL('./screenshots/', import.meta.url);
 const ANIMATION_DURATION_MS = 700;
 const REPAINT_DURATION_MS = 350;
+const MAX_SCHEME_TRY_COUNT = 5;
 
 async function findAxeViolations(page) {
   await page.evaluate(axe.source);
@@ -26,16 +28,33 @@ async function findAxeViolations(page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
 }
 
+function hasBackground(color) {
+  const { style } = document.createElement('div');
+  style.color = color;
+  return [...document.querySelectorAll('#root div')].some(
+    (element) => element.style.backgroundColor === style.color,
+  );
+}
+
+/** The preview can miss a change that coincides with a render, so the change is then repeated. */
+async function setColorScheme(page, colorScheme) {
+  const otherScheme = colorScheme === 'dark' ? 'light' : 'dark';
+  for (let tryCount = 0; tryCount < MAX_SCHEME_TRY_COUNT; tryCount += 1) {
+    await page.emulateMedia({ colorScheme });
+    await sleep(REPAINT_DURATION_MS);
+    if (!(await page.evaluate(hasBackground, PALETTES[otherScheme].background))) return;
+    await page.emulateMedia({ colorScheme: otherScheme });
+    await sleep(REPAINT_DURATION_MS);
+  }
+  throw new Error(`The page did not change to colorScheme ${colorScheme}`);
+}
+
 async function saveScreenshots(page, name) {
   for (const viewport of [SMALL_PHONE_VIEWPORT, PHONE_VIEWPORT]) {
     await page.setViewportSize(viewport);
     await sleep(ANIMATION_DURATION_MS);
     for (const colorScheme of ['dark', 'light']) {
-      await page.emulateMedia({ colorScheme });
-      await page.evaluate(
-        () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 })),
-      );
-      await sleep(REPAINT_DURATION_MS);
+      await setColorScheme(page, colorScheme);
       await page.screenshot({ path: `screenshots/${viewport.width}-${colorScheme}/${name}.png` });
     }
   }

@@ -2,11 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { CONTENT_COLUMN, MIN_TARGET_SIZE, SCREEN_PADDING, SPACING } from '@/theme/tokens';
+import { CONTENT_COLUMN, SCREEN_PADDING } from '@/theme/tokens';
 
 import { Notice } from './Notice';
 
-const HEADER_HEIGHT = MIN_TARGET_SIZE + 2 * SPACING.md;
+/** Of the tallest header, which is Home's. */
+const HEADER_HEIGHT = 96;
 
 function renderToast(noticeProps, { text1, isVisible }) {
   return (
